@@ -1,0 +1,5 @@
+import type { LocalTime } from '@/types/primitives';
+
+export interface Clock {
+  now(): LocalTime;
+}

@@ -1,0 +1,2 @@
+// UNBUILT(importer)
+export type Contacts = object;

@@ -1,0 +1,2 @@
+// UNBUILT(reports)
+export type Printer = object;

@@ -1,0 +1,2 @@
+// UNBUILT(followups)
+export type Reminders = object;

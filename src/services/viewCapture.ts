@@ -1,0 +1,2 @@
+// UNBUILT(portfolio)
+export type ViewCapture = object;

@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+import { EXPENSE_CATEGORIES } from '../constants/money';
+import { amountSchema, daySchema, idSchema } from './primitives';
+
+const costSchema = z.object({
+  id: idSchema,
+  category: z.enum(EXPENSE_CATEGORIES),
+  amount: amountSchema,
+  note: z.string(),
+});
+
+export const expenseSchema = costSchema.extend({ date: daySchema, repeatId: idSchema.optional() });
+export type Expense = z.infer<typeof expenseSchema>;
+
+export const expenseRepeatSchema = costSchema.extend({
+  every: z.enum(['week', 'month']),
+  firstDay: daySchema,
+  /** Due dates up to this day have been entered, so deleting one never brings it back. */
+  enteredThrough: daySchema,
+});
+export type ExpenseRepeat = z.infer<typeof expenseRepeatSchema>;
