@@ -1,0 +1,4 @@
+import type { Cloud } from '@/services/cloud';
+
+// UNBUILT(backup)
+export const createCloud = (): Cloud => ({});

@@ -1,0 +1,4 @@
+import type { Photos } from '@/services/photos';
+
+// UNBUILT(portfolio)
+export const createPhotos = (): Photos => ({});

@@ -1,0 +1,4 @@
+import type { Printer } from '@/services/printer';
+
+// UNBUILT(reports)
+export const createPrinter = (): Printer => ({});

@@ -1,0 +1,4 @@
+import type { Reminders } from '@/services/reminders';
+
+// UNBUILT(followups)
+export const createReminders = (): Reminders => ({});

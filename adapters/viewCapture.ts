@@ -1,0 +1,4 @@
+import type { ViewCapture } from '@/services/viewCapture';
+
+// UNBUILT(portfolio)
+export const createViewCapture = (): ViewCapture => ({});

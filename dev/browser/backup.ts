@@ -1,0 +1,4 @@
+import type { BackupServices } from '@/services/backup';
+
+// UNBUILT(backup)
+export const createBrowserBackupServices = (): BackupServices => ({});

@@ -1,0 +1,4 @@
+import type { Contacts } from '@/services/contacts';
+
+// UNBUILT(importer)
+export const createBrowserContacts = (): Contacts => ({});

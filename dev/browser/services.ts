@@ -1,0 +1,31 @@
+import type { Services } from '@/services';
+
+import { createCommonServices } from '../../adapters/commonServices';
+import { createDevAnalytics } from '../standIns/analytics';
+import { createDevCloud } from '../standIns/cloud';
+import { createBrowserBackupServices } from './backup';
+import { createBrowserContacts } from './contacts';
+import { DateTimeEntry } from './DateTimeEntry';
+import { createBrowserDevice } from './device';
+import { files } from './files';
+import { createBrowserPhotos } from './photos';
+import { createBrowserPrinter } from './printer';
+import { createBrowserReminders } from './reminders';
+import { sharing } from './sharing';
+import { createBrowserViewCapture } from './viewCapture';
+
+export const createDevServices = (): Services => ({
+  ...createCommonServices(),
+  device: createBrowserDevice(),
+  DateTimeEntry,
+  files,
+  sharing,
+  photos: createBrowserPhotos(),
+  viewCapture: createBrowserViewCapture(),
+  reminders: createBrowserReminders(),
+  printer: createBrowserPrinter(),
+  contacts: createBrowserContacts(),
+  backup: createBrowserBackupServices(),
+  cloud: createDevCloud(files),
+  analytics: createDevAnalytics(),
+});

@@ -1,0 +1,4 @@
+import type { Analytics } from '@/services/analytics';
+
+// UNBUILT(backup)
+export const createDevAnalytics = (): Analytics => ({});

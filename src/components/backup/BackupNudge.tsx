@@ -1,0 +1,4 @@
+// UNBUILT(backup)
+export function BackupNudge() {
+  return null;
+}

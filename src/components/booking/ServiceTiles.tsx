@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+
+import { useFormats } from '@/hooks/useFormats';
+import { useSalon } from '@/hooks/useSalon';
+import { activePresets, lineOf } from '@/rules/presets/menu';
+import type { ServiceLine } from '@/types/preset';
+
+import { Text } from '../common/Text';
+import { OptionTile } from '../common/Tile';
+
+interface ServiceTilesProps {
+  value: readonly ServiceLine[];
+  /** What the booking already holds. These are offered at their booked price, even if retired. */
+  booked?: readonly ServiceLine[];
+  onChange: (lines: ServiceLine[]) => void;
+}
+
+const keyOf = (line: ServiceLine) => line.presetId ?? line.name;
+
+export function ServiceTiles({ value, booked = [], onChange }: ServiceTilesProps) {
+  const { money, duration } = useFormats();
+  const menu = useSalon((salon) => activePresets(salon.presets)).map(lineOf);
+  const offered = new Map([...menu, ...booked, ...value].map((line) => [keyOf(line), line]));
+  return (
+    <View className="gap-2">
+      {[...offered].map(([key, line]) => {
+        const others = value.filter((chosen) => keyOf(chosen) !== key);
+        const selected = others.length < value.length;
+        return (
+          <OptionTile
+            key={key}
+            role="checkbox"
+            title={line.name}
+            detail={line.durationMin > 0 ? duration(line.durationMin) : undefined}
+            selected={selected}
+            trailing={
+              <Text bold color="gold">
+                {money(line.price)}
+              </Text>
+            }
+            onPress={() => onChange(selected ? others : [...value, line])}
+          />
+        );
+      })}
+    </View>
+  );
+}

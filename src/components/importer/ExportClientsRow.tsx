@@ -1,0 +1,4 @@
+// UNBUILT(importer)
+export function ExportClientsRow() {
+  return null;
+}

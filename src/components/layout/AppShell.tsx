@@ -1,0 +1,36 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { useFonts } from 'expo-font';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { useAppSelector } from '@/hooks/useStore';
+import { FONT_FILES } from '@/theme/fonts';
+
+import { FeedbackProvider } from '../feedback/FeedbackProvider';
+import { AppearanceProvider } from './AppearanceProvider';
+import { CrashBoundary } from './CrashBoundary';
+import { LanguageProvider } from './LanguageProvider';
+import { RootStack } from './RootStack';
+import { UnsavedWorkBanner } from './UnsavedWorkBanner';
+
+/** The splash screen stays up until this has something to show. */
+export function AppShell() {
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  const isLoading = useAppSelector((state) => state.storage.phase === 'loading');
+  if (isLoading || !(hasFonts || fontError)) return null;
+  return (
+    <GestureHandlerRootView>
+      <LanguageProvider>
+        <AppearanceProvider>
+          <FeedbackProvider>
+            <UnsavedWorkBanner />
+            <CrashBoundary>
+              <BottomSheetModalProvider>
+                <RootStack />
+              </BottomSheetModalProvider>
+            </CrashBoundary>
+          </FeedbackProvider>
+        </AppearanceProvider>
+      </LanguageProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,6 @@
+import type { Booking } from '@/types/booking';
+
+// UNBUILT(money)
+export function BookingMoney(_props: { booking: Booking }) {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNBUILT(money)
+export function DebtList() {
+  return null;
+}

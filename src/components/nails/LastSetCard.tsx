@@ -1,0 +1,4 @@
+// UNBUILT(portfolio)
+export function LastSetCard(_props: { clientId: string }) {
+  return null;
+}

@@ -1,0 +1,29 @@
+import { Image } from 'expo-image';
+import { StyleSheet } from 'react-native';
+
+import { type PhotoSize, usePhotoUri } from '@/hooks/photo/usePhotoUri';
+
+interface PhotoProps {
+  name: string;
+  size?: PhotoSize;
+  fit?: 'cover' | 'contain';
+  /** Left out when the photo only decorates something that has a name. */
+  label?: string;
+}
+
+/** Fills its parent. */
+export function Photo({ name, size = 'thumbnail', fit = 'cover', label = '' }: PhotoProps) {
+  const uri = usePhotoUri(name, size);
+  if (!uri) return null;
+  return (
+    <Image
+      source={{ uri }}
+      recyclingKey={name}
+      contentFit={fit}
+      cachePolicy="memory"
+      accessible={label !== ''}
+      accessibilityLabel={label}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+// UNBUILT(backup)
+export function useAnalytics(): void {}

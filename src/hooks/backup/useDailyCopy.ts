@@ -1,0 +1,2 @@
+// UNBUILT(backup)
+export function useDailyCopy(): void {}

@@ -1,0 +1,2 @@
+// UNBUILT(reports)
+export function useRepeatingExpenses(): void {}

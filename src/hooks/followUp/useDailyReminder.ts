@@ -1,0 +1,2 @@
+// UNBUILT(followups)
+export function useDailyReminder(): void {}

@@ -1,0 +1,2 @@
+// UNBUILT(portfolio)
+export function useInterruptedPhoto(): void {}

@@ -1,0 +1,2 @@
+// UNBUILT(backup)
+export const createFakeAnalytics = (_core) => ({});

@@ -1,0 +1,2 @@
+// UNBUILT(backup)
+export const createFakeBackupServices = (_core) => ({});

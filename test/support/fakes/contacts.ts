@@ -1,0 +1,2 @@
+// UNBUILT(importer)
+export const createFakeContacts = (_core) => ({});

@@ -1,0 +1,2 @@
+// UNBUILT(portfolio)
+export const createFakePhotos = (_core) => ({});

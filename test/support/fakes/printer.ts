@@ -1,0 +1,2 @@
+// UNBUILT(reports)
+export const createFakePrinter = (_core) => ({});

@@ -1,0 +1,2 @@
+// UNBUILT(followups)
+export const createFakeReminders = (_core) => ({});

@@ -1,0 +1,2 @@
+// UNBUILT(portfolio)
+export const createFakeViewCapture = (_core) => ({});
