@@ -1,0 +1,111 @@
+import { MAX_AMOUNT, TEXT_LIMITS } from '@/constants/limits';
+import type { Booking } from '@/types/booking';
+import type { LocalTime } from '@/types/primitives';
+import type { Salon } from '@/types/salon';
+import { dayOf } from '@/utils/days';
+
+import { addRow, updateRow } from '../salon/changes';
+import { findRow } from '../salon/queries';
+import { accept, refuse, type Rule } from '../salon/rule';
+import { contains } from '../slots';
+import type { Schedule } from './availability';
+import { findConflict, findOverlap, type Placement } from './conflicts';
+import { holdsTime, spanOf } from './diary';
+import { type BookingRefusal, findBooked } from './refusal';
+import { durationOf, listPriceOf, servicesFor } from './services';
+
+interface BookingRequest {
+  clientId: string;
+  start: LocalTime;
+  presetIds: readonly string[];
+  /** The services' sum unless given. */
+  price?: number;
+  note?: string;
+}
+
+function checkDetails(salon: Salon, request: BookingRequest, booking?: Booking) {
+  const { clientId, start, note = booking?.note ?? '' } = request;
+  if (clientId !== booking?.clientId) {
+    if (!findRow(salon, 'clients', clientId)) return refuse({ code: 'clientMissing' });
+    // The deposit is part of the first client's balance.
+    if (booking?.deposit) return refuse({ code: 'depositHeld' });
+  }
+  const services = servicesFor(salon, request.presetIds, booking?.services);
+  const durationMin = durationOf(services, booking);
+  const isOnMenu = services.length === new Set(request.presetIds).size;
+  if (durationMin === 0 || !isOnMenu) return refuse({ code: 'noServices' });
+
+  const price = request.price ?? listPriceOf(services);
+  const isAmount = Number.isInteger(price) && price >= 0 && price <= MAX_AMOUNT;
+  if (!isAmount || note.length > TEXT_LIMITS.note) return refuse({ code: 'invalidDetails' });
+
+  const conflict = conflictOfPlacing(salon, { start, durationMin }, booking);
+  if (conflict) return refuse(conflict);
+  const presetIds = services.flatMap((line) => line.presetId ?? []);
+  const details = { clientId, start, durationMin, presetIds, services, price, note };
+  return { ok: true as const, details };
+}
+
+/** Time that a booking already holds stays its own, even if hours or time off have since changed. */
+export function conflictOfPlacing(salon: Schedule, wanted: Placement, booking?: Booking) {
+  const staysPut =
+    booking &&
+    holdsTime(booking) &&
+    dayOf(booking.start) === dayOf(wanted.start) &&
+    contains(spanOf(booking), spanOf(wanted));
+  return staysPut ? undefined : findConflict(salon, { ...wanted, id: booking?.id });
+}
+
+/** A reminder that named the old time no longer counts as sent. */
+export const startingAt = (booking: Booking, start: LocalTime): Partial<Booking> =>
+  start === booking.start ? {} : { start, remindedAt: undefined };
+
+export const createBooking: Rule<BookingRequest, Booking, BookingRefusal> = (
+  salon,
+  request,
+  { newId },
+) => {
+  const checked = checkDetails(salon, request);
+  if (!checked.ok) return checked;
+  const booking: Booking = { id: newId(), ...checked.details, status: 'booked' };
+  return accept('booked', [addRow('bookings', booking)], booking);
+};
+
+export const editBooking: Rule<
+  BookingRequest & { bookingId: string },
+  undefined,
+  BookingRefusal
+> = (salon, request) => {
+  const found = findBooked(salon, request.bookingId);
+  if (!found.ok) return found;
+  const checked = checkDetails(salon, request, found.booking);
+  if (!checked.ok) return checked;
+  const patch = { ...checked.details, ...startingAt(found.booking, request.start) };
+  return accept('bookingEdited', [updateRow('bookings', found.booking, patch)]);
+};
+
+/** Gives the booking as it was, for `undoMove`. */
+export const moveBooking: Rule<{ bookingId: string; start: LocalTime }, Booking, BookingRefusal> = (
+  salon,
+  { bookingId, start },
+) => {
+  const found = findBooked(salon, bookingId);
+  if (!found.ok) return found;
+  const { booking } = found;
+  const conflict = conflictOfPlacing(salon, { ...booking, start }, booking);
+  if (conflict) return refuse(conflict);
+  const move = updateRow('bookings', booking, startingAt(booking, start));
+  return accept('bookingMoved', [move], booking);
+};
+
+/** Only another booking can stop it: she may well have moved it out of time off. */
+export const undoMove: Rule<Booking, undefined, BookingRefusal> = (
+  salon,
+  { id, start, remindedAt },
+) => {
+  const found = findBooked(salon, id);
+  if (!found.ok) return found;
+  const conflict = findOverlap(salon, { ...found.booking, start });
+  if (conflict) return refuse(conflict);
+  return accept('moveUndone', [updateRow('bookings', found.booking, { start, remindedAt })]);
+};
