@@ -41,3 +41,5 @@ export const clientSchema = z.object({
   updatedAt: localTimeSchema,
 });
 export type Client = z.infer<typeof clientSchema>;
+
+export type TagKind = 'styleTags' | 'cautionTags';

@@ -1,11 +1,78 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useSalonParts, useSetting } from '@/hooks/useSalon';
+import { clientsByName } from '@/rules/client/nameOrder';
+import { searchClients } from '@/rules/client/search';
 import type { Client } from '@/types/client';
 
-// UNBUILT(clients)
-export function ClientPickerSheet(_props: {
+import { Button } from '../common/Button';
+import { SearchField } from '../common/SearchField';
+import { Sheet } from '../common/Sheet';
+import { Text } from '../common/Text';
+import { ClientList } from './ClientList';
+import { QuickClientSheet } from './form/QuickClientSheet';
+
+interface ChoicesProps {
   canCreate?: boolean;
   excludeId?: string;
+  /** The sheet stays open until the caller unmounts it. */
   onPick: (client: Client) => void;
-  onClose: () => void;
-}) {
-  return null;
+}
+
+function Choices(props: ChoicesProps & { onCreate: (typed: string) => void }) {
+  const { canCreate, excludeId, onPick, onCreate } = props;
+  const { t } = useTranslation();
+  const { clients } = useSalonParts('clients');
+  const language = useSetting('language');
+  const [query, setQuery] = useState('');
+  const offered = useMemo(
+    () => clientsByName(clients, language).filter(({ id }) => id !== excludeId),
+    [clients, language, excludeId],
+  );
+  const found = useMemo(() => searchClients(offered, query), [offered, query]);
+  const typed = query.trim();
+  return (
+    <>
+      <View className="gap-2 px-4 pb-3">
+        <SearchField label={t('clients.search')} value={query} onChange={setQuery} />
+        {canCreate && (
+          <Button
+            compact
+            variant="tinted"
+            icon="account-plus-outline"
+            label={typed ? t('clients.picker.addTyped', { typed }) : t('clients.form.newTitle')}
+            onPress={() => onCreate(typed)}
+          />
+        )}
+      </View>
+      {found.length > 0 ? (
+        <ClientList clients={found} question={query} onPress={onPick} />
+      ) : (
+        <Text color="muted" className="p-6 text-center">
+          {t(typed ? 'clients.noMatch.title' : 'clients.picker.nobody')}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function ClientPickerSheet({ onClose, ...choices }: ChoicesProps & { onClose: () => void }) {
+  const { t } = useTranslation();
+  const [newcomer, setNewcomer] = useState<string>();
+  return (
+    <>
+      <Sheet title={t('clients.picker.title')} layout="list" onClose={onClose}>
+        <Choices {...choices} onCreate={setNewcomer} />
+      </Sheet>
+      {newcomer !== undefined && (
+        <QuickClientSheet
+          typed={newcomer}
+          onAdded={choices.onPick}
+          onClose={() => setNewcomer(undefined)}
+        />
+      )}
+    </>
+  );
 }

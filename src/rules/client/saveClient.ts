@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+import { CLIENT_LIMITS } from '@/constants/clients';
+import { TEXT_LIMITS } from '@/constants/limits';
+import { type Client, clientSchema } from '@/types/client';
+
+import { newClient } from '../newClient';
+import { typedPhoneSchema } from '../phone';
+import { addRow, updateRow } from '../salon/changes';
+import { findRow } from '../salon/queries';
+import { accept, refuse, type Rule } from '../salon/rule';
+import { uniqueTags } from './tags';
+
+const text = (kind: keyof typeof TEXT_LIMITS) => z.string().trim().max(TEXT_LIMITS[kind]);
+const tags = z.array(text('tag')).max(CLIENT_LIMITS.tags).transform(uniqueTags);
+
+const detailsSchema = clientSchema
+  .pick({ birthday: true, photoUri: true, isVip: true, doNotPost: true })
+  .extend({
+    reading: text('name').transform((reading) => reading || undefined),
+    phone: typedPhoneSchema(),
+    preferences: text('note'),
+    notes: text('note'),
+    styleTags: tags,
+    cautionTags: tags,
+    revisitDays: z.int().min(1).max(CLIENT_LIMITS.revisitDays),
+    noShowCount: z.int().min(0).max(CLIENT_LIMITS.noShows),
+  })
+  .partial()
+  .extend({ name: text('name').min(1) });
+
+/** With an id it edits that client, and the fields left out stay as they are. */
+export type ClientDetails = z.input<typeof detailsSchema> & { id?: string };
+
+type SaveRefusal = { code: 'missing' } | { code: 'invalid'; field: string };
+
+export const saveClient: Rule<ClientDetails, Client, SaveRefusal> = (salon, input, context) => {
+  const { data: details, error } = detailsSchema.safeParse(input);
+  if (error) return refuse({ code: 'invalid', field: String(error.issues[0]?.path[0]) });
+
+  if (input.id === undefined) {
+    const client = newClient(details, context);
+    return accept('clientAdded', [addRow('clients', client)], client);
+  }
+  const client = findRow(salon, 'clients', input.id);
+  if (!client) return refuse({ code: 'missing' });
+  const patch = { ...details, updatedAt: context.now };
+  return accept('clientEdited', [updateRow('clients', client, patch)], { ...client, ...patch });
+};
