@@ -1,2 +1,3 @@
-// UNBUILT(portfolio)
-export const createFakeViewCapture = (_core) => ({});
+export const createFakeViewCapture = ({ files }) => ({
+  saveJpeg: jest.fn((_view, to, { width, height }) => files.write(to, `${width}x${height}`)),
+});
