@@ -20,6 +20,14 @@ const paymentLineSchema = serviceLineSchema.extend({
 });
 export type PaymentLine = z.infer<typeof paymentLineSchema>;
 
+const stampSchema = z.object({
+  /** Rises with each of a client's stamps, and so orders two given in the same minute. */
+  serial: countSchema,
+  before: countSchema,
+  rewardCouponId: idSchema.optional(),
+});
+export type Stamp = z.infer<typeof stampSchema>;
+
 /** Income. Over any range it is the sum of `paid + balanceUsed` of the payments not voided. */
 export const paymentSchema = z.object({
   id: idSchema,
@@ -44,7 +52,9 @@ export const paymentSchema = z.object({
   /** The deposit that the booking held before checkout, for undoing it. */
   depositHeld: amountSchema.optional(),
   /** What the checkout did to the stamp card, for undoing it. */
-  stamp: z.object({ before: countSchema, rewardCouponId: idSchema.optional() }).optional(),
+  stamp: stampSchema.optional(),
+  /** The booking before checkout changed its services or price, for undoing it. */
+  asBooked: z.object({ services: z.array(serviceLineSchema), price: amountSchema }).optional(),
   refundOf: idSchema.optional(),
   /** An undone checkout stays visible and counts nowhere. Its receipts and balance use are gone. */
   voidedAt: localTimeSchema.optional(),
@@ -52,7 +62,10 @@ export const paymentSchema = z.object({
 });
 export type Payment = z.infer<typeof paymentSchema>;
 
-/** Money that changed hands, on its own day. "Money received" is the sum of these. */
+/**
+ * Money that changed hands, on its own day. "Money received" is the sum of these. What is owed to
+ * her rises by each payment's `paid` and falls by each `payment`, `settlement` and `refund` here.
+ */
 export const receiptSchema = z.object({
   id: idSchema,
   /** `credit` is a top-up or deposit, or its return. */
@@ -69,7 +82,8 @@ export type Receipt = z.infer<typeof receiptSchema>;
 
 export const balanceTxSchema = z.object({
   id: idSchema,
-  kind: z.enum(['topUp', 'opening', 'deposit', 'use', 'refund', 'return']),
+  /** A `release` has no amount: it marks the moment when a deposit became ordinary credit. */
+  kind: z.enum(['topUp', 'opening', 'deposit', 'release', 'use', 'refund', 'return']),
   clientId: idSchema,
   amount: signedAmountSchema,
   /** The part of `amount` with no money behind it: a bonus, its lapse, or an opening balance. */
@@ -77,7 +91,7 @@ export const balanceTxSchema = z.object({
   date: daySchema,
   paymentId: idSchema.optional(),
   bookingId: idSchema.optional(),
-  /** The top-up that a return gives back. */
+  /** The entry whose credit a return gives back. */
   returnOf: idSchema.optional(),
 });
 export type BalanceTx = z.infer<typeof balanceTxSchema>;

@@ -1,1 +1,11 @@
-export default {};
+export default {
+  paidBy: 'Paid by',
+  voided: 'Voided',
+  types: {
+    checkout: 'Payment',
+    quickSale: 'Quick sale',
+    fee: 'Fee',
+    refund: 'Refund',
+    writeOff: 'Written off',
+  },
+};

@@ -1,0 +1,76 @@
+import type { Booking } from '@/types/booking';
+import type { PaymentMethod } from '@/types/ledger';
+import type { ServiceLine } from '@/types/preset';
+import type { Day } from '@/types/primitives';
+import type { Tables } from '@/types/salon';
+import { dayOf } from '@/utils/days';
+
+import { priceCheckout } from '../checkout';
+import { findRow } from '../salon/queries';
+import { freeCreditOf } from './balance';
+import { totalOf } from './entries';
+
+/** Who is paying, and for which day. */
+export interface Payer {
+  /** Absent for a walk-in. */
+  clientId?: string;
+  date: Day;
+  deposit?: number;
+}
+
+export interface Part {
+  method: PaymentMethod;
+  amount: number;
+  /** The day it was handed over, when that is not the payment's. */
+  date?: Day;
+}
+
+export interface SaleTerms {
+  services: readonly ServiceLine[];
+  price: number;
+  couponId?: string;
+  /** The most to deduct from her free credit. The booking's deposit is always used, and first. */
+  balance?: number;
+  /** Takes whatever `split` and `later` leave, so that the parts always add up. */
+  method: PaymentMethod;
+  receivedOn?: Day;
+  split?: readonly Part[];
+  later?: number;
+  tip?: number;
+  tipMethod?: PaymentMethod;
+}
+
+export function payerOf({ clientId, start, deposit }: Booking, today: Day): Payer {
+  return { clientId, deposit, date: start < today ? dayOf(start) : today };
+}
+
+/** The sums of a sale, as the sheet shows them and as they are saved. */
+export function billFor(
+  salon: Tables<'clients' | 'bookings' | 'coupons'>,
+  { clientId, deposit = 0 }: Payer,
+  terms: SaleTerms,
+) {
+  const { price: gross, method, split = [], later = 0, tip = 0 } = terms;
+  const coupon = findRow(salon, 'coupons', terms.couponId);
+  const credit = terms.balance ? Math.min(terms.balance, freeCreditOf(salon, clientId)) : 0;
+  const price = priceCheckout({ gross, coupon, balance: deposit + credit });
+  const depositUsed = Math.min(deposit, price.balanceUsed);
+  const rest = price.paid - later - totalOf(split);
+  const parts: Part[] = [{ method, amount: rest, date: terms.receivedOn }, ...split];
+  return {
+    ...price,
+    gross,
+    coupon,
+    couponLost: coupon?.kind === 'fixed' && gross > 0 ? coupon.value - price.discount : 0,
+    depositUsed,
+    depositExcess: deposit - depositUsed,
+    parts: parts.filter(({ amount }) => amount > 0),
+    isOverpaid: rest < 0,
+    later,
+    tip,
+    /** What she takes from the client now. */
+    dueNow: Math.max(0, price.paid - later) + tip,
+  };
+}
+
+export type Bill = ReturnType<typeof billFor>;

@@ -1,0 +1,51 @@
+import type { Booking } from '@/types/booking';
+import type { Payment, PaymentMethod, Receipt } from '@/types/ledger';
+import type { Tables } from '@/types/salon';
+import { memoizeByReference } from '@/utils/memoize';
+import { sumBy } from '@/utils/sum';
+
+import { rowsOfClient } from '../salon/clientRows';
+import { groupRowsBy } from '../salon/grouping';
+import { inOrderEntered } from './order';
+
+const walkInReceipts = groupRowsBy((row: Receipt) => (row.clientId ? undefined : row.paymentId));
+const walkInRefunds = groupRowsBy((row: Payment) => (row.clientId ? undefined : row.refundOf));
+
+/** Negative for a refund, and nothing once voided. */
+export const incomeOf = (payment: Payment): number =>
+  payment.voidedAt ? 0 : payment.paid + payment.balanceUsed;
+
+const totalIncome = memoizeByReference((payments: readonly Payment[]) => sumBy(payments, incomeOf));
+
+export const totalSpendOf = (salon: Tables<'payments'>, clientId: string): number =>
+  totalIncome(rowsOfClient(salon, 'payments', clientId));
+
+/** What was handed over for a payment, its tips and its settlements, oldest first. */
+export function receiptsOf(salon: Tables<'receipts'>, { id, clientId }: Payment): Receipt[] {
+  const receipts = clientId
+    ? rowsOfClient(salon, 'receipts', clientId).filter(({ paymentId }) => paymentId === id)
+    : walkInReceipts.get(salon.receipts, id);
+  return inOrderEntered(salon.receipts, receipts);
+}
+
+/** Those that still stand, oldest first. */
+export function refundsOf(salon: Tables<'payments'>, { id, clientId }: Payment): Payment[] {
+  const candidates = clientId
+    ? rowsOfClient(salon, 'payments', clientId)
+    : walkInRefunds.get(salon.payments, id);
+  const refunds = candidates.filter(({ refundOf, voidedAt }) => refundOf === id && !voidedAt);
+  return inOrderEntered(salon.payments, refunds);
+}
+
+/** Its checkouts, fees and refunds, voided ones included, oldest first. */
+export const paymentsOfBooking = (salon: Tables<'payments'>, { id, clientId }: Booking) =>
+  inOrderEntered(
+    salon.payments,
+    rowsOfClient(salon, 'payments', clientId).filter(({ bookingId }) => bookingId === id),
+  );
+
+export function lastMethodOf(salon: Tables<'payments'>, clientId?: string): PaymentMethod {
+  const payments = clientId ? rowsOfClient(salon, 'payments', clientId) : [];
+  const sales = payments.filter(({ kind, voidedAt }) => kind === 'sale' && !voidedAt);
+  return inOrderEntered(salon.payments, sales).at(-1)?.method ?? 'cash';
+}
