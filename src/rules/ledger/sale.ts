@@ -2,8 +2,8 @@ import type { Payment, Receipt } from '@/types/ledger';
 import type { Day } from '@/types/primitives';
 import type { Salon } from '@/types/salon';
 import { addDays } from '@/utils/days';
-import { sumBy } from '@/utils/sum';
 
+import { listPriceOf } from '../booking/services';
 import { isUsableBy } from '../loyalty/coupons';
 import { earnStamp } from '../loyalty/stamps';
 import { updateRow } from '../salon/changes';
@@ -87,9 +87,6 @@ export const bookedAs = ({ services, price }: Pick<SaleTerms, 'services' | 'pric
   presetIds: services.flatMap(({ presetId }) => presetId ?? []),
   price,
 });
-
-export const listPriceOf = (services: SaleTerms['services']): number =>
-  sumBy(services, ({ price }) => price);
 
 /** The booking keeps its time whatever is added to it, so it can never come to overlap another. */
 export const checkOut: LedgerRule<{ bookingId: string } & OptionalTerms, Payment> = (
