@@ -13,6 +13,7 @@ const UNTRANSPILED = [
   'moti',
   'nativewind',
   'react-redux',
+  'saxen',
   'standard-navigation',
 ];
 
@@ -37,7 +38,8 @@ module.exports = {
       roots: ['<rootDir>/test', '<rootDir>/src'],
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/test/(screens|adapters)/'],
-      transform: { '\\.tsx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+      transformIgnorePatterns: ['/node_modules/(?!saxen)'],
+      transform: { '\\.[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
       moduleNameMapper: alias,
     },
     onPhone('ios'),
