@@ -27,6 +27,7 @@ export const nailSetSchema = z.object({
   nails: z.array(nailSchema).length(NAILS.length),
 });
 export type NailSet = z.infer<typeof nailSetSchema>;
+export type NailCut = Omit<NailSet, 'nails'>;
 export type NailShape = NailSet['shape'];
 export type NailLength = NailSet['length'];
 

@@ -1,6 +1,49 @@
-import type { Client } from '@/types/client';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 
-// UNBUILT(portfolio)
-export function ClientNails(_props: { client: Client }) {
-  return null;
+import { useNailHistory } from '@/hooks/nails/useNailHistory';
+import { useFormats } from '@/hooks/useFormats';
+import { useSalon } from '@/hooks/useSalon';
+import { lastVisitOf } from '@/rules/visits';
+import type { Client } from '@/types/client';
+import { dayOf } from '@/utils/days';
+
+import { ListRow, RowGroup } from '../common/Rows';
+import { Section } from '../common/Section';
+import { LastSetRow } from './LastSetRow';
+import { RecurringTroubleNotes } from './RecurringTroubleNotes';
+import { SetCard } from './SetCard';
+import { TipSizesCard } from './TipSizesCard';
+
+export function ClientNails({ client }: { client: Client }) {
+  const { t } = useTranslation();
+  const { date } = useFormats();
+  const { lastSet, lastChart, recurring } = useNailHistory(client.id);
+  const lastVisit = useSalon((salon) => lastVisitOf(salon, client.id));
+  const isUncharted = lastVisit && dayOf(lastVisit.start) > (lastChart?.date ?? '');
+  return (
+    <Section title={t('nails.section')}>
+      {lastSet?.chart ? (
+        <SetCard
+          caption={t('nails.lastSet', { date: date(lastSet.date) })}
+          chart={lastSet.chart}
+          photos={lastSet.photos}
+        />
+      ) : (
+        lastSet && <LastSetRow lastSet={lastSet} />
+      )}
+      <RecurringTroubleNotes troubles={recurring} />
+      {isUncharted && (
+        <RowGroup>
+          <ListRow
+            icon="hand-back-right-outline"
+            title={t('nails.chartLastVisit')}
+            detail={date(dayOf(lastVisit.start))}
+            onPress={() => router.push(`/nail-chart/${lastVisit.id}`)}
+          />
+        </RowGroup>
+      )}
+      <TipSizesCard client={client} />
+    </Section>
+  );
 }

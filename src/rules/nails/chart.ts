@@ -7,7 +7,7 @@ import { normalizeDigits } from '@/utils/digits';
 import { addRow, removeRow, updateRow } from '../salon/changes';
 import { findRow } from '../salon/queries';
 import { accept, refuse, type Rule } from '../salon/rule';
-import { chartOf, hasTakenPlace, lastChartOf } from './history';
+import { chartOf, isChartable, lastChartOf } from './history';
 import { repeatOf } from './sets';
 
 export interface ChartRefusal {
@@ -18,11 +18,11 @@ export interface ChartRefusal {
 export const saveNailChart: Rule<NailSet & { bookingId: string }, NailChart, ChartRefusal> = (
   salon,
   { bookingId, shape, length, nails },
-  { today, newId },
+  { newId },
 ) => {
   const booking = findRow(salon, 'bookings', bookingId);
   if (!booking || !findRow(salon, 'clients', booking.clientId)) return refuse({ code: 'missing' });
-  if (!hasTakenPlace(booking, today)) return refuse({ code: 'noVisit' });
+  if (!isChartable(booking)) return refuse({ code: 'noVisit' });
 
   const { data: set } = nailSetSchema.safeParse({
     shape,

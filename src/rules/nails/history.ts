@@ -37,6 +37,10 @@ interface HistoryQuery {
 export const chartOf = (salon: Tables<'nailCharts'>, { id, clientId }: Booking) =>
   rowsOfClient(salon, 'nailCharts', clientId).find(({ bookingId }) => bookingId === id);
 
+/** A chart on a booking still to come is a plan, and joins the history on its day. */
+export const isChartable = ({ status }: Booking): boolean =>
+  status === 'booked' || status === 'completed';
+
 /** She charts and photographs a set at the table, so neither waits for the checkout. */
 export const hasTakenPlace = ({ status, start }: Booking, today: Day): boolean =>
   status === 'completed' || (status === 'booked' && dayOf(start) <= today);

@@ -10,22 +10,17 @@ const MONTHS_SEARCHED = 3;
 
 export const BARE_SET: NailSet = { shape: 'oval', length: 'medium', nails: NAILS.map(() => ({})) };
 
-/** The same look on sound nails: trouble belongs to the visit at which it was seen. */
-export const repeatOf = ({ shape, length, nails }: NailSet): NailSet => ({
+/** The same look again. Trouble belongs to the visit at which it was seen, so only today's stays. */
+export const repeatOf = ({ shape, length, nails }: NailSet, today = BARE_SET.nails): NailSet => ({
   shape,
   length,
-  nails: nails.map(({ color, code }) => ({ color, code })),
+  nails: nails.map(({ color, code }, at) => ({ color, code, trouble: today[at]?.trouble })),
 });
 
-export const changeNails = (nails: readonly Nail[], positions: readonly number[], patch: Nail) =>
-  nails.map((nail, position) => (positions.includes(position) ? { ...nail, ...patch } : nail));
+const fingerprintOf = ({ shape, length, nails }: NailSet) =>
+  JSON.stringify([shape, length, nails.map(({ color, code, trouble }) => [color, code, trouble])]);
 
-/** What all of these nails have in common. */
-export function sharedBy(nails: readonly Nail[]): Nail {
-  const shared = <Field extends keyof Nail>(field: Field) =>
-    nails.every((nail) => nail[field] === nails[0]?.[field]) ? nails[0]?.[field] : undefined;
-  return { color: shared('color'), code: shared('code'), trouble: shared('trouble') };
-}
+export const isSameSet = (a: NailSet, b: NailSet): boolean => fingerprintOf(a) === fingerprintOf(b);
 
 export const polishKey = ({ color = '', code = '' }: Polish) => `${color} ${code.toLowerCase()}`;
 
