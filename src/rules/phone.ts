@@ -23,12 +23,9 @@ export function isValidPhone(cleaned: string): boolean {
   return length >= MIN_PHONE_DIGITS && length <= MAX_PHONE_DIGITS;
 }
 
-/** From a phone field to what is stored. Blank is no number; text with no digits is an error. */
+/** Blank is no number, but text with no digits is an error. */
 export const typedPhoneSchema = (error?: string) =>
-  z
-    .string()
-    .refine((typed) => typed.trim() === '' || isValidPhone(cleanPhone(typed)), error)
-    .transform((typed) => cleanPhone(typed) || undefined);
+  z.string().refine((typed) => typed.trim() === '' || isValidPhone(cleanPhone(typed)), error);
 
 /** True of all or part of a number, and false once there is a letter in it. */
 export const looksLikePhone = (typed: string): boolean =>

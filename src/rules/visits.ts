@@ -42,3 +42,13 @@ export function daysPastDue(salon: Tables<'bookings'>, client: Client, today: Da
 
 export const isOverdue = (salon: Tables<'bookings'>, client: Client, today: Day): boolean =>
   (daysPastDue(salon, client, today) ?? 0) > 0;
+
+const latestFirst = memoizeByReference((bookings: readonly Booking[]) =>
+  [...bookings].sort(byStart).reverse(),
+);
+
+/** All but her future bookings, the latest first. No-shows and cancellations are among them. */
+export const pastBookingsOf = (salon: Tables<'bookings'>, clientId: string, today: Day) =>
+  latestFirst(rowsOfClient(salon, 'bookings', clientId)).filter(
+    ({ status, start }) => status !== 'booked' || start < today,
+  );

@@ -10,12 +10,13 @@ import {
   photoNameSchema,
 } from './primitives';
 
-const LEAP_YEAR = 2000;
+/** A year that has every birthday in it. */
+export const A_LEAP_YEAR = 2024;
 
 /** `03-14`, with no year. */
 export const birthdaySchema = z
   .string()
-  .refine((monthDay) => daySchema.safeParse(`${LEAP_YEAR}-${monthDay}`).success);
+  .refine((monthDay) => daySchema.safeParse(`${A_LEAP_YEAR}-${monthDay}`).success);
 
 export const clientSchema = z.object({
   id: idSchema,
@@ -37,6 +38,8 @@ export const clientSchema = z.object({
   doNotPost: z.boolean().optional(),
   tipSizes: tipSizesSchema.optional(),
   lastMessagedAt: localTimeSchema.optional(),
+  /** Which import brought her in, for undoing it. */
+  importNumber: z.int().positive().optional(),
   createdAt: localTimeSchema,
   updatedAt: localTimeSchema,
 });

@@ -2,10 +2,11 @@ import { z } from 'zod';
 
 import { CLIENT_LIMITS } from '@/constants/clients';
 import { TEXT_LIMITS } from '@/constants/limits';
-import { type Client, clientSchema } from '@/types/client';
+import { birthdaySchema, type Client, clientSchema } from '@/types/client';
+import { photoNameSchema } from '@/types/primitives';
 
 import { newClient } from '../newClient';
-import { typedPhoneSchema } from '../phone';
+import { cleanPhone, typedPhoneSchema } from '../phone';
 import { addRow, updateRow } from '../salon/changes';
 import { findRow } from '../salon/queries';
 import { accept, refuse, type Rule } from '../salon/rule';
@@ -14,11 +15,16 @@ import { uniqueTags } from './tags';
 const text = (kind: keyof typeof TEXT_LIMITS) => z.string().trim().max(TEXT_LIMITS[kind]);
 const tags = z.array(text('tag')).max(CLIENT_LIMITS.tags).transform(uniqueTags);
 
+const orBlank = (schema: z.ZodString) =>
+  z.union([z.literal(''), schema]).transform((value) => value || undefined);
+
 const detailsSchema = clientSchema
-  .pick({ birthday: true, photoUri: true, isVip: true, doNotPost: true })
+  .pick({ isVip: true, doNotPost: true })
   .extend({
-    reading: text('name').transform((reading) => reading || undefined),
-    phone: typedPhoneSchema(),
+    reading: orBlank(text('name')),
+    birthday: orBlank(birthdaySchema),
+    photoUri: orBlank(photoNameSchema),
+    phone: typedPhoneSchema().transform((typed) => cleanPhone(typed) || undefined),
     preferences: text('note'),
     notes: text('note'),
     styleTags: tags,
@@ -29,13 +35,14 @@ const detailsSchema = clientSchema
   .partial()
   .extend({ name: text('name').min(1) });
 
-/** With an id it edits that client, and the fields left out stay as they are. */
+/** With an id it edits that client: a field left out stays as it is, and a blank one is cleared. */
 export type ClientDetails = z.input<typeof detailsSchema> & { id?: string };
 
 type SaveRefusal = { code: 'missing' } | { code: 'invalid'; field: string };
 
 export const saveClient: Rule<ClientDetails, Client, SaveRefusal> = (salon, input, context) => {
-  const { data: details, error } = detailsSchema.safeParse(input);
+  const given = Object.entries(input).filter(([, value]) => value !== undefined);
+  const { data: details, error } = detailsSchema.safeParse(Object.fromEntries(given));
   if (error) return refuse({ code: 'invalid', field: String(error.issues[0]?.path[0]) });
 
   if (input.id === undefined) {

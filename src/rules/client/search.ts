@@ -6,9 +6,12 @@ import { memoizeByReference } from '@/utils/memoize';
 
 import { cleanPhone, digitsOf, looksLikePhone, nationalDigitsOf } from '../phone';
 
+const HAS_HANGUL = /[ㄱ-ㅎ]/;
 const KOREAN_INITIALS = /^[ㄱ-ㅎ]+$/;
 
 const withoutSpaces = (text: string) => text.replace(/ /g, '');
+
+const initialsOf = (name: string) => withoutSpaces(foldText(getChoseong(name)));
 
 /** An international number is also found as it is dialled at home, with its leading zero. */
 const phoneKeyOf = (phone = '') =>
@@ -19,11 +22,10 @@ export const searchKeysOf = memoizeByReference((client: Client) => {
   const spellings = [name, reading].map(foldText);
   const names = ` ${spellings.join(' ')} ${spellings.map(withoutSpaces).join(' ')}`;
   const identity = `${names} ${phoneKeyOf(phone)} `;
-  const syllables = `${name}|${reading}`.normalize('NFC').replace(/[^가-힣|]/g, '');
   return {
     identity,
     everything: identity + foldText([...styleTags, ...cautionTags, preferences, notes].join(' ')),
-    initials: syllables === '|' ? '' : ` ${getChoseong(syllables.replace('|', ' '))}`,
+    initials: HAS_HANGUL.test(names) ? ` ${initialsOf(name)} ${initialsOf(reading)}` : '',
   };
 });
 
