@@ -11,8 +11,8 @@ import { Button } from '../common/Button';
 import { SearchField } from '../common/SearchField';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
-import { ClientList } from './ClientList';
 import { QuickClientSheet } from './form/QuickClientSheet';
+import { ClientList } from './list/ClientList';
 
 interface ChoicesProps {
   canCreate?: boolean;

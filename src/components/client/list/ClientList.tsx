@@ -14,11 +14,14 @@ interface ClientListProps {
   clients: readonly Client[];
   /** The list returns to its top when this changes, and otherwise keeps her place. */
   question: string;
+  showsSpend?: boolean;
   paddingBottom?: number;
   onPress: (client: Client) => unknown;
 }
 
-export function ClientList({ clients, question, paddingBottom, onPress }: ClientListProps) {
+export function ClientList(props: ClientListProps) {
+  const { clients, question, showsSpend, paddingBottom, onPress } = props;
+  const rowProps = useMemo(() => ({ showsSpend, onPress }), [showsSpend, onPress]);
   const list = useRef<LegendListRef>(null);
   const [reach, setReach] = useState({ question, count: BATCH });
   const count = reach.question === question ? reach.count : BATCH;
@@ -34,8 +37,8 @@ export function ClientList({ clients, question, paddingBottom, onPress }: Client
       data={shown}
       recycleItems
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <ClientRow client={item} onPress={onPress} />}
-      extraData={onPress}
+      renderItem={({ item }) => <ClientRow client={item} {...rowProps} />}
+      extraData={rowProps}
       estimatedItemSize={ROW_HEIGHT}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}

@@ -5,39 +5,50 @@ import { View } from 'react-native';
 import { useToday } from '@/hooks/useClock';
 import { useFormats } from '@/hooks/useFormats';
 import { useSalon } from '@/hooks/useSalon';
+import { totalSpendOf } from '@/rules/ledger/payments';
 import { digitsOf } from '@/rules/phone';
 import { isOverdue, lastVisitOf } from '@/rules/visits';
 import type { Client } from '@/types/client';
 import { dayOf } from '@/utils/days';
 
-import { ClientBadges } from './ClientBadges';
-import { PersonRow } from './PersonRow';
+import { Badge } from '../../common/Badge';
+import { ClientBadges } from '../ClientBadges';
+import { PersonRow } from '../PersonRow';
 
 interface ClientRowProps {
   client: Client;
+  showsSpend?: boolean;
   onPress: (client: Client) => unknown;
 }
 
 /** Her last visit and the end of her phone number tell her from a namesake. */
-export const ClientRow = memo(function ClientRow({ client, onPress }: ClientRowProps) {
+export const ClientRow = memo(function ClientRow({ client, showsSpend, onPress }: ClientRowProps) {
   const { t } = useTranslation();
-  const { date } = useFormats();
+  const { date, money } = useFormats();
   const today = useToday();
-  const { lastVisit, isLate } = useSalon((salon) => ({
+  const { lastVisit, isLate, spend } = useSalon((salon) => ({
     lastVisit: lastVisitOf(salon, client.id)?.start,
     isLate: isOverdue(salon, client, today),
+    spend: showsSpend ? totalSpendOf(salon, client.id) : 0,
   }));
   const visit = lastVisit
     ? t('clients.lastVisitOn', { date: date(dayOf(lastVisit)) })
     : t('clients.noVisits');
-  const hasBadges = client.isVip || isLate || client.noShowCount > 0;
+  const hasBadges = showsSpend || client.isVip || isLate || client.noShowCount > 0;
   return (
     <View className="px-4 pb-2">
       <View className="rounded-row border border-line bg-card">
         <PersonRow
           client={client}
           detail={client.phone ? `${visit} · …${digitsOf(client.phone).slice(-4)}` : visit}
-          badges={hasBadges && <ClientBadges client={client} isOverdue={isLate} />}
+          badges={
+            hasBadges && (
+              <>
+                {showsSpend && <Badge tone="earnings" label={money(spend)} />}
+                <ClientBadges client={client} isOverdue={isLate} />
+              </>
+            )
+          }
           onPress={() => onPress(client)}
         />
       </View>

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '../common/Chip';
+
+interface ChosenTagsProps {
+  tags: readonly string[];
+  onRemove: (tag: string) => void;
+}
+
+export function ChosenTags({ tags, onRemove }: ChosenTagsProps) {
+  const { t } = useTranslation();
+  return tags.map((tag) => (
+    <Chip
+      key={tag}
+      selected
+      role="button"
+      icon="close"
+      label={tag}
+      aria-label={t('clients.tags.remove', { tag })}
+      onPress={() => onRemove(tag)}
+    />
+  ));
+}
