@@ -14,6 +14,7 @@ import { Button } from '../common/Button';
 import { Chip, ChipRow } from '../common/Chip';
 import { TextField } from '../form/TextField';
 import { CHANNEL_ICONS, KIND_ICONS } from './icons';
+import { templateTitle } from './templateTitle';
 
 interface ComposerProps {
   client: Client;
@@ -66,7 +67,7 @@ export function Composer({ client, drafts, onDirtyChange, onSent }: ComposerProp
           {drafts.map((each) => (
             <Chip
               key={each.template.id}
-              label={each.template.title ?? t(`messages.kinds.${each.template.kind}`)}
+              label={templateTitle(t, each.template)}
               icon={KIND_ICONS[each.template.kind]}
               selected={each.template.id === draft.template.id}
               onPress={() => choose(each)}

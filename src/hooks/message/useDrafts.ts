@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
 import { writeMessage } from '@/i18n/messageText';
+import { stampCardOf } from '@/rules/loyalty/stamps';
 import { type Occasion, subjectOf } from '@/rules/message/occasion';
 import { templatesOf } from '@/rules/message/templates';
-import { findRow } from '@/rules/salon/queries';
 import type { MessageTemplate } from '@/types/message';
 import { dayOf } from '@/utils/days';
 
@@ -24,7 +24,7 @@ export function useDrafts() {
     return (occasion: Occasion): Draft[] => {
       const { salon, now } = store.getState();
       const { id, name, balance } = occasion.client;
-      const stamps = findRow(salon, 'stampCards', id)?.stamps ?? 0;
+      const { stamps } = stampCardOf(salon, id);
       return templatesOf(salon, wording.stock).flatMap((template) => {
         const subject = subjectOf(salon, occasion, template.kind, dayOf(now));
         if (!subject) return [];

@@ -55,4 +55,12 @@ export default {
     same: 'Same as the app',
     hint: 'Templates, dates and amounts are written in this language. Text that you edited stays as you wrote it.',
   },
+  placeholders: {
+    name: 'Name',
+    date: 'Date',
+    time: 'Time',
+    service: 'Service',
+    balance: 'Balance',
+    stamps: 'Stamps',
+  },
 };

@@ -59,4 +59,12 @@ export default {
     same: 'アプリと同じ',
     hint: '定型文・日付・金額がこの言語になります。編集した文面はそのまま残ります。',
   },
+  placeholders: {
+    name: 'お名前',
+    date: '日付',
+    time: '時刻',
+    service: 'メニュー',
+    balance: '残高',
+    stamps: 'スタンプ',
+  },
 } satisfies TranslationWithoutPlurals<typeof english>;

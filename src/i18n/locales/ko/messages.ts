@@ -58,4 +58,12 @@ export default {
     same: '앱 언어와 같게',
     hint: '템플릿과 날짜, 금액이 이 언어로 작성돼요. 직접 수정한 문구는 그대로 유지돼요.',
   },
+  placeholders: {
+    name: '이름',
+    date: '날짜',
+    time: '시간',
+    service: '시술',
+    balance: '잔액',
+    stamps: '스탬프',
+  },
 } satisfies TranslationWithoutPlurals<typeof english>;

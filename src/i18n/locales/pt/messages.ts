@@ -58,4 +58,12 @@ export default {
     same: 'O mesmo do app',
     hint: 'Modelos, datas e valores saem neste idioma. O texto que você editou continua igual.',
   },
+  placeholders: {
+    name: 'Nome',
+    date: 'Data',
+    time: 'Horário',
+    service: 'Serviço',
+    balance: 'Saldo',
+    stamps: 'Selos',
+  },
 } satisfies Translation<typeof english>;

@@ -54,4 +54,12 @@ export default {
     same: 'เหมือนกับแอป',
     hint: 'เทมเพลต วันที่ และจำนวนเงินจะใช้ภาษานี้ ส่วนข้อความที่คุณแก้ไขไว้จะคงเดิม',
   },
+  placeholders: {
+    name: 'ชื่อ',
+    date: 'วันที่',
+    time: 'เวลา',
+    service: 'บริการ',
+    balance: 'ยอดคงเหลือ',
+    stamps: 'แสตมป์',
+  },
 } satisfies TranslationWithoutPlurals<typeof english>;

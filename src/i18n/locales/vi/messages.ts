@@ -59,4 +59,12 @@ export default {
     same: 'Giống ứng dụng',
     hint: 'Mẫu tin, ngày và số tiền sẽ dùng ngôn ngữ này. Nội dung bạn đã sửa vẫn giữ nguyên.',
   },
+  placeholders: {
+    name: 'Tên',
+    date: 'Ngày',
+    time: 'Giờ',
+    service: 'Dịch vụ',
+    balance: 'Số dư',
+    stamps: 'Tem',
+  },
 } satisfies TranslationWithoutPlurals<typeof english>;
