@@ -2,7 +2,10 @@ import type { Booking } from '@/types/booking';
 import { dayOf, daysBetween, weekdayOf } from '@/utils/days';
 import { minuteOf } from '@/utils/minutes';
 
-/** Habits change, so only her latest visits count. */
+import { isTimed } from '../booking/diary';
+import { serviceKeyOf } from '../booking/services';
+
+/** Habits change, so only her latest visits count. They are given oldest first. */
 const RECENT_VISITS = 6;
 
 /** Two times of day this close are "about the same". */
@@ -11,9 +14,7 @@ export const SAME_HOUR_MIN = 60;
 /** How far, as a share of her usual interval, a visit may stray and still keep the rhythm. */
 const RHYTHM_TOLERANCE = 0.25;
 
-/** An imported last visit has a day, but no real time and no services. */
-const recentOf = (visits: readonly Booking[]) =>
-  visits.slice(-RECENT_VISITS).filter(({ durationMin }) => durationMin > 0);
+const recentOf = (visits: readonly Booking[]) => visits.slice(-RECENT_VISITS).filter(isTimed);
 
 /** The median, provided that at least two of the values, and more than half, lie close to it. */
 function typicalOf(values: number[], toleranceAt: (median: number) => number) {
@@ -23,13 +24,12 @@ function typicalOf(values: number[], toleranceAt: (median: number) => number) {
   return close.length >= 2 && close.length > values.length / 2 ? median : undefined;
 }
 
-/** Her latest visit with the services that she has most often. All of these take visits oldest first. */
+/** Her latest visit with the services that she has most often. */
 export function usualVisitOf(visits: readonly Booking[]): Booking | undefined {
   const counts = new Map<string, number>();
   let usual: { visit: Booking; count: number } | undefined;
   for (const visit of recentOf(visits)) {
-    const services = visit.services.map(({ presetId, name }) => presetId ?? name);
-    const key = services.sort().join();
+    const key = visit.services.map(serviceKeyOf).sort().join();
     const count = (counts.get(key) ?? 0) + 1;
     counts.set(key, count);
     if (count >= (usual?.count ?? 0)) usual = { visit, count };
