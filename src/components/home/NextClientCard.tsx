@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useNow } from '@/hooks/useClock';
+import { useFormats } from '@/hooks/useFormats';
+import { useRow } from '@/hooks/useSalon';
+import { spanOf } from '@/rules/booking/diary';
+import { nextBookingOf } from '@/rules/workday';
+import { shadows } from '@/theme/tokens';
+import type { Booking } from '@/types/booking';
+import { minuteOf } from '@/utils/minutes';
+
+import { Avatar } from '../client/Avatar';
+import { CautionBand } from '../client/CautionBand';
+import { Button } from '../common/Button';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { LastSetCard } from '../nails/LastSetCard';
+
+/** All that she needs to know before she picks up a file. */
+export function NextClientCard({ bookings }: { bookings: readonly Booking[] }) {
+  const { t } = useTranslation();
+  const { duration, time, timeRange } = useFormats();
+  const minute = minuteOf(useNow());
+  const booking = nextBookingOf(bookings, minute);
+  const client = useRow('clients', booking?.clientId);
+  if (!booking || !client) return null;
+
+  const { start, end } = spanOf(booking);
+  const hasStarted = start <= minute;
+  const tastes = [...client.styleTags, client.preferences].filter(Boolean).join(' · ');
+
+  return (
+    <View className="rounded-panel border border-gold-line bg-card" style={shadows.card}>
+      <View className="flex-row flex-wrap items-center gap-x-1.5 rounded-t-panel bg-gold-wash px-3.5 py-2">
+        <Icon
+          name={hasStarted ? 'hand-back-right-outline' : 'clock-outline'}
+          size={16}
+          color="gold"
+        />
+        <Text bold size="label" color="gold" role="heading" className="grow">
+          {t(hasStarted ? 'home.next.now' : 'home.next.title')}
+        </Text>
+        <Text size="label" color="gold">
+          {hasStarted
+            ? t('home.next.until', { time: time(end) })
+            : t('home.next.in', { duration: duration(start - minute) })}
+        </Text>
+      </View>
+      <View className="gap-2.5 p-3.5 pt-3">
+        <Touchable
+          className="flex-row items-center gap-3"
+          onPress={() => router.push(`/client/${client.id}`)}
+        >
+          <Avatar client={client} size={49} />
+          <View className="flex-1">
+            <Text bold size="subtitle" numberOfLines={2}>
+              {client.name}
+            </Text>
+            <Text size="label" color="muted">
+              {[timeRange(start, end), ...booking.services.map(({ name }) => name)].join(' · ')}
+            </Text>
+          </View>
+          <Icon name="chevron-right" />
+        </Touchable>
+        <CautionBand client={client} />
+        {!!tastes && (
+          <View className="flex-row items-center gap-1.5">
+            <Icon name="heart-outline" size={16} color="gold" />
+            <Text size="caption" color="muted" numberOfLines={2} className="flex-1">
+              {tastes}
+            </Text>
+          </View>
+        )}
+        <LastSetCard clientId={client.id} />
+        {hasStarted && (
+          <Button
+            icon="check"
+            label={t('home.next.checkOut')}
+            onPress={() => router.push(`/booking/${booking.id}?checkout=1`)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
