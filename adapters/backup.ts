@@ -1,4 +1,11 @@
 import type { BackupServices } from '@/services/backup';
 
-// UNBUILT(backup)
-export const createBackupServices = (): BackupServices => ({});
+import { sha256 } from './sha256';
+import { createShareTarget } from './shareTarget';
+import { sharing } from './sharing';
+import { zip } from './zip';
+
+export function createBackupServices(): BackupServices {
+  const shareSheet = createShareTarget(sharing);
+  return { zip, sha256, targets: { drive: shareSheet, file: shareSheet } };
+}

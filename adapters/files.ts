@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FilePath, Files } from '@/services/files';
 
@@ -13,7 +13,8 @@ export const fileAt = (path: FilePath) => new File(...locate(path));
 
 export const folderAt = (path: FilePath) => new Directory(...locate(path));
 
-function destinationAt(path: FilePath): File {
+/** A file about to be written, with the folders on the way to it created. */
+export function destinationAt(path: FilePath): File {
   const file = fileAt(path);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
@@ -32,6 +33,14 @@ export const files: Files = {
   },
   readText: async (path) => fileAt(path).text(),
   readBytes: async (path) => fileAt(path).bytes(),
+  async readStart(path, length) {
+    const handle = fileAt(path).open(FileMode.ReadOnly);
+    try {
+      return handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
+  },
   async sizeOf(path) {
     const file = fileAt(path);
     return file.exists ? file.size : undefined;
@@ -45,6 +54,7 @@ export const files: Files = {
   async remove(path) {
     [fileAt(path), folderAt(path)].find(({ exists }) => exists)?.delete();
   },
+  freeSpace: async () => Paths.availableDiskSpace,
   uriOf: async (path) => fileAt(path).uri,
   async pick() {
     // A MIME filter greys out zips and spreadsheets on some phones.

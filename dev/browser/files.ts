@@ -7,19 +7,23 @@ import { chooseFile } from './chooseFile';
 
 const database = createStore('topcoat-files', 'files');
 
-const { blobAt, putBlob, ...stored } = createBlobFiles({
+const { blobAt, pathsUnder, putBlob, ...stored } = createBlobFiles({
   get: (path) => get<Blob>(path, database),
   set: (path, blob) => set(path, blob, database),
   remove: (paths) => delMany(paths, database),
   paths: () => keys<string>(database),
 });
 
-export { blobAt, putBlob };
+export { blobAt, pathsUnder, putBlob };
 
 const uris = new Map<FilePath, string>();
 
 export const files: Files = {
   ...stored,
+  async freeSpace() {
+    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+    return quota - usage;
+  },
   async uriOf(path) {
     const uri = uris.get(path) ?? URL.createObjectURL(await blobAt(path));
     uris.set(path, uri);

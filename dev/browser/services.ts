@@ -4,6 +4,7 @@ import { createCommonServices } from '../../adapters/commonServices';
 import { createDevAnalytics } from '../standIns/analytics';
 import { createDevCloud } from '../standIns/cloud';
 import { createBrowserBackupServices } from './backup';
+import { cloudOptions } from './cloudOptions';
 import { createBrowserContacts } from './contacts';
 import { DateTimeEntry } from './DateTimeEntry';
 import { createBrowserDevice } from './device';
@@ -12,6 +13,7 @@ import { createBrowserPhotos } from './photos';
 import { createBrowserPrinter } from './printer';
 import { createBrowserReminders } from './reminders';
 import { sharing } from './sharing';
+import { transfers } from './transfers';
 import { createBrowserViewCapture } from './viewCapture';
 
 export const createDevServices = (): Services => ({
@@ -26,6 +28,6 @@ export const createDevServices = (): Services => ({
   printer: createBrowserPrinter(),
   contacts: createBrowserContacts(),
   backup: createBrowserBackupServices(),
-  cloud: createDevCloud(files),
-  analytics: createDevAnalytics(),
+  cloud: createDevCloud(files, transfers, cloudOptions),
+  analytics: createDevAnalytics(cloudOptions.serverUrl),
 });

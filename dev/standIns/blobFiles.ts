@@ -7,6 +7,8 @@ interface BlobStore {
   paths(): Promise<string[]>;
 }
 
+const bytesOf = async (blob: Blob) => new Uint8Array(await blob.arrayBuffer());
+
 /** A file system over any flat store of blobs: IndexedDB in a browser, a map in tests. */
 export function createBlobFiles(store: BlobStore) {
   async function blobAt(path: FilePath): Promise<Blob> {
@@ -16,12 +18,13 @@ export function createBlobFiles(store: BlobStore) {
   }
 
   const pathsUnder = async (folder: FilePath) =>
-    (await store.paths()).filter((path) => path.startsWith(`${folder}/`));
+    (await store.paths()).filter((path): path is FilePath => path.startsWith(`${folder}/`));
 
   const files: Omit<Files, 'uriOf' | 'pick'> = {
     write: (path, content) => store.set(path, new Blob([content as BlobPart])),
     readText: async (path) => (await blobAt(path)).text(),
-    readBytes: async (path) => new Uint8Array(await (await blobAt(path)).arrayBuffer()),
+    readBytes: async (path) => bytesOf(await blobAt(path)),
+    readStart: async (path, length) => bytesOf((await blobAt(path)).slice(0, length)),
     sizeOf: async (path) => (await store.get(path))?.size,
     async list(folder) {
       const inside = (await pathsUnder(folder)).map((path) => path.slice(folder.length + 1));
@@ -33,7 +36,13 @@ export function createBlobFiles(store: BlobStore) {
       await store.remove([from]);
     },
     remove: async (path) => store.remove([path, ...(await pathsUnder(path))]),
+    freeSpace: async () => Infinity,
   };
 
-  return { ...files, blobAt, putBlob: (path: FilePath, blob: Blob) => store.set(path, blob) };
+  return {
+    ...files,
+    blobAt,
+    pathsUnder,
+    putBlob: (path: FilePath, blob: Blob) => store.set(path, blob),
+  };
 }

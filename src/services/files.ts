@@ -13,6 +13,8 @@ export interface Files {
   write(path: FilePath, content: string | Uint8Array): Promise<void>;
   readText(path: FilePath): Promise<string>;
   readBytes(path: FilePath): Promise<Uint8Array>;
+  /** The first bytes only, however large the file is. */
+  readStart(path: FilePath, length: number): Promise<Uint8Array>;
   /** In bytes; undefined when there is no such file. */
   sizeOf(path: FilePath): Promise<number | undefined>;
   /** The names of the files and folders directly inside; none when the folder is missing. */
@@ -22,6 +24,8 @@ export interface Files {
   move(from: FilePath, to: FilePath): Promise<void>;
   /** Removes a file, or a folder with all that it holds. A missing one is fine. */
   remove(path: FilePath): Promise<void>;
+  /** In bytes. */
+  freeSpace(): Promise<number>;
   /** An address that an image view can load. It is not stable, so never store it. */
   uriOf(path: FilePath): Promise<string>;
   /** Lets her choose any file. Undefined when she backs out. */

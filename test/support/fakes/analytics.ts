@@ -1,2 +1,1 @@
-// UNBUILT(backup)
-export const createFakeAnalytics = (_core) => ({});
+export const createFakeAnalytics = () => ({ send: jest.fn(async () => undefined) });

@@ -1,0 +1,60 @@
+import { BackupError } from '@/rules/backup/problem';
+import { SCHEMA_VERSION } from '@/rules/salon/document';
+import type { CloudCopy } from '@/services/cloud';
+import type { FilePath } from '@/services/files';
+
+import type { AppThunk } from '../createStore';
+import type { Candidate } from './candidate';
+import { callBackend } from './cloudCall';
+import { checkSpace, type Job, startStep } from './job';
+import { recordBackup } from './newWork';
+import { ownCloudCopyNote } from './notes';
+import { packBackup } from './packBackup';
+import { readBackup } from './readBackup';
+import { clearWorkFolder, newWorkFolder } from './workFolders';
+
+export const listCloudCopies = () => callBackend((backend, work) => backend.listCopies(work));
+
+/** The cloud's latest copy, unless it is the one that this phone last wrote or restored. */
+export const findUnfamiliarCopy =
+  (): AppThunk<Promise<CloudCopy | undefined>> =>
+  async (dispatch, _getState, { deviceNotes }) => {
+    const [latest] = await dispatch(listCloudCopies());
+    return latest?.uploadedAt === (await ownCloudCopyNote.read(deviceNotes)) ? undefined : latest;
+  };
+
+export const uploadBackup =
+  (job: Job): AppThunk<Promise<CloudCopy>> =>
+  async (dispatch, _getState, { deviceNotes }) => {
+    const { zip, createdAt } = await dispatch(packBackup(job));
+    try {
+      const copy = await dispatch(
+        callBackend((backend, work) => backend.upload(zip, work), startStep(job, 'uploading')),
+      );
+      // Without the note she is only asked once more before the next upload.
+      await ownCloudCopyNote.write(deviceNotes, copy.uploadedAt).catch(() => undefined);
+      await dispatch(recordBackup(createdAt));
+      return copy;
+    } finally {
+      await dispatch(clearWorkFolder('backup'));
+    }
+  };
+
+export const readCloudCopy =
+  (copy: CloudCopy, job: Job): AppThunk<Promise<Candidate>> =>
+  async (dispatch, _getState, { files }) => {
+    if (copy.version > SCHEMA_VERSION) throw new BackupError({ code: 'newer' });
+    const downloading = startStep(job, 'downloading');
+    const zip: FilePath = `${await dispatch(newWorkFolder('download'))}/backup.zip`;
+    try {
+      // Photos barely shrink, so what the zip holds takes as much room again.
+      await checkSpace(files, 2 * copy.size);
+      await dispatch(
+        callBackend((backend, work) => backend.download(copy, zip, work), downloading),
+      );
+      if ((await files.sizeOf(zip)) !== copy.size) throw new BackupError({ code: 'offline' });
+      return { ...(await dispatch(readBackup(zip, job))), cloudCopy: copy.uploadedAt };
+    } finally {
+      await dispatch(clearWorkFolder('download'));
+    }
+  };
