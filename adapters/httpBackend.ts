@@ -30,7 +30,8 @@ async function acceptedBody(request: Promise<Answer>): Promise<unknown> {
   const { data: refusal } = refusalSchema.safeParse(parseJson(body));
   // A gateway's own error page means that the server behind it cannot be reached.
   if (!refusal && status > 501) throw new BackupError({ code: 'offline' });
-  throw new BackupError({ code: 'refused', message: refusal?.message ?? `HTTP ${status}` });
+  const message = refusal?.message ?? `HTTP ${status}`;
+  throw new BackupError({ code: 'refused', reason: refusal?.code, message });
 }
 
 /** An answer in another shape is not the server's: Wi-Fi that wants a sign-in answers for everyone. */

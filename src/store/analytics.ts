@@ -1,9 +1,10 @@
-import { addListener, type UnknownAction } from '@reduxjs/toolkit';
+import type { UnknownAction } from '@reduxjs/toolkit';
 
 import type { AnalyticsEvent } from '@/services/analytics';
 
 import type { AppThunk } from './createStore';
 import { faultOccurred } from './faults';
+import { addAppListener } from './listeners';
 
 /** Sends nothing unless she has opted in. An event that does not get through is dropped. */
 export const track =
@@ -21,11 +22,9 @@ function eventOf(action: UnknownAction): AnalyticsEvent | undefined {
   return { name: 'error', kind: /^[A-Za-z]{1,60}$/.exec(action.payload)?.[0] ?? 'Unknown' };
 }
 
-/** Returns the function that stops tracking. */
-export const trackActions = (): AppThunk<() => void> => (dispatch) =>
-  dispatch(
-    addListener({
-      predicate: (action) => eventOf(action) !== undefined,
-      effect: (action) => dispatch(track(eventOf(action) as AnalyticsEvent)),
-    }),
-  );
+/** Dispatching this returns the function that stops the tracking. */
+export const trackActions = () =>
+  addAppListener({
+    predicate: (action) => eventOf(action) !== undefined,
+    effect: (action, { dispatch }) => dispatch(track(eventOf(action) as AnalyticsEvent)),
+  });

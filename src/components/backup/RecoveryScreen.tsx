@@ -1,9 +1,82 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { TabScreen } from '../layout/Screen';
+import { useRestore } from '@/hooks/backup/useRestore';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useAppSelector, useAppStore } from '@/hooks/useStore';
+import { emptySalon } from '@/rules/salon/document';
+import { salvageStorage } from '@/store/backup/salvage';
+import { openSalon } from '@/store/salonThunks';
 
-// UNBUILT(backup)
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { Logo } from '../common/Logo';
+import { ListRow, RowGroup } from '../common/Rows';
+import { Section } from '../common/Section';
+import { TabScreen } from '../layout/Screen';
+import { DeviceCopiesSection } from './DeviceCopiesSection';
+import { RestoreDialogs } from './RestoreDialogs';
+
+/** Shown in place of the app when the stored salon would not open. */
 export function RecoveryScreen() {
   const { t } = useTranslation();
-  return <TabScreen title={t('common.tabs.home')}>{null}</TabScreen>;
+  const { confirm, showError } = useFeedback();
+  const store = useAppStore();
+  const failure = useAppSelector((state) => state.storage.loadFailure) ?? 'unreadable';
+  const restoring = useRestore();
+
+  async function tryAgain() {
+    await store.dispatch(openSalon());
+    if (store.getState().storage.phase === 'failed') showError(t('backup.recovery.stillFailing'));
+  }
+
+  async function startEmpty() {
+    const isSure = await confirm({
+      title: t('backup.recovery.emptyTitle'),
+      message: t('backup.recovery.emptyMessage'),
+      confirmLabel: t('backup.recovery.emptyConfirm'),
+      isDestructive: true,
+    });
+    if (isSure) await restoring.replaceWith({ salon: emptySalon(store.getState().salon.settings) });
+  }
+
+  return (
+    <TabScreen title={t('backup.recovery.title')} leading={<Logo size={36} />}>
+      <Banner
+        tone="warning"
+        icon="database-alert-outline"
+        title={t('backup.recovery.nothingErased')}
+        message={t(`backup.recovery.${failure}`)}
+      />
+      <Button icon="refresh" label={t('common.retry')} onPress={tryAgain} />
+      <DeviceCopiesSection preview={restoring.preview} />
+      <Section title={t('backup.recovery.others')} caption={t('backup.recovery.othersCaption')}>
+        <RowGroup>
+          {failure !== 'newer' && (
+            <ListRow
+              icon="lifebuoy"
+              tone="success"
+              title={t('backup.recovery.rescue')}
+              detail={t('backup.recovery.rescueDetail')}
+              onPress={() => restoring.preview(salvageStorage)}
+            />
+          )}
+          <ListRow
+            icon="backup-restore"
+            tone="info"
+            title={t('backup.restore.title')}
+            detail={t('backup.recovery.restoreDetail')}
+            onPress={() => router.push('/restore')}
+          />
+          <ListRow
+            icon="file-outline"
+            tone="danger"
+            title={t('backup.recovery.empty')}
+            onPress={startEmpty}
+          />
+        </RowGroup>
+      </Section>
+      <RestoreDialogs {...restoring} />
+    </TabScreen>
+  );
 }

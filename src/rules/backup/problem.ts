@@ -18,7 +18,8 @@ export type BackupProblem =
     }
   | { code: 'tooLarge' | 'noSpace'; bytes: number }
   | { code: 'tooManyFiles'; limit: number }
-  | { code: 'refused'; message: string };
+  /** By the server, with its own code and its own words. */
+  | { code: 'refused'; reason?: string; message: string };
 
 export class BackupError extends Error {
   override name = 'BackupError';

@@ -1,5 +1,6 @@
 import { BackupError } from '@/rules/backup/problem';
 import { SCHEMA_VERSION } from '@/rules/salon/document';
+import type { Work } from '@/services/backup';
 import type { CloudCopy } from '@/services/cloud';
 import type { FilePath } from '@/services/files';
 
@@ -13,13 +14,14 @@ import { packBackup } from './packBackup';
 import { readBackup } from './readBackup';
 import { clearWorkFolder, newWorkFolder } from './workFolders';
 
-export const listCloudCopies = () => callBackend((backend, work) => backend.listCopies(work));
+export const listCloudCopies = (outer?: Work) =>
+  callBackend((backend, work) => backend.listCopies(work), outer);
 
 /** The cloud's latest copy, unless it is the one that this phone last wrote or restored. */
 export const findUnfamiliarCopy =
-  (): AppThunk<Promise<CloudCopy | undefined>> =>
+  (job: Job): AppThunk<Promise<CloudCopy | undefined>> =>
   async (dispatch, _getState, { deviceNotes }) => {
-    const [latest] = await dispatch(listCloudCopies());
+    const [latest] = await dispatch(listCloudCopies(startStep(job, 'connecting')));
     return latest?.uploadedAt === (await ownCloudCopyNote.read(deviceNotes)) ? undefined : latest;
   };
 

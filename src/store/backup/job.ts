@@ -3,7 +3,14 @@ import type { Work } from '@/services/backup';
 import type { Files } from '@/services/files';
 
 export type JobStep =
-  'collecting' | 'packing' | 'uploading' | 'downloading' | 'unpacking' | 'checking' | 'restoring';
+  | 'collecting'
+  | 'packing'
+  | 'connecting'
+  | 'uploading'
+  | 'downloading'
+  | 'unpacking'
+  | 'checking'
+  | 'restoring';
 
 /** A backup or restore as she sees it: a row of steps that she can cancel. */
 export interface Job {

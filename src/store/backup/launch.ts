@@ -1,3 +1,4 @@
+import type { Day } from '@/types/primitives';
 import { memoizeByReference } from '@/utils/memoize';
 
 import type { AppThunk } from '../createStore';
@@ -5,7 +6,7 @@ import type { AppThunk } from '../createStore';
 /** What is remembered for as long as one store, and so one run of the app, lives. */
 export const launchOf = memoizeByReference((_repository: object) => ({
   queue: Promise.resolve() as Promise<unknown>,
-  hasSweptPhotos: false,
+  day: undefined as Day | undefined,
 }));
 
 /** The sweep must never judge the photos while a restore is halfway through bringing them in. */

@@ -1,9 +1,8 @@
-import { addListener } from '@reduxjs/toolkit';
-
 import { markBackedUp } from '@/rules/backup/summary';
 import type { LocalTime } from '@/types/primitives';
 
 import type { AppThunk } from '../createStore';
+import { addAppListener } from '../listeners';
 import { isSalonEvent } from '../salonSlice';
 import { perform } from '../salonThunks';
 import { fullyBackedUpNote } from './notes';
@@ -19,17 +18,16 @@ export const recordBackup =
     await dispatch(perform(markBackedUp, createdAt));
   };
 
-/** Returns the function that stops watching. */
-export const watchForNewWork =
-  (): AppThunk<() => void> =>
-  (dispatch, _getState, { deviceNotes }) =>
-    dispatch(
-      addListener({
-        predicate: (action) =>
-          isSalonEvent(action) && action.payload.some(({ kind }) => kind !== 'settings'),
-        effect: () => fullyBackedUpNote.erase(deviceNotes).catch(ignore),
-      }),
-    );
+const noteNewWork: AppThunk = (_dispatch, _getState, { deviceNotes }) =>
+  fullyBackedUpNote.erase(deviceNotes).catch(ignore);
+
+/** Dispatching this returns the function that stops the watching. */
+export const watchForNewWork = () =>
+  addAppListener({
+    predicate: (action) =>
+      isSalonEvent(action) && action.payload.some(({ kind }) => kind !== 'settings'),
+    effect: (_action, { dispatch }) => dispatch(noteNewWork),
+  });
 
 export const hasNewWork =
   (): AppThunk<Promise<boolean>> =>

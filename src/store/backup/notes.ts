@@ -16,6 +16,3 @@ export const ownCloudCopyNote = deviceNote('backup/ownCloudCopy');
 
 /** Present once this installation has emptied the vault of any earlier one's session. */
 export const vaultClaimedNote = deviceNote('backup/vaultClaimed');
-
-/** As JSON, the day on which each photo that nothing refers to was first noticed. */
-export const unusedPhotosNote = deviceNote('backup/unusedPhotos');

@@ -65,3 +65,15 @@ export const readBackup =
       await files.remove(zip).catch(() => undefined);
     }
   };
+
+export const readPickedBackup =
+  (job: Job): AppThunk<Promise<Candidate | undefined>> =>
+  async (dispatch, _getState, { files }) => {
+    // The picker answers only once it has copied the file, which from Drive can take minutes.
+    startStep(job, 'unpacking');
+    const cancelled = new Promise<undefined>((resolve) =>
+      job.signal.addEventListener('abort', () => resolve(undefined)),
+    );
+    const picked = await Promise.race([files.pick(), cancelled]);
+    return picked && dispatch(readBackup(picked.path, job));
+  };

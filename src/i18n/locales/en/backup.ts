@@ -1,1 +1,124 @@
-export default {};
+export default {
+  title: 'Backup and restore',
+  last: 'Last backup',
+  never: 'None yet',
+  onPhone: 'On this phone: {{onPhone}}',
+  count: {
+    clients_one: '{{number}} client',
+    clients_other: '{{number}} clients',
+    photos_one: '{{number}} photo',
+    photos_other: '{{number}} photos',
+  },
+  now: 'Back up now',
+  nowCaption:
+    'One file with every record and photo. Keep it private, and somewhere other than this phone.',
+  drive: 'Google Drive',
+  driveDetail: 'Choose Drive in the share sheet',
+  file: 'Local file',
+  fileDetail: 'Save it or send it. Works offline.',
+  saved: {
+    title: 'Saved it?',
+    message:
+      'Topcoat can’t see where the file went. It counts as a backup only if you saved or sent it.',
+    yes: 'Yes, saved',
+    no: 'Not yet',
+  },
+  done: 'Backup saved',
+  keepOpen: 'Keep Topcoat open until this finishes.',
+  steps: {
+    collecting: 'Gathering your data',
+    packing: 'Packing the backup',
+    connecting: 'Connecting',
+    uploading: 'Uploading',
+    downloading: 'Downloading',
+    unpacking: 'Opening the backup',
+    checking: 'Checking everything',
+    restoring: 'Restoring',
+  },
+  nudge: {
+    title: 'Time for a backup',
+    since: 'Your work since {{date}} is only on this phone.',
+    never: 'Your records are only on this phone.',
+  },
+  restore: {
+    action: 'Restore',
+    title: 'Restore a backup',
+    detail: 'From a file, the cloud or a daily copy',
+    intro: 'You’ll see what a backup holds before anything changes.',
+    fromFile: 'File or Google Drive',
+    choose: 'Choose a backup file',
+    chooseDetail: 'A zip whose name starts with “topcoat”',
+    done: 'Salon restored',
+    undone: 'Restore undone',
+  },
+  preview: {
+    title: 'Restore this backup?',
+    rescuedTitle: 'What could be rescued',
+    compare: '{{now}} now, {{backup}} in this backup',
+    now: 'Now',
+    after: 'After',
+    kinds: {
+      clients: 'Clients',
+      bookings: 'Bookings',
+      payments: 'Payments',
+      photos: 'Photos',
+    },
+    replaces:
+      'This replaces everything in Topcoat. What you have now is kept on this phone for 30 days, so you can go back.',
+    replace: 'Replace my data',
+    lostRecords:
+      'Part of the data couldn’t be read, so records may be missing and totals may be off. A recent copy or backup may be more complete.',
+    lostSettings:
+      'Your settings couldn’t be read. Amounts will be shown in {{currency}}; check Settings afterwards.',
+  },
+  copies: {
+    title: 'Copies on this phone',
+    caption: 'Made automatically. They are lost with the phone, so back up as well.',
+    daily: 'Daily copy',
+    replaced: 'Before a restore',
+    unopened: 'Data that wouldn’t open',
+  },
+  recovery: {
+    title: 'Your salon didn’t open',
+    nothingErased: 'Nothing has been erased',
+    unreadable:
+      'The phone’s storage didn’t answer. Freeing some space or restarting the phone often helps.',
+    damaged:
+      'Part of what is stored on this phone is damaged. Go back to a copy, or rescue what can still be read.',
+    newer:
+      'It was saved by a newer version of Topcoat. Update the app and it will open as you left it.',
+    stillFailing: 'It still won’t open.',
+    others: 'Other options',
+    othersCaption: 'Whichever you choose, what is stored now is set aside first.',
+    rescue: 'Rescue what can be read',
+    rescueDetail: 'Needs no backup',
+    restoreDetail: 'From a file, Google Drive or Kakao cloud',
+    empty: 'Start with an empty salon',
+    emptyTitle: 'Start over?',
+    emptyMessage:
+      'Topcoat will open with no clients or bookings. The data that wouldn’t open stays on this phone, under “Restore a backup”.',
+    emptyConfirm: 'Start over',
+    loseTitle: 'Replace it without a copy?',
+    loseConfirm: 'Replace',
+  },
+  problems: {
+    notSetAside:
+      'Some of what is stored can’t be read, so it can’t be set aside. If you go on, that part is gone for good. Try restarting the phone first.',
+    foreign: 'This file isn’t a Topcoat backup. Nothing was changed.',
+    truncated: 'This file is incomplete. Download or copy it again. Nothing was changed.',
+    altered: 'This backup is damaged or has been edited. Try another one. Nothing was changed.',
+    newer: 'This backup is from a newer version of Topcoat. Update the app, then restore it.',
+    unsafePath: 'This zip tries to put files outside its own folder, so it wasn’t opened.',
+    locked: 'This zip has a password. Zip it again without one.',
+    several: 'This zip holds more than one backup. Zip just the one you want.',
+    tooLarge: 'This backup, or a file in it, is over the limit of {{size}}.',
+    tooManyFiles: 'This backup is over the limit of {{limit}} files.',
+    noSpace: 'Not enough space on this phone. Free at least {{size}} and try again.',
+    notStored:
+      'The phone wouldn’t save the restored data. Free some space or restart it, then try again.',
+    nothingReadable: 'No records could be read. Nothing was changed.',
+    offline: 'Offline — try later',
+    signedOut: 'Please sign in with Kakao again.',
+    loginFailed: 'Kakao sign-in didn’t work. Please try again.',
+  },
+};

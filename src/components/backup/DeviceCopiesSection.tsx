@@ -1,0 +1,50 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Preview } from '@/hooks/backup/useRestore';
+import { useCountText } from '@/hooks/backup/useSalonSummary';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useFormats } from '@/hooks/useFormats';
+import { useServices } from '@/hooks/useServices';
+import { type DeviceCopy, listCopies } from '@/store/backup/deviceCopies';
+import { readDeviceCopy } from '@/store/backup/salvage';
+
+import { ListRow, RowGroup } from '../common/Rows';
+import { Section } from '../common/Section';
+
+const LOOKS = {
+  daily: { icon: 'calendar-clock-outline', tone: 'earnings' },
+  replaced: { icon: 'undo-variant', tone: 'info' },
+  unopened: { icon: 'database-alert-outline', tone: 'warning' },
+} as const;
+
+/** Draws nothing on a phone that has no copies. */
+export function DeviceCopiesSection({ preview }: { preview: Preview }) {
+  const { t } = useTranslation();
+  const { dateTime } = useFormats();
+  const { showFault } = useFeedback();
+  const { files } = useServices();
+  const countText = useCountText();
+  const [copies, setCopies] = useState<DeviceCopy[]>([]);
+  useEffect(() => void listCopies(files).then(setCopies, showFault), [files, showFault]);
+
+  if (copies.length === 0) return null;
+  return (
+    <Section title={t('backup.copies.title')} caption={t('backup.copies.caption')}>
+      <RowGroup>
+        {copies.map((copy) => (
+          <ListRow
+            key={copy.number}
+            {...LOOKS[copy.kind]}
+            title={dateTime(copy.takenAt)}
+            detail={
+              t(`backup.copies.${copy.kind}`) +
+              (copy.clients === undefined ? '' : ` · ${countText('clients', copy.clients)}`)
+            }
+            onPress={() => preview((job) => readDeviceCopy(copy, job))}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
