@@ -109,3 +109,15 @@ export const undoMove: Rule<Booking, undefined, BookingRefusal> = (
   if (conflict) return refuse(conflict);
   return accept('moveUndone', [updateRow('bookings', found.booking, { start, remindedAt })]);
 };
+
+/** Unlike the rest of a booking, its note can be changed whatever its status. */
+export const changeBookingNote: Rule<
+  { bookingId: string; note: string },
+  undefined,
+  BookingRefusal
+> = (salon, { bookingId, note }) => {
+  const booking = findRow(salon, 'bookings', bookingId);
+  if (!booking) return refuse({ code: 'missing' });
+  if (note.length > TEXT_LIMITS.note) return refuse({ code: 'invalidDetails' });
+  return accept('bookingEdited', [updateRow('bookings', booking, { note })]);
+};

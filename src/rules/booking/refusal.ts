@@ -14,7 +14,8 @@ export type BookingRefusal =
         | 'clientMissing'
         | 'noServices'
         | 'invalidDetails'
-        | 'depositHeld';
+        | 'depositHeld'
+        | 'nothingFree';
     };
 
 /** Only a booking that is still booked can be edited, moved, repeated, missed or cancelled. */

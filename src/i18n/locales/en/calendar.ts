@@ -1,1 +1,35 @@
-export default {};
+export default {
+  view: 'Calendar view',
+  day: 'Day',
+  week: 'Week',
+  previous: {
+    day: 'Previous day',
+    week: 'Previous week',
+  },
+  next: {
+    day: 'Next day',
+    week: 'Next week',
+  },
+  jump: 'Go to date',
+  backToToday: 'Back to today',
+  closed: 'Closed',
+  off: 'Off',
+  closedDay: 'Closed on this day',
+  editHours: 'Change business hours',
+  bookings_one: '{{count}} booking',
+  bookings_other: '{{count}} bookings',
+  slots_one: '{{count}} free slot of {{duration}}',
+  slots_other: '{{count}} free slots of {{duration}}',
+  full: 'No free slot of {{duration}}',
+  freeFor: 'Free for {{duration}}',
+  bookAt: 'Book {{time}}',
+  elapsed: '{{time}}, already past',
+  fillGap: 'Fill this gap',
+  share: 'Share free times',
+  nothingToShare: {
+    day: 'No free times left on this day.',
+    week: 'No free times left in this week.',
+  },
+  poster: 'Openings poster',
+  posterHint: 'A picture of the week’s free times, to post',
+};

@@ -1,4 +1,45 @@
 import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/timeOff';
 
-export default {} satisfies TranslationWithoutPlurals<typeof english>;
+export default {
+  title: 'お休み',
+  unnamed: 'お休み',
+  hint: '昼休み・用事・休暇',
+  add: 'お休みを追加',
+  edit: 'お休みを編集',
+  empty: 'お休みの予定はありません',
+  emptyHint: '昼休みや用事、休暇を登録しましょう。その時間は予約が入らず、空き時間にも載りません。',
+  past: '過去のお休み',
+  kind: 'お休みの種類',
+  kinds: {
+    hours: '時間指定',
+    days: '終日',
+    weekly: '毎週',
+  },
+  label: '内容（任意）',
+  examples: {
+    hours: '歯医者',
+    days: '休暇',
+    weekly: '昼休み',
+  },
+  firstDay: '開始日',
+  lastDay: '終了日',
+  from: '開始',
+  to: '終了',
+  weekdays: '曜日',
+  ends: '終了日を決める',
+  allDay: '終日',
+  everyDay: '毎日',
+  starting: '{{date}}から',
+  until: '{{date}}まで',
+  clashes_other: 'すでに予約が{{count}}件あります',
+  toMove: 'お休み中の予約',
+  toMoveHint: '変更かキャンセルをするまで予約は残ります。',
+  saveAnyway: 'このまま保存',
+  removed: 'お休みを削除しました',
+  faults: {
+    lastDayBeforeFirst: '終了日は開始日以降にしてください。',
+    endsBeforeStart: '終了は開始より後にしてください。',
+    noDays: '期間内の曜日を選んでください。',
+  },
+} satisfies TranslationWithoutPlurals<typeof english>;

@@ -1,4 +1,36 @@
 import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/calendar';
 
-export default {} satisfies TranslationWithoutPlurals<typeof english>;
+export default {
+  view: 'มุมมอง',
+  day: 'วัน',
+  week: 'สัปดาห์',
+  previous: {
+    day: 'วันก่อนหน้า',
+    week: 'สัปดาห์ก่อน',
+  },
+  next: {
+    day: 'วันถัดไป',
+    week: 'สัปดาห์ถัดไป',
+  },
+  jump: 'ไปที่วันที่',
+  backToToday: 'กลับมาวันนี้',
+  closed: 'ปิด',
+  off: 'หยุด',
+  closedDay: 'ร้านปิดในวันดังกล่าว',
+  editHours: 'แก้ไขเวลาทำการ',
+  bookings_other: '{{count}} นัด',
+  slots_other: 'คิวว่าง {{duration}} {{count}} คิว',
+  full: 'ไม่มีคิวว่าง {{duration}}',
+  freeFor: 'ว่าง {{duration}}',
+  bookAt: 'จอง {{time}}',
+  elapsed: '{{time}} ผ่านไปแล้ว',
+  fillGap: 'หาลูกค้าลงคิว',
+  share: 'แชร์คิวว่าง',
+  nothingToShare: {
+    day: 'วันดังกล่าวไม่มีคิวว่างแล้ว',
+    week: 'สัปดาห์นี้ไม่มีคิวว่างแล้ว',
+  },
+  poster: 'โปสเตอร์คิวว่าง',
+  posterHint: 'รูปคิวว่างทั้งสัปดาห์สำหรับโพสต์',
+} satisfies TranslationWithoutPlurals<typeof english>;

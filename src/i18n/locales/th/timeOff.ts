@@ -1,4 +1,45 @@
 import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/timeOff';
 
-export default {} satisfies TranslationWithoutPlurals<typeof english>;
+export default {
+  title: 'เวลาหยุด',
+  unnamed: 'หยุด',
+  hint: 'พักเที่ยง ธุระ และวันหยุด',
+  add: 'เพิ่มเวลาหยุด',
+  edit: 'แก้ไขเวลาหยุด',
+  empty: 'ยังไม่มีเวลาหยุด',
+  emptyHint: 'กันเวลาพักเที่ยง ธุระ หรือวันหยุดไว้ เวลานั้นจะจองไม่ได้และไม่ถูกแชร์เป็นคิวว่าง',
+  past: 'เวลาหยุดที่ผ่านมา',
+  kind: 'ประเภท',
+  kinds: {
+    hours: 'บางช่วง',
+    days: 'ทั้งวัน',
+    weekly: 'ทุกสัปดาห์',
+  },
+  label: 'เหตุผล (ไม่บังคับ)',
+  examples: {
+    hours: 'หาหมอฟัน',
+    days: 'ไปเที่ยว',
+    weekly: 'พักเที่ยง',
+  },
+  firstDay: 'วันแรก',
+  lastDay: 'วันสุดท้าย',
+  from: 'ตั้งแต่',
+  to: 'ถึง',
+  weekdays: 'ในวัน',
+  ends: 'กำหนดวันสิ้นสุด',
+  allDay: 'ทั้งวัน',
+  everyDay: 'ทุกวัน',
+  starting: 'ตั้งแต่ {{date}}',
+  until: 'ถึง {{date}}',
+  clashes_other: 'มีนัดอยู่แล้ว {{count}} นัด',
+  toMove: 'นัดที่ตรงกับเวลาหยุด',
+  toMoveHint: 'นัดยังอยู่จนกว่าจะเลื่อนหรือยกเลิก',
+  saveAnyway: 'บันทึกต่อไป',
+  removed: 'ลบเวลาหยุดแล้ว',
+  faults: {
+    lastDayBeforeFirst: 'วันสุดท้ายต้องไม่อยู่ก่อนวันแรก',
+    endsBeforeStart: 'เวลาสิ้นสุดต้องอยู่หลังเวลาเริ่ม',
+    noDays: 'เลือกวันในสัปดาห์ที่อยู่ในช่วงวันที่นี้',
+  },
+} satisfies TranslationWithoutPlurals<typeof english>;

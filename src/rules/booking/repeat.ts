@@ -1,0 +1,87 @@
+import type { Booking } from '@/types/booking';
+import type { LocalTime } from '@/types/primitives';
+import { addDays, dayOf, daysBetween } from '@/utils/days';
+import { localTimeOf, minuteOf } from '@/utils/minutes';
+
+import { addRow, updateRow } from '../salon/changes';
+import { findRow } from '../salon/queries';
+import { accept, refuse, type Rule } from '../salon/rule';
+import type { Schedule } from './availability';
+import { type Conflict, findConflict } from './conflicts';
+import { bookingsOn, holdsTime } from './diary';
+import { nearestThatDay } from './nearest';
+import { type BookingRefusal, findBooked } from './refusal';
+
+export const MAX_REPEAT_WEEKS = 6;
+export const MAX_REPEAT_COUNT = 26;
+
+export interface RepeatPattern {
+  everyWeeks: number;
+  /** How many dates after the booking itself. */
+  count: number;
+  /** A date that clashes takes the nearest free time that day, instead of being skipped. */
+  shiftsClashes?: boolean;
+}
+
+export interface Occurrence {
+  wanted: LocalTime;
+  conflict?: Conflict;
+  /** Absent when the date is skipped. */
+  start?: LocalTime;
+}
+
+const isWithin = (value: number, max: number) =>
+  Number.isInteger(value) && value >= 1 && value <= max;
+
+export function planRepeat(
+  salon: Schedule,
+  booking: Booking,
+  { everyWeeks, count, shiftsClashes }: RepeatPattern,
+  now: LocalTime,
+): Occurrence[] {
+  const interval = everyWeeks * 7;
+  const firstTurn = Math.max(
+    1,
+    Math.ceil(daysBetween(dayOf(booking.start), dayOf(now)) / interval),
+  );
+  return Array.from({ length: count }, (_, turn) => {
+    const day = addDays(dayOf(booking.start), (firstTurn + turn) * interval);
+    const wanted = localTimeOf(day, minuteOf(booking.start));
+    const placement = { start: wanted, durationMin: booking.durationMin };
+    const conflict = findConflict(salon, placement);
+    if (!conflict) return { wanted, start: wanted };
+    // Repeating twice must not bring the client in twice on one day.
+    const isAlreadyIn = bookingsOn(salon, day).some(
+      (other) => other.clientId === booking.clientId && holdsTime(other),
+    );
+    const shifts = shiftsClashes && !isAlreadyIn;
+    return { wanted, conflict, start: shifts ? nearestThatDay(salon, placement, now) : undefined };
+  });
+}
+
+/** Gives the bookings that it added. */
+export const repeatBooking: Rule<
+  RepeatPattern & { bookingId: string },
+  Booking[],
+  BookingRefusal
+> = (salon, { bookingId, ...pattern }, { now, newId }) => {
+  const found = findBooked(salon, bookingId);
+  if (!found.ok) return found;
+  const { clientId, durationMin, presetIds, services, price, seriesId = newId() } = found.booking;
+  if (!findRow(salon, 'clients', clientId)) return refuse({ code: 'clientMissing' });
+  if (!isWithin(pattern.everyWeeks, MAX_REPEAT_WEEKS) || !isWithin(pattern.count, MAX_REPEAT_COUNT))
+    return refuse({ code: 'invalidDetails' });
+
+  // The note, the deposit and the reminder belong to the first visit alone.
+  const shared = { clientId, durationMin, presetIds, services, price, seriesId, note: '' };
+  const added = planRepeat(salon, found.booking, pattern, now).flatMap<Booking>(({ start }) =>
+    start ? { id: newId(), ...shared, start, status: 'booked' } : [],
+  );
+  if (added.length === 0) return refuse({ code: 'nothingFree' });
+  const changes = added.map((booking) => addRow('bookings', booking));
+  return accept(
+    'repeated',
+    [updateRow('bookings', found.booking, { seriesId }), ...changes],
+    added,
+  );
+};
