@@ -1,6 +1,95 @@
-import type { Booking } from '@/types/booking';
+import { clsx } from 'clsx';
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-// UNBUILT(booking)
-export function AppointmentCard(_props: { booking: Booking; compact?: boolean }) {
-  return null;
+import { useScheduleText } from '@/hooks/booking/useScheduleText';
+import { useToday } from '@/hooks/useClock';
+import { useFormats } from '@/hooks/useFormats';
+import { useRow } from '@/hooks/useSalon';
+import { isTimed, spanOf } from '@/rules/booking/diary';
+import { shadows } from '@/theme/tokens';
+import type { Booking } from '@/types/booking';
+import { dayOf } from '@/utils/days';
+
+import { Badge } from '../common/Badge';
+import { Button } from '../common/Button';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+import { FILL } from '../common/tones';
+import { Touchable } from '../common/Touchable';
+import { statusLookOf } from './statusLook';
+
+interface AppointmentCardProps {
+  booking: Booking;
+  compact?: boolean;
+  /** For a list that spans several days. */
+  showDate?: boolean;
 }
+
+/** A booking in a list. */
+export const AppointmentCard = memo(function AppointmentCard(props: AppointmentCardProps) {
+  const { booking, showDate } = props;
+  const { t } = useTranslation();
+  const { money } = useFormats();
+  const text = useScheduleText();
+  const today = useToday();
+  const client = useRow('clients', booking.clientId);
+  const { tone, icon, labelKey } = statusLookOf(booking, today);
+  const name = client?.name ?? t('common.deletedClient');
+  const day = dayOf(booking.start);
+  const isBooked = booking.status === 'booked';
+  const canComplete = isBooked && day <= today;
+  const when = isTimed(booking)
+    ? `${showDate ? `${text.day(day)} · ` : ''}${text.span(spanOf(booking))}`
+    : text.day(day);
+
+  return (
+    <View
+      className="flex-row items-center overflow-hidden rounded-card border border-line bg-card"
+      style={shadows.card}
+    >
+      <View className={clsx('w-1 self-stretch', FILL[tone])} />
+      <Touchable
+        className="flex-1 flex-row items-center gap-1 px-3 py-2.5"
+        onPress={() => router.push(`/booking/${booking.id}`)}
+      >
+        <View className="flex-1 items-start gap-1">
+          <View className="max-w-full flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <Text bold size="label" color={tone} className="shrink">
+              {when}
+            </Text>
+            <Badge tone={tone} icon={icon} label={t(labelKey)} />
+          </View>
+          <Text bold color={client ? 'main' : 'muted'} numberOfLines={2}>
+            {name}
+          </Text>
+          {booking.services.length > 0 && (
+            <Text size="caption" color="muted">
+              {`${booking.services.map((line) => line.name).join(' + ')} · `}
+              <Text bold size="caption" color="gold">
+                {money(booking.price)}
+              </Text>
+            </Text>
+          )}
+          {isBooked && !!client?.cautionTags.length && (
+            <Badge tone="danger" icon="alert" label={client.cautionTags.join(' · ')} />
+          )}
+        </View>
+        {!canComplete && <Icon name="chevron-right" />}
+      </Touchable>
+      {canComplete && (
+        <Button
+          compact
+          variant="tinted"
+          tone="success"
+          className="mr-3 max-w-[40%]"
+          label={t('booking.actions.complete')}
+          accessibilityHint={name}
+          onPress={() => router.push(`/booking/${booking.id}?checkout=1`)}
+        />
+      )}
+    </View>
+  );
+});

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { useFormats } from '@/hooks/useFormats';
 import { useSalon } from '@/hooks/useSalon';
+import { serviceKeyOf } from '@/rules/booking/services';
 import { activePresets, lineOf } from '@/rules/presets/menu';
 import type { ServiceLine } from '@/types/preset';
 
@@ -15,16 +16,14 @@ interface ServiceTilesProps {
   onChange: (lines: ServiceLine[]) => void;
 }
 
-const keyOf = (line: ServiceLine) => line.presetId ?? line.name;
-
 export function ServiceTiles({ value, booked = [], onChange }: ServiceTilesProps) {
   const { money, duration } = useFormats();
   const menu = useSalon((salon) => activePresets(salon.presets)).map(lineOf);
-  const offered = new Map([...menu, ...booked, ...value].map((line) => [keyOf(line), line]));
+  const offered = new Map([...menu, ...booked, ...value].map((line) => [serviceKeyOf(line), line]));
   return (
     <View className="gap-2">
       {[...offered].map(([key, line]) => {
-        const others = value.filter((chosen) => keyOf(chosen) !== key);
+        const others = value.filter((chosen) => serviceKeyOf(chosen) !== key);
         const selected = others.length < value.length;
         return (
           <OptionTile

@@ -81,6 +81,7 @@ export const editBooking: Rule<
   const checked = checkDetails(salon, request, found.booking);
   if (!checked.ok) return checked;
   const patch = { ...checked.details, ...startingAt(found.booking, request.start) };
+  if (request.clientId !== found.booking.clientId) patch.remindedAt = patch.seriesId = undefined;
   return accept('bookingEdited', [updateRow('bookings', found.booking, patch)]);
 };
 

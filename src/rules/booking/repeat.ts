@@ -1,4 +1,6 @@
 import type { Booking } from '@/types/booking';
+import { DEFAULT_REVISIT_DAYS } from '@/constants/limits';
+import type { Client } from '@/types/client';
 import type { LocalTime } from '@/types/primitives';
 import { addDays, dayOf, daysBetween } from '@/utils/days';
 import { localTimeOf, minuteOf } from '@/utils/minutes';
@@ -28,6 +30,12 @@ export interface Occurrence {
   conflict?: Conflict;
   /** Absent when the date is skipped. */
   start?: LocalTime;
+}
+
+/** Four more visits, as near to her revisit interval as whole weeks allow. */
+export function usualPatternOf(client: Client | undefined): RepeatPattern {
+  const weeks = Math.round((client?.revisitDays ?? DEFAULT_REVISIT_DAYS) / 7);
+  return { everyWeeks: Math.min(Math.max(weeks, 1), MAX_REPEAT_WEEKS), count: 4 };
 }
 
 const isWithin = (value: number, max: number) =>

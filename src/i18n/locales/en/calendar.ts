@@ -11,7 +11,6 @@ export default {
     week: 'Next week',
   },
   jump: 'Go to date',
-  backToToday: 'Back to today',
   closed: 'Closed',
   off: 'Off',
   closedDay: 'Closed on this day',

@@ -14,7 +14,6 @@ export default {
     week: '次の週',
   },
   jump: '日付を選ぶ',
-  backToToday: '今日に戻る',
   closed: '定休日',
   off: 'お休み',
   closedDay: 'この日は定休日です',

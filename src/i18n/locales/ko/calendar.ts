@@ -14,7 +14,6 @@ export default {
     week: '다음 주',
   },
   jump: '날짜로 이동',
-  backToToday: '오늘로 돌아가기',
   closed: '휴무',
   off: '쉬는 날',
   closedDay: '휴무일이에요',

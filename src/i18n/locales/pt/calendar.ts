@@ -14,7 +14,6 @@ export default {
     week: 'Próxima semana',
   },
   jump: 'Ir para a data',
-  backToToday: 'Voltar para hoje',
   closed: 'Fechado',
   off: 'Folga',
   closedDay: 'Você não atende neste dia',

@@ -14,7 +14,6 @@ export default {
     week: 'สัปดาห์ถัดไป',
   },
   jump: 'ไปที่วันที่',
-  backToToday: 'กลับมาวันนี้',
   closed: 'ปิด',
   off: 'หยุด',
   closedDay: 'ร้านปิดในวันดังกล่าว',

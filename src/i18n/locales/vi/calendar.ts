@@ -14,7 +14,6 @@ export default {
     week: 'Tuần sau',
   },
   jump: 'Đến ngày',
-  backToToday: 'Về hôm nay',
   closed: 'Nghỉ',
   off: 'Nghỉ',
   closedDay: 'Ngày này tiệm nghỉ',

@@ -1,0 +1,94 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useBookingActions } from '@/hooks/booking/useBookingActions';
+import { useToday } from '@/hooks/useClock';
+import { useSalon } from '@/hooks/useSalon';
+import { useServices } from '@/hooks/useServices';
+import { isTimed } from '@/rules/booking/diary';
+import { laterInSeries } from '@/rules/booking/status';
+import type { Booking } from '@/types/booking';
+import type { MessageKind } from '@/types/message';
+import type { Day } from '@/types/primitives';
+import { dayOf, daysBetween } from '@/utils/days';
+
+import { ActionWell } from '../../common/ActionWell';
+import { Button } from '../../common/Button';
+import type { BookingPartProps } from './BookingSheets';
+
+function messageKindOf(booking: Booking, today: Day): MessageKind | undefined {
+  if (booking.status === 'completed' && isTimed(booking)) return 'thanks';
+  const daysAway = daysBetween(today, dayOf(booking.start));
+  if (booking.status !== 'booked' || daysAway < 0) return undefined;
+  return daysAway <= 1 ? 'reminder' : 'confirmation';
+}
+
+function ReleaseButtons({ booking, onOpen }: BookingPartProps) {
+  const { t } = useTranslation();
+  const { markNoShow, cancel } = useBookingActions(booking.id);
+  const hasLater = useSalon((salon) => laterInSeries(salon, booking).length > 0);
+  const look = { compact: true, variant: 'tinted', className: 'flex-1' } as const;
+  return (
+    <View className="flex-row gap-2">
+      <Button
+        {...look}
+        tone="danger"
+        icon="account-off-outline"
+        label={t('booking.status.noShow')}
+        onPress={markNoShow}
+      />
+      <Button
+        {...look}
+        tone="neutral"
+        icon="close-circle-outline"
+        label={t('booking.actions.cancel')}
+        onPress={() => (hasLater ? onOpen({ name: 'cancelSeries' }) : cancel({ andLater: false }))}
+      />
+    </View>
+  );
+}
+
+export function BookingActions({ booking, client, onOpen }: BookingPartProps) {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const today = useToday();
+  const isBooked = booking.status === 'booked';
+  const phone = client?.phone;
+  return (
+    <>
+      {client && (
+        <View className="flex-row">
+          <ActionWell
+            icon="message-text-outline"
+            tone="info"
+            label={t('booking.actions.message')}
+            onPress={() => onOpen({ name: 'message', kind: messageKindOf(booking, today) })}
+          />
+          {!!phone && (
+            <ActionWell
+              icon="phone-outline"
+              tone="success"
+              label={t('booking.actions.call')}
+              onPress={() => device.call(phone)}
+            />
+          )}
+          {isBooked && (
+            <>
+              <ActionWell
+                icon="calendar-arrow-right"
+                label={t('booking.actions.move')}
+                onPress={() => onOpen({ name: 'move' })}
+              />
+              <ActionWell
+                icon="repeat"
+                label={t('booking.actions.repeat')}
+                onPress={() => onOpen({ name: 'repeat' })}
+              />
+            </>
+          )}
+        </View>
+      )}
+      {isBooked && <ReleaseButtons booking={booking} onOpen={onOpen} />}
+    </>
+  );
+}

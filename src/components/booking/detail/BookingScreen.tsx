@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRow } from '@/hooks/useSalon';
+import type { Booking } from '@/types/booking';
+
+import { IconButton } from '../../common/IconButton';
+import { MissingScreen } from '../../layout/MissingScreen';
+import { Screen } from '../../layout/Screen';
+import { BookingMoney } from '../../ledger/BookingMoney';
+import { BookingNails } from '../../nails/BookingNails';
+import { BookingPhotos } from '../../portfolio/BookingPhotos';
+import { BookingActions } from './BookingActions';
+import { type BookingSheet, BookingSheets } from './BookingSheets';
+import { BookingSummary } from './BookingSummary';
+import { MainAction } from './MainAction';
+import { NextStep } from './NextStep';
+
+interface Arrival {
+  /** She came by a card's Complete button. */
+  opensCheckout: boolean;
+  /** She came from saving the form. */
+  isNew: boolean;
+}
+
+function FoundBooking({ booking, opensCheckout, isNew }: Arrival & { booking: Booking }) {
+  const { t } = useTranslation();
+  const client = useRow('clients', booking.clientId);
+  const isBooked = booking.status === 'booked';
+  const [sheet, setSheet] = useState<BookingSheet | undefined>(
+    opensCheckout && isBooked ? { name: 'checkout' } : undefined,
+  );
+  const part = { booking, client, onOpen: setSheet };
+  const edit = () =>
+    isBooked ? router.push(`/booking/${booking.id}/edit`) : setSheet({ name: 'note' });
+
+  return (
+    <Screen
+      title={t('booking.title')}
+      icon="calendar-check-outline"
+      actions={
+        <IconButton
+          icon="pencil-outline"
+          tone="gold"
+          label={t(isBooked ? 'booking.editTitle' : 'booking.editNote')}
+          onPress={edit}
+        />
+      }
+      footer={(isBooked || client) && <MainAction {...part} />}
+    >
+      <BookingSummary booking={booking} client={client} />
+      <NextStep {...part} isNew={isNew} />
+      <BookingActions {...part} />
+      <BookingMoney booking={booking} />
+      <BookingNails booking={booking} />
+      <BookingPhotos booking={booking} />
+      {sheet && (
+        <BookingSheets
+          sheet={sheet}
+          booking={booking}
+          client={client}
+          onClose={() => setSheet(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function BookingScreen({ id, ...arrival }: Arrival & { id: string }) {
+  const booking = useRow('bookings', id);
+  return booking ? <FoundBooking key={id} booking={booking} {...arrival} /> : <MissingScreen />;
+}

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DEFAULT_DURATION_MIN, EARLIEST_OPENING } from '@/constants/limits';
+import { useFormats } from '@/hooks/useFormats';
+import { useSalon } from '@/hooks/useSalon';
+import { useToday } from '@/hooks/useClock';
+import { freeSlotsOn } from '@/rules/booking/availability';
+import type { Booking } from '@/types/booking';
+import type { Day, LocalTime } from '@/types/primitives';
+import { dayOf } from '@/utils/days';
+import { clockTimeOf, localTimeOf, minuteOf } from '@/utils/minutes';
+
+import { Icon } from '../../common/Icon';
+import { Text } from '../../common/Text';
+import { DateTimeTrigger } from '../../form/DateTimeTrigger';
+import { inputBox } from '../../form/Input';
+import { DayStrip } from './DayStrip';
+import { SlotGrid } from './SlotGrid';
+
+export interface TimeChoice {
+  start: LocalTime | undefined;
+  /** 0 until she has chosen a service. */
+  durationMin: number;
+  /** The booking being changed, which is never in its own way. */
+  booking?: Booking;
+  onChange: (start: LocalTime) => void;
+}
+
+interface OtherProps {
+  mode: 'date' | 'time';
+  value: string;
+  onChange: (value: string) => void;
+}
+
+function Other(props: OtherProps) {
+  const { t } = useTranslation();
+  const isDate = props.mode === 'date';
+  const label = t(isDate ? 'booking.form.otherDate' : 'booking.form.otherTime');
+  return (
+    <View className="flex-1">
+      <DateTimeTrigger label={label} {...props}>
+        <View className={inputBox()}>
+          <Icon name={isDate ? 'calendar-search' : 'clock-edit-outline'} color="gold" />
+          <Text size="label" className="flex-1">
+            {label}
+          </Text>
+        </View>
+      </DateTimeTrigger>
+    </View>
+  );
+}
+
+/** Slots only suggest: any day and any minute can be entered. Changing the day keeps the time. */
+export function TimePicker(props: TimeChoice & { firstDay?: Day }) {
+  const { start, booking, firstDay, onChange } = props;
+  const { t } = useTranslation();
+  const { duration } = useFormats();
+  const today = useToday();
+  const [browsedDay, setBrowsedDay] = useState(firstDay ?? today);
+  const day = start ? dayOf(start) : browsedDay;
+  const durationMin = props.durationMin || DEFAULT_DURATION_MIN;
+  const starts = useSalon((salon) => freeSlotsOn(salon, day, durationMin, booking?.id));
+  const chooseDay = (chosen: Day) =>
+    start ? onChange(localTimeOf(chosen, minuteOf(start))) : setBrowsedDay(chosen);
+
+  return (
+    <View className="gap-3">
+      <DayStrip value={day} disablesClosed onChange={chooseDay} />
+      <View className="flex-row gap-2">
+        <Other mode="date" value={day} onChange={chooseDay} />
+        <Other
+          mode="time"
+          value={clockTimeOf(start ? minuteOf(start) : (starts[0] ?? EARLIEST_OPENING))}
+          onChange={(time) => onChange(localTimeOf(day, minuteOf(time)))}
+        />
+      </View>
+      {starts.length > 0 ? (
+        <SlotGrid
+          role="radio"
+          day={day}
+          starts={starts}
+          durationMin={durationMin}
+          chosen={start}
+          onPress={onChange}
+        />
+      ) : (
+        <Text color="muted" className="py-3 text-center">
+          {t('booking.form.noSlots', { duration: duration(durationMin) })}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { lastServicesOf, listPriceOf } from '@/rules/booking/services';
+import type { Booking } from '@/types/booking';
+import { type ServiceLine, serviceLineSchema } from '@/types/preset';
+
+import { useFormats } from '../useFormats';
+import { useAppStore } from '../useStore';
+import { useZodForm } from '../useZodForm';
+
+export type BookingDraft = Partial<
+  Pick<Booking, 'clientId' | 'start' | 'services' | 'price' | 'note'>
+>;
+
+export function useBookingForm(draft: BookingDraft) {
+  const { t } = useTranslation();
+  const { editableMoney } = useFormats();
+  const store = useAppStore();
+  const usualOf = (clientId: string) => lastServicesOf(store.getState().salon, clientId);
+  // Until she chooses services herself, they follow the client.
+  const [hasOwnServices, setHasOwnServices] = useState(draft.services !== undefined);
+  const firstServices = draft.services ?? usualOf(draft.clientId ?? '');
+
+  const form = useZodForm(
+    (fields) =>
+      z.object({
+        clientId: z.string().min(1, t('booking.form.chooseClient')),
+        services: z.array(serviceLineSchema).min(1, t('booking.refusal.noServices')),
+        price: fields.money(),
+        start: z.string().min(1, t('booking.refusal.invalidTime')),
+        note: fields.text('note'),
+      }),
+    {
+      clientId: draft.clientId ?? '',
+      services: firstServices,
+      price: editableMoney(draft.price ?? listPriceOf(firstServices)),
+      start: draft.start ?? '',
+      note: draft.note ?? '',
+    },
+  );
+  const { control, setValue, formState } = form;
+  const [clientId, services, start] = useWatch({
+    control,
+    name: ['clientId', 'services', 'start'],
+  });
+  const asEdit = { shouldDirty: true, shouldValidate: formState.isSubmitted };
+
+  function setServices(lines: ServiceLine[]) {
+    setValue('services', lines, asEdit);
+    setValue('price', editableMoney(listPriceOf(lines)), asEdit);
+  }
+
+  return {
+    form,
+    values: { clientId, services, start: start || undefined },
+    chooseStart: (chosen: string) => setValue('start', chosen, asEdit),
+    chooseClient(chosenId: string) {
+      setValue('clientId', chosenId, asEdit);
+      if (!hasOwnServices && chosenId !== clientId) setServices(usualOf(chosenId));
+    },
+    chooseServices(lines: ServiceLine[]) {
+      setHasOwnServices(lines.length > 0);
+      setServices(lines);
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import { spanOf } from '@/rules/booking/diary';
+import type { BookingRefusal } from '@/rules/booking/refusal';
+import { timeOffSpan } from '@/rules/booking/timeOff';
+import { findRow } from '@/rules/salon/queries';
+import type { Span } from '@/rules/slots';
+import type { TimeOff } from '@/types/booking';
+import type { Day, LocalTime } from '@/types/primitives';
+import { dayOf } from '@/utils/days';
+import { minuteOf } from '@/utils/minutes';
+
+import { useToday } from '../useClock';
+import { useFormats } from '../useFormats';
+import { useAppStore } from '../useStore';
+
+/** The wording of when things are, and of why a time will not do. */
+export function useScheduleText() {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const store = useAppStore();
+  const thisYear = useToday().slice(0, 4);
+
+  const day = (when: Day) => formats[when.startsWith(thisYear) ? 'weekdayDate' : 'date'](when);
+  const span = ({ start, end }: Span) => formats.timeRange(start, end);
+  const timeOff = (off: TimeOff) => ({
+    name: off.label || t('timeOff.unnamed'),
+    time: off.hours ? span(timeOffSpan(off)) : t('timeOff.allDay'),
+  });
+
+  function refusal(refused: BookingRefusal): string {
+    switch (refused.code) {
+      case 'outsideHours':
+        return t('booking.refusal.outsideHours', { time: span(refused.open) });
+      case 'timeOff':
+        return t('booking.refusal.timeOff', timeOff(refused.timeOff));
+      case 'overlap': {
+        const client = findRow(store.getState().salon, 'clients', refused.booking.clientId);
+        const name = client?.name ?? t('common.deletedClient');
+        return t('booking.refusal.overlap', { name, time: span(spanOf(refused.booking)) });
+      }
+      default:
+        return t(`booking.refusal.${refused.code}`);
+    }
+  }
+
+  const moment = (when: LocalTime) => `${day(dayOf(when))} · ${formats.time(minuteOf(when))}`;
+  return { day, span, moment, timeOff, refusal };
+}
