@@ -10,6 +10,9 @@ export function BookedClient(props: ComponentProps<typeof PersonRow> & { client:
   const { client } = props;
   const hasBadges = client.isVip || client.noShowCount > 0;
   return (
-    <PersonRow {...props} badges={hasBadges && <ClientBadges client={client} isOverdue={false} />} />
+    <PersonRow
+      {...props}
+      badges={hasBadges && <ClientBadges client={client} isOverdue={false} />}
+    />
   );
 }

@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormats } from '@/hooks/useFormats';
@@ -6,6 +8,7 @@ import { serviceKeyOf } from '@/rules/booking/services';
 import { activePresets, lineOf } from '@/rules/presets/menu';
 import type { ServiceLine } from '@/types/preset';
 
+import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { OptionTile } from '../common/Tile';
 
@@ -17,9 +20,22 @@ interface ServiceTilesProps {
 }
 
 export function ServiceTiles({ value, booked = [], onChange }: ServiceTilesProps) {
+  const { t } = useTranslation();
   const { money, duration } = useFormats();
   const menu = useSalon((salon) => activePresets(salon.presets)).map(lineOf);
   const offered = new Map([...menu, ...booked, ...value].map((line) => [serviceKeyOf(line), line]));
+  if (offered.size === 0) {
+    const label = t('booking.form.noMenu');
+    return (
+      <Button
+        compact
+        variant="tinted"
+        icon="plus"
+        label={label}
+        onPress={() => router.push('/presets')}
+      />
+    );
+  }
   return (
     <View className="gap-2">
       {[...offered].map(([key, line]) => {

@@ -62,7 +62,13 @@ export function FreeStretch({ day, span, slots, durationMin, onBook }: FreeStret
           />
         )}
       </View>
-      <SlotGrid role="button" day={day} starts={starts} durationMin={durationMin} onPress={onBook} />
+      <SlotGrid
+        role="button"
+        day={day}
+        starts={starts}
+        durationMin={durationMin}
+        onPress={onBook}
+      />
       {isFilling && <GapSheet day={day} span={span} onClose={() => setIsFilling(false)} />}
     </View>
   );

@@ -2,6 +2,7 @@ import { memo } from 'react';
 
 import { useSalon } from '@/hooks/useSalon';
 import { activePresets } from '@/rules/presets/menu';
+import { toggled } from '@/utils/toggled';
 
 import { Chip, ChipRow } from '../common/Chip';
 
@@ -16,18 +17,15 @@ export const ServiceSelector = memo(function ServiceSelector(props: ServiceSelec
   const presets = useSalon((salon) => activePresets(salon.presets));
   return (
     <ChipRow>
-      {presets.map(({ id, name }) => {
-        const selected = value.includes(id);
-        return (
-          <Chip
-            key={id}
-            role="checkbox"
-            label={name}
-            selected={selected}
-            onPress={() => onChange(selected ? value.filter((each) => each !== id) : [...value, id])}
-          />
-        );
-      })}
+      {presets.map(({ id, name }) => (
+        <Chip
+          key={id}
+          role="checkbox"
+          label={name}
+          selected={value.includes(id)}
+          onPress={() => onChange(toggled(value, id))}
+        />
+      ))}
     </ChipRow>
   );
 });

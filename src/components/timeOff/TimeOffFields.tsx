@@ -3,15 +3,15 @@ import { View } from 'react-native';
 
 import { TIME_OFF_KINDS, type TimeOffForm, WEEKDAYS } from '@/hooks/booking/useTimeOffForm';
 import { useFormats } from '@/hooks/useFormats';
+import { toggled } from '@/utils/toggled';
 
 import { Chip, ChipWrap } from '../common/Chip';
-import { RowGroup, SwitchRow } from '../common/Rows';
+import { RowGroup } from '../common/Rows';
 import { Segments } from '../common/Segments';
 import { DateTimeField } from '../form/DateTimeField';
 import { Labelled } from '../form/Labelled';
+import { SwitchField } from '../form/SwitchField';
 import { TextField } from '../form/TextField';
-
-const AS_EDIT = { shouldDirty: true };
 
 export function TimeOffFields({ form, timing }: Pick<TimeOffForm, 'form' | 'timing'>) {
   const { t } = useTranslation();
@@ -19,7 +19,10 @@ export function TimeOffFields({ form, timing }: Pick<TimeOffForm, 'form' | 'timi
   const { control, setValue, formState } = form;
   const { kind, weekdays, hasEnd } = timing;
 
-  const half = (name: 'firstDay' | 'lastDay' | 'from' | 'to', label: string = t(`timeOff.${name}`)) => (
+  const half = (
+    name: 'firstDay' | 'lastDay' | 'from' | 'to',
+    label: string = t(`timeOff.${name}`),
+  ) => (
     <View className="flex-1">
       <DateTimeField
         control={control}
@@ -29,10 +32,8 @@ export function TimeOffFields({ form, timing }: Pick<TimeOffForm, 'form' | 'timi
       />
     </View>
   );
-  function toggle(weekday: number) {
-    const chosen = WEEKDAYS.filter((each) => weekdays.includes(each) !== (each === weekday));
-    setValue('timing.weekdays', chosen, AS_EDIT);
-  }
+  const toggle = (weekday: number) =>
+    setValue('timing.weekdays', toggled(weekdays, weekday).sort(), { shouldDirty: true });
 
   return (
     <>
@@ -75,11 +76,7 @@ export function TimeOffFields({ form, timing }: Pick<TimeOffForm, 'form' | 'timi
       </View>
       {kind === 'weekly' && (
         <RowGroup>
-          <SwitchRow
-            title={t('timeOff.ends')}
-            value={hasEnd}
-            onChange={(ends) => setValue('timing.hasEnd', ends, AS_EDIT)}
-          />
+          <SwitchField control={control} name="timing.hasEnd" label={t('timeOff.ends')} />
         </RowGroup>
       )}
     </>

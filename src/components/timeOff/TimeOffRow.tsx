@@ -39,7 +39,11 @@ export function TimeOffRow({ timeOff, showDays }: { timeOff: TimeOff; showDays?:
         onPress={() => setIsEditing(true)}
       />
       {isEditing && (
-        <TimeOffSheet timeOff={timeOff} day={timeOff.firstDay} onClose={() => setIsEditing(false)} />
+        <TimeOffSheet
+          timeOff={timeOff}
+          day={timeOff.firstDay}
+          onClose={() => setIsEditing(false)}
+        />
       )}
     </>
   );

@@ -5,6 +5,7 @@ import type { Salon } from '@/types/salon';
 import { dayOf } from '@/utils/days';
 
 import { addRow, updateRow } from '../salon/changes';
+import { rowsOfClient } from '../salon/clientRows';
 import { findRow } from '../salon/queries';
 import { accept, refuse, type Rule } from '../salon/rule';
 import { contains } from '../slots';
@@ -23,15 +24,22 @@ interface BookingRequest {
   note?: string;
 }
 
+const RECORD_TABLES = ['payments', 'balanceTxs', 'nailCharts', 'portfolio'] as const;
+
+/** Money, photos and nail charts are filed under the client as well as the booking. */
+const hasRecords = (salon: Salon, { id, clientId }: Booking) =>
+  RECORD_TABLES.some((table) =>
+    rowsOfClient(salon, table, clientId).some(({ bookingId }) => bookingId === id),
+  );
+
 function checkDetails(salon: Salon, request: BookingRequest, booking?: Booking) {
   const { clientId, start, note = booking?.note ?? '' } = request;
   if (clientId !== booking?.clientId) {
     if (!findRow(salon, 'clients', clientId)) return refuse({ code: 'clientMissing' });
-    // The deposit is part of the first client's balance.
-    if (booking?.deposit) return refuse({ code: 'depositHeld' });
+    if (booking && hasRecords(salon, booking)) return refuse({ code: 'clientFixed' });
   }
   const services = servicesFor(salon, request.presetIds, booking?.services);
-  const durationMin = durationOf(services, booking);
+  const durationMin = durationOf(services);
   const isOnMenu = services.length === new Set(request.presetIds).size;
   if (durationMin === 0 || !isOnMenu) return refuse({ code: 'noServices' });
 

@@ -14,7 +14,7 @@ export type BookingRefusal =
         | 'clientMissing'
         | 'noServices'
         | 'invalidDetails'
-        | 'depositHeld'
+        | 'clientFixed'
         | 'nothingFree';
     };
 

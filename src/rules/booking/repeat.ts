@@ -1,5 +1,5 @@
-import type { Booking } from '@/types/booking';
 import { DEFAULT_REVISIT_DAYS } from '@/constants/limits';
+import type { Booking } from '@/types/booking';
 import type { Client } from '@/types/client';
 import type { LocalTime } from '@/types/primitives';
 import { addDays, dayOf, daysBetween } from '@/utils/days';

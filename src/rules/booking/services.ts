@@ -1,4 +1,3 @@
-import type { Booking } from '@/types/booking';
 import type { ServiceLine } from '@/types/preset';
 import type { Tables } from '@/types/salon';
 import { sumBy } from '@/utils/sum';
@@ -30,11 +29,5 @@ export function lastServicesOf(salon: Tables<'presets' | 'bookings'>, clientId: 
 export const listPriceOf = (services: readonly ServiceLine[]): number =>
   sumBy(services, (line) => line.price);
 
-const summedMinutes = (services: readonly ServiceLine[]) =>
+export const durationOf = (services: readonly ServiceLine[]): number =>
   sumBy(services, (line) => line.durationMin);
-
-/** An undone checkout can leave a booking a length of its own, which editing its note must keep. */
-export function durationOf(services: readonly ServiceLine[], booking?: Booking): number {
-  const minutes = summedMinutes(services);
-  return booking && minutes === summedMinutes(booking.services) ? booking.durationMin : minutes;
-}

@@ -1,13 +1,14 @@
 import type { Booking, TimeOff } from '@/types/booking';
 import type { Day } from '@/types/primitives';
 import type { Tables } from '@/types/salon';
-import { addDays, dayOf, daysIn, weekdayOf } from '@/utils/days';
+import { addDays, dayOf, daysBetween, daysIn, weekdayOf } from '@/utils/days';
 import { minuteOf } from '@/utils/minutes';
 
 import { addRow, removeRow } from '../salon/changes';
 import { allRows, findRow } from '../salon/queries';
 import { accept, refuse, type Rule } from '../salon/rule';
 import { overlaps, type Span } from '../slots';
+import { byStart } from '../visits';
 import { spanOf, stillBooked } from './diary';
 
 export type TimeOffDetails = Omit<TimeOff, 'id'>;
@@ -66,3 +67,12 @@ export const removeTimeOff: Rule<{ timeOffId: string }> = (salon, { timeOffId })
   const timeOff = findRow(salon, 'timeOff', timeOffId);
   return accept('timeOffRemoved', timeOff ? [removeRow('timeOff', timeOff)] : []);
 };
+
+/** What is to come, soonest first; what is over, latest first; and the bookings in its way. */
+export function timeOffOverview(salon: Tables<'timeOff' | 'bookings'>, today: Day) {
+  const all = [...allRows(salon.timeOff)].sort((a, b) => daysBetween(b.firstDay, a.firstDay));
+  const isOver = ({ lastDay = today }: TimeOff) => lastDay < today;
+  const ahead = all.filter((timeOff) => !isOver(timeOff));
+  const clashes = new Set(ahead.flatMap((timeOff) => bookingsDuring(salon, timeOff, today)));
+  return { ahead, past: all.filter(isOver).reverse(), clashes: [...clashes].sort(byStart) };
+}

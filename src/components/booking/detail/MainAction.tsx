@@ -36,7 +36,11 @@ function Rebook({ booking, client }: { booking: Booking; client: Client }) {
           {t('booking.nextBooking', { when: text.moment(next.start) })}
         </Text>
       )}
-      <Button icon="calendar-refresh-outline" label={t('booking.actions.rebook')} onPress={rebook} />
+      <Button
+        icon="calendar-refresh-outline"
+        label={t('booking.actions.rebook')}
+        onPress={rebook}
+      />
     </>
   );
 }

@@ -11,7 +11,8 @@ import type { BookingPartProps } from './BookingSheets';
 
 /** What the client has not yet been told, given what has happened since the screen opened. */
 function newsOf(booking: Booking, onArrival: Booking, isNew: boolean) {
-  if (booking.status === 'completed') return onArrival.status === 'completed' ? undefined : 'thanks';
+  if (booking.status === 'completed')
+    return onArrival.status === 'completed' ? undefined : 'thanks';
   const hasNewTime = isNew || booking.start !== onArrival.start;
   return booking.status === 'booked' && hasNewTime ? 'confirmation' : undefined;
 }

@@ -49,7 +49,12 @@ export function BookingForm({ draft, firstDay, booking }: BookingFormProps) {
   const { errors, isDirty } = form.formState;
   const allowLeaving = useDiscardGuard(isDirty);
   const { clientId, services, start } = values;
-  const time = { start, booking, durationMin: durationOf(services, booking), onChange: chooseStart };
+  const time = {
+    start,
+    booking,
+    durationMin: durationOf(services),
+    onChange: chooseStart,
+  };
 
   const save = form.handleSubmit(
     async ({ services: lines, ...entered }) => {

@@ -55,7 +55,12 @@ export const DayTile = memo(function DayTile(props: DayTileProps) {
         {Number(day.slice(-2))}
       </Text>
       <View className="max-w-full flex-row items-center gap-0.5">
-        <Text {...ONE_LINE} size="caption" color={isWorking ? 'muted' : 'danger'} className="shrink">
+        <Text
+          {...ONE_LINE}
+          size="caption"
+          color={isWorking ? 'muted' : 'danger'}
+          className="shrink"
+        >
           {absence || shortMonth(day)}
         </Text>
         {count > 0 && <Icon name="calendar-check" size={14} color="info" />}

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DEFAULT_DURATION_MIN, EARLIEST_OPENING } from '@/constants/limits';
+import { useToday } from '@/hooks/useClock';
 import { useFormats } from '@/hooks/useFormats';
 import { useSalon } from '@/hooks/useSalon';
-import { useToday } from '@/hooks/useClock';
 import { freeSlotsOn } from '@/rules/booking/availability';
 import type { Booking } from '@/types/booking';
 import type { Day, LocalTime } from '@/types/primitives';

@@ -52,7 +52,12 @@ export function BookingBlock({ booking, hours, today }: BookingBlockProps) {
       >
         <View className={clsx('absolute inset-y-0 left-0 w-0.5', FILL[tone])} />
         <Icon name={icon} size={12} color={tone} />
-        <Text {...SMALL_TEXT} color={tone} className="shrink" numberOfLines={Math.max(1, lines - 1)}>
+        <Text
+          {...SMALL_TEXT}
+          color={tone}
+          className="shrink"
+          numberOfLines={Math.max(1, lines - 1)}
+        >
           {name}
         </Text>
       </View>

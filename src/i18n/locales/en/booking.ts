@@ -62,8 +62,9 @@ export default {
     clientMissing: 'This client has been deleted.',
     noServices: 'Choose at least one service.',
     invalidDetails: 'Check what you entered and try again.',
-    depositHeld: 'Return the deposit before changing the client.',
     nothingFree: 'None of these dates is free.',
+    clientFixed:
+      'This booking has money, photos or a nail chart, so its client can’t change. Cancel it and make a new one.',
   },
   move: {
     title: 'Move booking',

@@ -63,8 +63,9 @@ export default {
     clientMissing: 'このお客様は削除されています。',
     noServices: 'メニューを1つ以上選んでください。',
     invalidDetails: '入力内容を確認して、もう一度お試しください。',
-    depositHeld: 'お客様を変更する前に予約金を返金してください。',
     nothingFree: '予約できる日がありません。',
+    clientFixed:
+      '入金・写真・カルテのある予約はお客様を変更できません。キャンセルして新しく予約してください。',
   },
   move: {
     title: '予約の日時変更',

@@ -63,8 +63,9 @@ export default {
     clientMissing: '삭제된 고객이에요.',
     noServices: '시술을 하나 이상 선택해 주세요.',
     invalidDetails: '입력한 내용을 확인하고 다시 시도해 주세요.',
-    depositHeld: '고객을 바꾸려면 먼저 예약금을 돌려주세요.',
     nothingFree: '예약할 수 있는 날짜가 없어요.',
+    clientFixed:
+      '결제나 사진, 네일 차트가 있는 예약은 고객을 바꿀 수 없어요. 취소하고 새로 예약해 주세요.',
   },
   move: {
     title: '예약 시간 변경',

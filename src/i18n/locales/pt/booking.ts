@@ -65,8 +65,9 @@ export default {
     clientMissing: 'Esta cliente foi excluída.',
     noServices: 'Escolha pelo menos um serviço.',
     invalidDetails: 'Confira os dados e tente de novo.',
-    depositHeld: 'Devolva o sinal antes de trocar a cliente.',
     nothingFree: 'Nenhuma dessas datas está livre.',
+    clientFixed:
+      'Este agendamento já tem valores, fotos ou ficha das unhas, então a cliente não pode mudar. Cancele e crie outro.',
   },
   move: {
     title: 'Remarcar horário',

@@ -63,8 +63,9 @@ export default {
     clientMissing: 'Khách này đã bị xóa.',
     noServices: 'Hãy chọn ít nhất một dịch vụ.',
     invalidDetails: 'Hãy kiểm tra thông tin rồi thử lại.',
-    depositHeld: 'Hãy trả tiền cọc trước khi đổi khách.',
     nothingFree: 'Không có ngày nào còn trống.',
+    clientFixed:
+      'Lịch hẹn đã có tiền, ảnh hoặc sơ đồ móng nên không thể đổi khách. Hãy hủy và tạo lịch mới.',
   },
   move: {
     title: 'Dời lịch hẹn',
