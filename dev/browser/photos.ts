@@ -3,6 +3,7 @@ import type { Photos } from '@/services/photos';
 
 import { chooseFile } from './chooseFile';
 import { blobAt, putBlob } from './files';
+import { jpegOf } from './jpegOf';
 import { launchOptions } from './launchOptions';
 
 /** Launching with `?photos=denied` refuses both the camera and the library. */
@@ -27,13 +28,7 @@ export const createBrowserPhotos = (): Photos => ({
     return {
       width: bitmap.width,
       height: bitmap.height,
-      async saveJpeg(to, { width, height }, quality) {
-        const canvas = new OffscreenCanvas(width, height);
-        const pen = canvas.getContext('2d') as OffscreenCanvasRenderingContext2D;
-        pen.imageSmoothingQuality = 'high';
-        pen.drawImage(bitmap, 0, 0, width, height);
-        await putBlob(to, await canvas.convertToBlob({ type: 'image/jpeg', quality }));
-      },
+      saveJpeg: async (to, size, quality) => putBlob(to, await jpegOf(bitmap, size, quality)),
       close: () => bitmap.close(),
     };
   },

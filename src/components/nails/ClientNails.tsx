@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useNailHistory } from '@/hooks/nails/useNailHistory';
 import { useFormats } from '@/hooks/useFormats';
 import { useSalon } from '@/hooks/useSalon';
+import { chartOf } from '@/rules/nails/history';
 import { lastVisitOf } from '@/rules/visits';
 import type { Client } from '@/types/client';
 import { dayOf } from '@/utils/days';
@@ -18,9 +19,9 @@ import { TipSizesCard } from './TipSizesCard';
 export function ClientNails({ client }: { client: Client }) {
   const { t } = useTranslation();
   const { date } = useFormats();
-  const { lastSet, lastChart, recurring } = useNailHistory(client.id);
+  const { lastSet, recurring } = useNailHistory(client.id);
   const lastVisit = useSalon((salon) => lastVisitOf(salon, client.id));
-  const isUncharted = lastVisit && dayOf(lastVisit.start) > (lastChart?.date ?? '');
+  const isUncharted = useSalon((salon) => lastVisit && !chartOf(salon, lastVisit));
   return (
     <Section title={t('nails.section')}>
       {lastSet?.chart ? (
@@ -33,7 +34,7 @@ export function ClientNails({ client }: { client: Client }) {
         lastSet && <LastSetRow lastSet={lastSet} />
       )}
       <RecurringTroubleNotes troubles={recurring} />
-      {isUncharted && (
+      {lastVisit && isUncharted && (
         <RowGroup>
           <ListRow
             icon="hand-back-right-outline"

@@ -1,9 +1,9 @@
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
 import { type PhotoSize, usePhotoUri } from '@/hooks/photo/usePhotoUri';
 
-interface PhotoProps {
+interface PhotoProps extends Pick<ImageProps, 'onLoad' | 'onDisplay' | 'onError'> {
   name: string;
   size?: PhotoSize;
   fit?: 'cover' | 'contain';
@@ -12,7 +12,13 @@ interface PhotoProps {
 }
 
 /** Fills its parent. */
-export function Photo({ name, size = 'thumbnail', fit = 'cover', label = '' }: PhotoProps) {
+export function Photo({
+  name,
+  size = 'thumbnail',
+  fit = 'cover',
+  label = '',
+  ...events
+}: PhotoProps) {
   const uri = usePhotoUri(name, size);
   if (!uri) return null;
   return (
@@ -21,9 +27,12 @@ export function Photo({ name, size = 'thumbnail', fit = 'cover', label = '' }: P
       recyclingKey={name}
       contentFit={fit}
       cachePolicy="memory"
+      // Decoded at the size of its view, a full photo would blur as she zooms in.
+      allowDownscaling={size === 'thumbnail'}
       accessible={label !== ''}
       accessibilityLabel={label}
       style={StyleSheet.absoluteFill}
+      {...events}
     />
   );
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { NAILS } from '@/constants/nails';
 import { isSameSet, repeatOf } from '@/rules/nails/sets';
 import type { Nail, NailCut, NailSet, NailTrouble, Polish } from '@/types/nailChart';
+import { toggled } from '@/utils/toggled';
 
 const ALL_TEN = NAILS.map((_, position) => position);
 
@@ -35,11 +36,7 @@ export function useNailEditor(initial: NailSet) {
     targetNails: set.nails.filter((_, position) => targets.includes(position)),
     isDirty: !isSameSet(set, initial),
     selectAll: () => select([]),
-    tap(position: number) {
-      if (!isGathering) select([position]);
-      else if (selected.includes(position)) select(selected.filter((at) => at !== position));
-      else select([...selected, position]);
-    },
+    tap: (position: number) => select(isGathering ? toggled(selected, position) : [position]),
     /** Another colour is another bottle, unless she is finding the colour for a code. */
     setColor: (color: string | undefined) =>
       change((nail) => {

@@ -2,7 +2,7 @@ import type { Booking } from '@/types/booking';
 import { PHOTO_SIDES, type PhotoSide, type PortfolioItem } from '@/types/portfolio';
 import type { Day } from '@/types/primitives';
 import type { Tables } from '@/types/salon';
-import { dayOf } from '@/utils/days';
+import { dayOf, monthOf } from '@/utils/days';
 import { memoizeByReference } from '@/utils/memoize';
 
 import { rowsOfClient } from '../salon/clientRows';
@@ -26,6 +26,7 @@ export const photosOfBooking = (salon: Tables<'portfolio'>, { id, clientId, star
   );
 
 export interface SidePhoto {
+  item: PortfolioItem;
   side: PhotoSide;
   name: string;
 }
@@ -34,20 +35,53 @@ export interface SidePhoto {
 export const sidesOf = (item: PortfolioItem): SidePhoto[] =>
   PHOTO_SIDES.flatMap((side) => {
     const name = item[`${side}Uri`];
-    return name ? { side, name } : [];
+    return name ? { item, side, name } : [];
   });
 
 export const isNotForPosting = (salon: Tables<'clients'>, item: PortfolioItem): boolean =>
   !!(findRow(salon, 'clients', item.clientId) ?? item).doNotPost;
 
-/** Her latest finished sets, without those of clients who asked not to be posted. */
-export function recentWork(salon: Tables<'clients' | 'portfolio'>, count: number): PortfolioItem[] {
-  const found: PortfolioItem[] = [];
-  for (const month of [...pageKeysOf(salon.portfolio)].reverse()) {
-    for (const item of newestFirst(salon.portfolio[month] ?? [])) {
-      if (item.afterUri && !isNotForPosting(salon, item)) found.push(item);
-      if (found.length === count) return found;
-    }
+export const coverOf = ({ beforeUri, afterUri }: PortfolioItem) => afterUri ?? beforeUri;
+
+/** Takes whole months, in the order given, until they hold `count` items. */
+function monthsHolding(
+  { portfolio }: Tables<'portfolio'>,
+  months: readonly string[],
+  count: number,
+) {
+  const pages: (readonly PortfolioItem[])[] = [];
+  let held = 0;
+  for (const month of months) {
+    if (held >= count) break;
+    const page = newestFirst(portfolio[month] ?? []);
+    pages.push(page);
+    held += page.length;
   }
-  return found;
+  return pages;
+}
+
+export const latestPhotos = (salon: Tables<'portfolio'>, count: number): PortfolioItem[] =>
+  monthsHolding(salon, [...pageKeysOf(salon.portfolio)].reverse(), count)
+    .flat()
+    .slice(0, count);
+
+/** Far more items than anyone swipes through, and few enough to open at once. */
+const REEL_REACH = 100;
+
+/** The photos on either side of an item, in the grid's order. Empty when the item is gone. */
+export function reelAround(salon: Tables<'portfolio'>, id: string, clientId?: string): SidePhoto[] {
+  const item = findRow(salon, 'portfolio', id);
+  if (!item) return [];
+  if (clientId && item.clientId === clientId)
+    return photosOfClient(salon, clientId).flatMap(sidesOf);
+  const [months, own] = [pageKeysOf(salon.portfolio), monthOf(item.date)];
+  const later = months.filter((month) => month > own);
+  const earlier = months.filter((month) => month < own).reverse();
+  return [
+    ...monthsHolding(salon, later, REEL_REACH).reverse(),
+    ...monthsHolding(salon, [own], REEL_REACH),
+    ...monthsHolding(salon, earlier, REEL_REACH),
+  ]
+    .flat()
+    .flatMap(sidesOf);
 }

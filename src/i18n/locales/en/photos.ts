@@ -25,4 +25,5 @@ export default {
     client: 'The photo you just took is on the client’s page.',
   },
   view: 'View',
+  missing: 'That photo’s file is no longer on this phone.',
 };

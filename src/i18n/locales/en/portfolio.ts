@@ -1,1 +1,44 @@
-export default {};
+export default {
+  title: 'Portfolio',
+  section: 'Photos',
+  add: 'Add photos',
+  addAfter: 'Add the after photo',
+  showAll: 'All photos ({{total}})',
+  everyone: 'Everyone',
+  byClient: 'By client',
+  pair: 'Before and after',
+  sides: {
+    before: 'Before',
+    after: 'After',
+  },
+  previous: 'Previous photo',
+  next: 'Next photo',
+  empty: {
+    title: 'Show off your work',
+    client: 'No photos of {{name}} yet',
+    message: 'Keep a before and after of each set, and turn them into a picture ready to post.',
+  },
+  form: {
+    edit: 'Edit photos',
+    beforePhoto: 'Before photo',
+    afterPhoto: 'After photo',
+    replace: 'Replace photo',
+    swap: 'Swap before and after',
+    client: 'Client',
+    noClient: 'No client',
+    caption: 'Caption',
+    captionExample: 'Milky French with gold foil',
+    noPhoto: 'Add a before or an after photo first.',
+    saved: 'Saved to your portfolio',
+  },
+  delete: {
+    pair: 'Delete both photos?',
+    single: 'Delete this photo?',
+    done: 'Deleted from your portfolio',
+  },
+  doNotPost: {
+    label: 'Do not post',
+    warning: '{{name}} asked for these photos not to be posted.',
+    confirm: 'Share anyway',
+  },
+};

@@ -28,4 +28,5 @@ export default {
     client: '先ほど撮った写真をお客様のカルテに保存しました。',
   },
   view: '見る',
+  missing: 'この写真のファイルが端末にありません。',
 } satisfies TranslationWithoutPlurals<typeof english>;

@@ -28,4 +28,5 @@ export default {
     client: '방금 찍은 사진을 고객 프로필에 저장했어요.',
   },
   view: '보기',
+  missing: '이 사진 파일이 휴대폰에 없어요.',
 } satisfies TranslationWithoutPlurals<typeof english>;

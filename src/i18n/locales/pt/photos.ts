@@ -28,4 +28,5 @@ export default {
     client: 'A foto que você tirou está na ficha da cliente.',
   },
   view: 'Ver',
+  missing: 'O arquivo dessa foto não está mais neste celular.',
 } satisfies Translation<typeof english>;

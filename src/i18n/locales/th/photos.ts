@@ -28,4 +28,5 @@ export default {
     client: 'บันทึกรูปที่เพิ่งถ่ายไว้ในหน้าลูกค้าแล้ว',
   },
   view: 'ดู',
+  missing: 'ไม่พบไฟล์รูปนี้ในเครื่องแล้ว',
 } satisfies TranslationWithoutPlurals<typeof english>;

@@ -28,4 +28,5 @@ export default {
     client: 'Ảnh bạn vừa chụp đã có trong hồ sơ khách.',
   },
   view: 'Xem',
+  missing: 'Tệp ảnh này không còn trên điện thoại.',
 } satisfies TranslationWithoutPlurals<typeof english>;

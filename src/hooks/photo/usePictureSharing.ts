@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import { photoPath } from '@/rules/photoFiles';
+import { isNotForPosting } from '@/rules/portfolio/queries';
+import { findRow } from '@/rules/salon/queries';
+import type { FilePath } from '@/services/files';
+import type { PortfolioItem } from '@/types/portfolio';
+
+import { useFeedback } from '../useFeedback';
+import { useServices } from '../useServices';
+import { useAppStore } from '../useStore';
+
+interface OutgoingPicture {
+  /** Where its photos come from, when that is the portfolio. */
+  item?: PortfolioItem;
+  photoNames: readonly string[];
+  /** What the other app is shown, so never a client's name. */
+  fileName: string;
+  writeTo: (path: FilePath) => Promise<void>;
+}
+
+/** The one way out for a picture, so that none leaves against a client's wish unasked. */
+export function usePictureSharing() {
+  const { t } = useTranslation();
+  const { confirm, showError } = useFeedback();
+  const { files, sharing } = useServices();
+  const store = useAppStore();
+
+  function mayShare(item: PortfolioItem | undefined) {
+    const { salon } = store.getState();
+    if (!item || !isNotForPosting(salon, item)) return true;
+    const name = findRow(salon, 'clients', item.clientId)?.name ?? t('common.deletedClient');
+    return confirm({
+      title: t('portfolio.doNotPost.label'),
+      message: t('portfolio.doNotPost.warning', { name }),
+      confirmLabel: t('portfolio.doNotPost.confirm'),
+      isDestructive: true,
+    });
+  }
+
+  return async ({ item, photoNames, fileName, writeTo }: OutgoingPicture) => {
+    const sizes = await Promise.all(photoNames.map((name) => files.sizeOf(photoPath(name))));
+    if (sizes.includes(undefined)) return showError(t('photos.missing'));
+    if (!(await mayShare(item))) return;
+    const path: FilePath = `cache/shared/${fileName}.jpg`;
+    await writeTo(path);
+    await sharing.shareFile(path, 'image/jpeg');
+  };
+}
