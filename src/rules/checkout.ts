@@ -11,9 +11,13 @@ export interface CheckoutPrice {
   paid: number;
 }
 
+/** Rounded half up. */
+export const percentOf = (amount: number, percent: number): number =>
+  Math.round((amount * percent) / 100);
+
 function discountOf({ gross, coupon }: CheckoutQuery): number {
   if (!coupon) return 0;
-  const worth = coupon.kind === 'percent' ? Math.round((gross * coupon.value) / 100) : coupon.value;
+  const worth = coupon.kind === 'percent' ? percentOf(gross, coupon.value) : coupon.value;
   return Math.min(worth, gross);
 }
 

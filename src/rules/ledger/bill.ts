@@ -5,6 +5,7 @@ import type { Day } from '@/types/primitives';
 import type { Tables } from '@/types/salon';
 import { dayOf } from '@/utils/days';
 
+import { listPriceOf, serviceKeyOf } from '../booking/services';
 import { priceCheckout } from '../checkout';
 import { findRow } from '../salon/queries';
 import { freeCreditOf } from './balance';
@@ -66,6 +67,8 @@ export function billFor(
     depositExcess: deposit - depositUsed,
     parts: parts.filter(({ amount }) => amount > 0),
     isOverpaid: rest < 0,
+    /** The most that can be left for later, beside what is split off. */
+    deferrable: Math.max(0, rest + later),
     later,
     tip,
     /** What she takes from the client now. */
@@ -74,3 +77,15 @@ export function billFor(
 }
 
 export type Bill = ReturnType<typeof billFor>;
+
+/** A special price keeps its difference from the list as services are added or taken off. */
+export function priceAfterChange(
+  before: { services: readonly ServiceLine[]; price: number | null },
+  services: readonly ServiceLine[],
+  booking?: Pick<Booking, 'services' | 'price'>,
+): number {
+  const keysOf = (lines: readonly ServiceLine[]) => lines.map(serviceKeyOf).sort().join();
+  if (booking && keysOf(services) === keysOf(booking.services)) return booking.price;
+  const difference = before.price === null ? 0 : before.price - listPriceOf(before.services);
+  return services.length === 0 ? 0 : Math.max(0, listPriceOf(services) + difference);
+}

@@ -6,10 +6,10 @@ import { findRow } from '../salon/queries';
 import { accept, type Rule } from '../salon/rule';
 import { bonusLeftOf, bookingsHoldingDeposits } from './balance';
 import { creditEntries, feePayment, paymentEntries } from './creditEntries';
-import { debtsOf, owedBy } from './debts';
-import { type Entries, post } from './entries';
+import { owedBy } from './debts';
+import { post } from './entries';
 import { lastMethodOf } from './payments';
-import { refundEntries } from './refund';
+import { writeOffEntries } from './refund';
 
 type Books = Tables<'clients' | 'bookings' | 'payments' | 'receipts' | 'balanceTxs'>;
 
@@ -29,9 +29,7 @@ interface Closing {
 /** Leaves a client with no balance, deposit or debt, by entries dated today. */
 export const closeAccount = ((salon, { clientId, balance: fate, method }, context) => {
   const { bonus, returnable } = accountOf(salon, clientId);
-  const entries: Entries[] = debtsOf(salon, clientId).map(
-    ({ payment, amount }) => refundEntries(salon, payment, { amount }, context).entries,
-  );
+  const entries = writeOffEntries(salon, { clientId }, context);
 
   const kept = fate === 'fee' ? returnable : 0;
   if (kept > 0)

@@ -1,4 +1,5 @@
 import type { Payment, Receipt } from '@/types/ledger';
+import type { Day } from '@/types/primitives';
 import type { Tables } from '@/types/salon';
 import { sumBy } from '@/utils/sum';
 
@@ -8,7 +9,7 @@ import { accept, refuse } from '../salon/rule';
 import type { Part } from './bill';
 import { post, totalOf } from './entries';
 import { inOrderEntered } from './order';
-import { receiptsOf, refundsOf } from './payments';
+import { isStandingSale, receiptsOf, refundsOf } from './payments';
 import { hasCome, isPositiveAmount, type LedgerRule, type Once } from './refusal';
 
 type Books = Tables<'payments' | 'receipts'>;
@@ -26,43 +27,52 @@ export const owedBy = (salon: Books, clientId: string): number =>
   totalOf(settlements.get(salon.receipts, clientId));
 
 export function owedOn(salon: Books, payment: Payment): number {
-  if (payment.kind !== 'sale' || payment.voidedAt || !payment.deferred) return 0;
+  if (!isStandingSale(payment) || !payment.deferred) return 0;
   const settled = totalOf(receiptsOf(salon, payment).filter(isSettlement));
   return totalDeferred([payment, ...refundsOf(salon, payment)]) - settled;
 }
 
-/** Her payments with something still owed, oldest first. */
-export const debtsOf = (salon: Books, clientId: string) =>
-  inOrderEntered(salon.payments, deferrals.get(salon.payments, clientId))
-    .map((payment) => ({ payment, amount: owedOn(salon, payment) }))
-    .filter(({ amount }) => amount > 0);
-
-/** Everyone who owes her, the oldest debt first. */
-export const debtorsIn = (salon: Books) =>
-  deferrals
-    .keys(salon.payments)
-    .flatMap((clientId) => {
-      const amount = owedBy(salon, clientId);
-      const since = amount > 0 && debtsOf(salon, clientId)[0]?.payment.date;
-      return since ? [{ clientId, amount, since }] : [];
-    })
-    .sort((a, b) => (a.since === b.since ? b.amount - a.amount : a.since < b.since ? -1 : 1));
-
-interface Settlement extends Once, Part {
+/** What a client owes on one payment or, without one, in all. */
+export interface Debt {
   clientId: string;
-  /** Without one, the money goes to her oldest debts first. */
   paymentId?: string;
 }
 
-export const settleDebt: LedgerRule<Settlement, Receipt[]> = (salon, input, context) => {
-  const { id = context.newId(), clientId, paymentId, method, date = context.today } = input;
+export interface DebtSummary {
+  clientId: string;
+  amount: number;
+  since: Day;
+}
+
+/** The payments with something still owed, oldest first. */
+export const debtsOf = (salon: Books, { clientId, paymentId }: Debt) =>
+  inOrderEntered(salon.payments, deferrals.get(salon.payments, clientId))
+    .filter(({ id }) => !paymentId || id === paymentId)
+    .map((payment) => ({ payment, amount: owedOn(salon, payment) }))
+    .filter(({ amount }) => amount > 0);
+
+export function summaryOfDebt(salon: Books, debt: Debt): DebtSummary | undefined {
+  const debts = debtsOf(salon, debt);
+  const [oldest] = debts;
+  return oldest && { clientId: debt.clientId, amount: totalOf(debts), since: oldest.payment.date };
+}
+
+/** Everyone who owes her, the oldest debt first. */
+export const debtorsIn = (salon: Books): DebtSummary[] =>
+  deferrals
+    .keys(salon.payments)
+    .filter((clientId) => owedBy(salon, clientId) > 0)
+    .flatMap((clientId) => summaryOfDebt(salon, { clientId }) ?? [])
+    .sort((a, b) => (a.since === b.since ? b.amount - a.amount : a.since < b.since ? -1 : 1));
+
+/** The money goes to the oldest debts first. */
+export const settleDebt: LedgerRule<Debt & Once & Part, Receipt[]> = (salon, input, context) => {
+  const { id = context.newId(), clientId, method, date = context.today } = input;
   if (rowsOfClient(salon, 'receipts', clientId).some((receipt) => receipt.id === id))
     return refuse({ code: 'alreadyDone' });
   if (!isPositiveAmount(input.amount)) return refuse({ code: 'badAmount' });
   if (!hasCome(date, context.today)) return refuse({ code: 'badDay' });
-  const debts = debtsOf(salon, clientId).filter(
-    ({ payment }) => !paymentId || payment.id === paymentId,
-  );
+  const debts = debtsOf(salon, input);
   if (input.amount > totalOf(debts)) return refuse({ code: 'tooMuch', limit: totalOf(debts) });
 
   const receipts: Receipt[] = [];

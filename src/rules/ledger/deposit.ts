@@ -1,13 +1,39 @@
 import type { Booking } from '@/types/booking';
 import type { BalanceTx, PaymentMethod } from '@/types/ledger';
+import type { Tables } from '@/types/salon';
 
 import { type Change, updateRow } from '../salon/changes';
 import { findRow } from '../salon/queries';
 import { accept, refuse } from '../salon/rule';
+import { balanceHistoryOf, receiptOfEntry } from './balance';
 import { creditEntries, feePayment, paymentEntries } from './creditEntries';
 import { type Entries, post } from './entries';
+import { lastMethodOf } from './payments';
 import type { LedgerRule } from './refusal';
 import { addCredit, type Credit } from './topUp';
+
+/** The booking behind a payment or an entry, unless it has since been given to another client. */
+export function bookingOf(
+  salon: Tables<'bookings'>,
+  row: { bookingId?: string; clientId?: string },
+) {
+  const booking = findRow(salon, 'bookings', row.bookingId);
+  return booking?.clientId === row.clientId ? booking : undefined;
+}
+
+/** A booking's deposits and what became of them, other than being paid with. Oldest first. */
+export const depositHistoryOf = (salon: Tables<'balanceTxs'>, { id, clientId }: Booking) =>
+  balanceHistoryOf(salon, clientId)
+    .filter(({ bookingId, paymentId }) => bookingId === id && !paymentId)
+    .reverse();
+
+export function depositMethodOf(
+  salon: Tables<'balanceTxs' | 'receipts' | 'payments'>,
+  booking: Booking,
+): PaymentMethod {
+  const latest = depositHistoryOf(salon, booking).findLast(({ kind }) => kind === 'deposit');
+  return (latest && receiptOfEntry(salon, latest)?.method) ?? lastMethodOf(salon, booking.clientId);
+}
 
 /** Holds more, or less, for a booking. A completed one holds nothing: the money is plain credit. */
 export const hold = (booking: Booking | undefined, amount: number): Change[] =>
@@ -31,28 +57,37 @@ export const takeDeposit: LedgerRule<{ bookingId: string } & Omit<Credit, 'bonus
 
 export type DepositFate = 'return' | 'credit' | 'fee';
 
+/** A fee is for a visit that will not happen. */
+export const fatesOpenTo = ({ status }: Booking): DepositFate[] =>
+  status === 'booked' ? ['return', 'credit'] : ['return', 'credit', 'fee'];
+
 interface Release {
   bookingId: string;
   fate: DepositFate;
-  /** How a returned deposit is handed back. */
+  /** How a returned deposit is handed back: as it was paid, unless she says otherwise. */
   method?: PaymentMethod;
 }
 
 /** Gives the entry in the balance's history that records the decision. */
-export const releaseDeposit: LedgerRule<Release, BalanceTx | undefined> = (
+export const releaseDeposit: LedgerRule<Release, BalanceTx> = (
   salon,
-  { bookingId, fate, method = 'cash' },
+  { bookingId, fate, method },
   context,
 ) => {
   const booking = findRow(salon, 'bookings', bookingId);
   if (!booking) return refuse({ code: 'missing' });
   const { clientId, deposit: amount } = booking;
   if (!amount) return refuse({ code: 'alreadyDone' });
-  if (fate === 'fee' && booking.status === 'booked') return refuse({ code: 'stillBooked' });
+  if (!fatesOpenTo(booking).includes(fate)) return refuse({ code: 'stillBooked' });
 
   const source = { id: context.newId(), clientId, bookingId, date: context.today };
   const fates: Record<DepositFate, () => Entries> = {
-    return: () => creditEntries({ ...source, kind: 'return', amount: -amount }, method, context),
+    return: () =>
+      creditEntries(
+        { ...source, kind: 'return', amount: -amount },
+        method ?? depositMethodOf(salon, booking),
+        context,
+      ),
     credit: () => ({ balanceTxs: [{ ...source, kind: 'release', amount: 0 }] }),
     fee: () =>
       paymentEntries(
@@ -62,5 +97,5 @@ export const releaseDeposit: LedgerRule<Release, BalanceTx | undefined> = (
   };
   const entries = fates[fate]();
   const changes = [...post(salon, entries), ...hold(booking, -amount)];
-  return accept('depositReleased', changes, entries.balanceTxs?.[0]);
+  return accept('depositReleased', changes, entries.balanceTxs?.[0] as BalanceTx);
 };

@@ -1,11 +1,13 @@
 import type { Booking } from '@/types/booking';
 import type { Payment, PaymentMethod, Receipt } from '@/types/ledger';
+import type { Day } from '@/types/primitives';
 import type { Tables } from '@/types/salon';
 import { memoizeByReference } from '@/utils/memoize';
 import { sumBy } from '@/utils/sum';
 
 import { rowsOfClient } from '../salon/clientRows';
 import { groupRowsBy } from '../salon/grouping';
+import { rowsBetween } from '../salon/queries';
 import { inOrderEntered } from './order';
 
 const walkInReceipts = groupRowsBy((row: Receipt) => (row.clientId ? undefined : row.paymentId));
@@ -44,8 +46,18 @@ export const paymentsOfBooking = (salon: Tables<'payments'>, { id, clientId }: B
     rowsOfClient(salon, 'payments', clientId).filter(({ bookingId }) => bookingId === id),
   );
 
-export function lastMethodOf(salon: Tables<'payments'>, clientId?: string): PaymentMethod {
-  const payments = clientId ? rowsOfClient(salon, 'payments', clientId) : [];
-  const sales = payments.filter(({ kind, voidedAt }) => kind === 'sale' && !voidedAt);
-  return inOrderEntered(salon.payments, sales).at(-1)?.method ?? 'cash';
-}
+/** Newest first, voided ones included. */
+export const paymentHistoryOf = (salon: Tables<'payments'>, clientId: string): Payment[] =>
+  inOrderEntered(salon.payments, rowsOfClient(salon, 'payments', clientId)).reverse();
+
+/** Newest first, voided ones included. */
+export const quickSalesOn = (salon: Tables<'payments'>, day: Day): Payment[] =>
+  rowsBetween(salon, 'payments', { from: day, to: day })
+    .filter(({ kind, bookingId }) => kind === 'sale' && !bookingId)
+    .reverse();
+
+export const isStandingSale = ({ kind, voidedAt }: Payment): boolean =>
+  kind === 'sale' && !voidedAt;
+
+export const lastMethodOf = (salon: Tables<'payments'>, clientId?: string): PaymentMethod =>
+  (clientId && paymentHistoryOf(salon, clientId).find(isStandingSale)?.method) || 'cash';

@@ -10,7 +10,7 @@ import type { Part } from './bill';
 import { owedOn } from './debts';
 import { post, unpost } from './entries';
 import { largestOf } from './order';
-import { receiptsOf, refundsOf } from './payments';
+import { isStandingSale, receiptsOf, refundsOf } from './payments';
 import {
   hasCome,
   isPositiveAmount,
@@ -26,7 +26,7 @@ export const addTip: LedgerRule<{ paymentId: string } & Once & Part, Receipt> = 
 ) => {
   const { id = context.newId(), paymentId, method, amount, date = context.today } = input;
   const payment = findRow(salon, 'payments', paymentId);
-  if (payment?.kind !== 'sale' || payment.voidedAt) return refuse({ code: 'missing' });
+  if (!payment || !isStandingSale(payment)) return refuse({ code: 'missing' });
   if (receiptsOf(salon, payment).some((row) => row.id === id))
     return refuse({ code: 'alreadyDone' });
   if (!isPositiveAmount(amount)) return refuse({ code: 'badAmount' });

@@ -5,8 +5,8 @@ import { sumBy } from '@/utils/sum';
 import { findRow } from '../salon/queries';
 import { accept, refuse, type RuleContext } from '../salon/rule';
 import { paymentEntries } from './creditEntries';
-import { owedOn } from './debts';
-import { post } from './entries';
+import { type Debt, debtsOf, owedOn } from './debts';
+import { type Entries, post } from './entries';
 import { negated, shareIncome } from './lines';
 import { incomeOf, refundsOf } from './payments';
 import { isPositiveAmount, type LedgerRule, type Once } from './refusal';
@@ -32,12 +32,7 @@ export function planRefund(salon: Books, payment: Payment, amount: number) {
   return { debtCancelled, paidBack: amount - debtCancelled - toBalance, toBalance };
 }
 
-export function refundEntries(
-  salon: Books,
-  sale: Payment,
-  terms: RefundTerms,
-  context: RuleContext,
-) {
+function refundEntries(salon: Books, sale: Payment, terms: RefundTerms, context: RuleContext) {
   const { id = context.newId(), amount, method = sale.method } = terms;
   const { clientId, bookingId } = sale;
   const { today: date } = context;
@@ -68,7 +63,6 @@ export function refundEntries(
   return { payment, entries: { ...paymentEntries(payment, context), receipts } };
 }
 
-/** Refunding exactly what is owed on a payment writes that debt off. */
 export const refund: LedgerRule<{ paymentId: string } & RefundTerms, Payment> = (
   salon,
   terms,
@@ -84,4 +78,16 @@ export const refund: LedgerRule<{ paymentId: string } & RefundTerms, Payment> = 
 
   const { payment, entries } = refundEntries(salon, sale, terms, context);
   return accept('refunded', post(salon, entries), payment);
+};
+
+export const writeOffEntries = (salon: Books, debt: Debt, context: RuleContext): Entries[] =>
+  debtsOf(salon, debt).map(
+    ({ payment, amount }) => refundEntries(salon, payment, { amount }, context).entries,
+  );
+
+/** A refund of exactly what is owed, so no money changes hands. */
+export const writeOff: LedgerRule<Debt> = (salon, debt, context) => {
+  const entries = writeOffEntries(salon, debt, context);
+  if (entries.length === 0) return refuse({ code: 'alreadyDone' });
+  return accept('debtWrittenOff', post(salon, ...entries));
 };

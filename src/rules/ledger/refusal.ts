@@ -13,6 +13,8 @@ export type LedgerRefusal =
         | 'alreadyDone'
         | 'badAmount'
         | 'badDay'
+        | 'badCode'
+        | 'badExpiry'
         | 'notBooked'
         | 'stillBooked'
         | 'nothingSold'

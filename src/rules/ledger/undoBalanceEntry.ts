@@ -5,7 +5,7 @@ import type { Change } from '../salon/changes';
 import { findRow } from '../salon/queries';
 import { accept, refuse } from '../salon/rule';
 import { creditLeftOf, receiptOfEntry } from './balance';
-import { hold } from './deposit';
+import { bookingOf, hold } from './deposit';
 import { unpost } from './entries';
 import type { LedgerRefusal, LedgerRule } from './refusal';
 import { hasReturns } from './topUp';
@@ -14,7 +14,7 @@ import { undoCheckout } from './undoCheckout';
 /** What undoing an entry does to its booking's hold, or why it cannot be undone. */
 function effectOnHold(salon: Salon, entry: BalanceTx): Change[] | LedgerRefusal {
   const { kind, amount, returnOf } = entry;
-  const booking = findRow(salon, 'bookings', entry.bookingId);
+  const booking = bookingOf(salon, entry);
   if (kind === 'return') return returnOf ? [] : hold(booking, -amount);
   if (kind === 'deposit')
     return (booking?.deposit ?? 0) < amount ? { code: 'depositReleased' } : hold(booking, -amount);

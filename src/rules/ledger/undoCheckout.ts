@@ -8,7 +8,7 @@ import { rowsOfClient } from '../salon/clientRows';
 import { findRow } from '../salon/queries';
 import { accept, refuse } from '../salon/rule';
 import { creditLeftOf, freeCreditOf } from './balance';
-import { hold } from './deposit';
+import { bookingOf, hold } from './deposit';
 import { unpost } from './entries';
 import { receiptsOf, refundsOf } from './payments';
 import type { LedgerRefusal, LedgerRule } from './refusal';
@@ -43,7 +43,7 @@ function voidPayment(salon: Salon, payment: Payment, now: LocalTime): Change[] {
 
 function restoreBooking(salon: Salon, payment: Payment): Change[] {
   const { kind, asBooked, balanceUsed, depositHeld = 0 } = payment;
-  const booking = findRow(salon, 'bookings', payment.bookingId);
+  const booking = bookingOf(salon, payment);
   if (!booking || kind === 'refund') return [];
   if (kind === 'fee') return hold(booking, depositHeld);
 

@@ -4,20 +4,17 @@ import type { Day } from '@/types/primitives';
 import type { Tables } from '@/types/salon';
 import { isRealDay } from '@/utils/days';
 
-import { isPositiveAmount, type Once } from '../ledger/refusal';
+import { isPositiveAmount, type LedgerRule, type Once } from '../ledger/refusal';
 import { addRow, removeRow } from '../salon/changes';
 import { rowsOfClient } from '../salon/clientRows';
 import { groupRowsBy } from '../salon/grouping';
-import { findRow } from '../salon/queries';
-import { accept, refuse, type Rule } from '../salon/rule';
+import { allRows, findRow } from '../salon/queries';
+import { accept, refuse } from '../salon/rule';
 
 export const MAX_PERCENT = 100;
 
-export type CouponStatus = 'active' | 'used' | 'expired';
-
-export interface CouponRefusal {
-  code: 'alreadyDone' | 'clientDeleted' | 'badAmount' | 'badCode' | 'badExpiry' | 'couponUnusable';
-}
+export const COUPON_STATUSES = ['active', 'used', 'expired'] as const;
+export type CouponStatus = (typeof COUPON_STATUSES)[number];
 
 const ANYONE = 'anyone';
 const openToAnyone = groupRowsBy((row: Coupon) =>
@@ -32,14 +29,20 @@ export const isUsableBy = (coupon: Coupon, clientId: string | undefined, day: Da
 
 const lastEventOf = ({ usedAt, createdAt, id }: Coupon) => (usedAt ?? createdAt) + id;
 
-export const latestCouponsFirst = (coupons: readonly Coupon[]): Coupon[] =>
+const latestFirst = (coupons: readonly Coupon[]): Coupon[] =>
   [...coupons].sort((a, b) => (lastEventOf(a) < lastEventOf(b) ? 1 : -1));
+
+export const couponsOf = (salon: Tables<'coupons'>, clientId: string): Coupon[] =>
+  latestFirst(rowsOfClient(salon, 'coupons', clientId));
+
+export const couponsThatAre = (salon: Tables<'coupons'>, status: CouponStatus, today: Day) =>
+  latestFirst(allRows(salon.coupons).filter((row) => couponStatusOn(row, today) === status));
 
 /** Her own coupons, then those that suit anyone. */
 export function usableCoupons(salon: Tables<'coupons'>, clientId: string | undefined, day: Day) {
   const own = clientId ? rowsOfClient(salon, 'coupons', clientId) : [];
   return [own, openToAnyone.get(salon.coupons, ANYONE)].flatMap((coupons) =>
-    latestCouponsFirst(coupons.filter((coupon) => isUsableBy(coupon, clientId, day))),
+    latestFirst(coupons.filter((coupon) => isUsableBy(coupon, clientId, day))),
   );
 }
 
@@ -47,7 +50,7 @@ type NewCoupon = Once &
   Pick<Coupon, 'clientId' | 'kind' | 'value' | 'expiresAt'> & { code?: string };
 
 /** A coupon that she gives no code takes one from its id. */
-export const createCoupon: Rule<NewCoupon, Coupon, CouponRefusal> = (salon, input, context) => {
+export const createCoupon: LedgerRule<NewCoupon, Coupon> = (salon, input, context) => {
   const { id = context.newId(), clientId, kind, value, expiresAt } = input;
   const code = input.code?.trim() || id.replace(/[\W_]/g, '').slice(-6).toUpperCase();
   if (findRow(salon, 'coupons', id)) return refuse({ code: 'alreadyDone' });
@@ -63,10 +66,7 @@ export const createCoupon: Rule<NewCoupon, Coupon, CouponRefusal> = (salon, inpu
 };
 
 /** A used coupon is part of its payment, and stays. */
-export const deleteCoupon: Rule<{ couponId: string }, undefined, CouponRefusal> = (
-  salon,
-  input,
-) => {
+export const deleteCoupon: LedgerRule<{ couponId: string }> = (salon, input) => {
   const coupon = findRow(salon, 'coupons', input.couponId);
   if (!coupon) return refuse({ code: 'alreadyDone' });
   if (coupon.usedAt) return refuse({ code: 'couponUnusable' });

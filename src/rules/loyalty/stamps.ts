@@ -106,9 +106,12 @@ export function withdrawStamp(salon: Salon, { id, clientId, stamp }: Payment) {
   );
 }
 
+export const isStampTarget = (target: number): boolean =>
+  Number.isInteger(target) && target >= 1 && target <= MAX_STAMP_TARGET;
+
 /** Cards keep their stamps, and rewards already issued keep their value. */
 export const changeStampRule: LedgerRule<StampRule> = (_salon, { target, couponValue }) => {
-  const isTarget = Number.isInteger(target) && target >= 1 && target <= MAX_STAMP_TARGET;
-  if (!isTarget || !isPositiveAmount(couponValue)) return refuse({ code: 'badAmount' });
+  if (!isStampTarget(target) || !isPositiveAmount(couponValue))
+    return refuse({ code: 'badAmount' });
   return accept('stampRuleChanged', [updateSettings({ stampRule: { target, couponValue } })]);
 };
