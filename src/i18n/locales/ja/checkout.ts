@@ -1,4 +1,37 @@
 import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/checkout';
 
-export default {} satisfies TranslationWithoutPlurals<typeof english>;
+export default {
+  title: 'お会計 · {{name}}',
+  change: 'メニュー・料金を変更',
+  services: 'メニュー',
+  price: '施術料金',
+  product: '商品',
+  addProduct: '商品を追加',
+  removeProduct: '商品を外す',
+  couponLost: 'クーポンが料金を上回るため、{{amount}}分は無効になります。',
+  depositExcess: '予約金の残り{{amount}}はプリペイド残高になります。',
+  useBalance: 'プリペイド残高を使う',
+  available: '利用可能 {{amount}}',
+  deduct: '残高から使う金額',
+  extras: 'チップ・併用払い・後払い',
+  walkInExtras: 'チップ・併用払い・日付',
+  split: {
+    cash: '一部を現金で',
+    card: '一部をカードで',
+    transfer: '一部を振込で',
+  },
+  splitDay: '{{method}}の受取日',
+  later: '後払い',
+  laterHint: '精算するまで未収金として表示されます。',
+  allOfIt: '全額',
+  overpaid: '内訳の合計が{{amount}}を超えています。',
+  dueNow: '今回のお支払い',
+  pay: '会計する',
+  finish: '会計を完了',
+  done: '{{amount}}のお会計を保存しました',
+  doneWithReward: '{{amount}}のお会計を保存しました。特典クーポンを発行しました！',
+  chooseClient: 'お客様を選ぶとスタンプが付きます',
+  removeClient: 'お客様の指定を外す',
+  earlierToday: '本日のクイック会計',
+} satisfies TranslationWithoutPlurals<typeof english>;

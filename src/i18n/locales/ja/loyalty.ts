@@ -1,4 +1,61 @@
 import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/loyalty';
 
-export default {} satisfies TranslationWithoutPlurals<typeof english>;
+export default {
+  coupon: 'クーポン',
+  coupons: 'クーポン',
+  reward: 'スタンプ特典',
+  off: '{{amount}}引き',
+  usedOn: '{{date}}に使用',
+  until: '{{date}}まで',
+  noExpiry: '期限なし',
+  anyone: 'どなたでも',
+  anyoneHint: 'どなたでも使えますが、合計1回限りです。',
+  oneClient: 'お客様を指定',
+  owner: '対象',
+  statuses: {
+    active: '有効',
+    used: '使用済み',
+    expired: '期限切れ',
+  },
+  none: {
+    active: '有効なクーポンはありません',
+    used: '使用済みのクーポンはありません',
+    expired: '期限切れのクーポンはありません',
+  },
+  noneHint: 'お誕生日や初回のクーポンを作りましょう。お会計時に選べます。',
+  newCoupon: '新しいクーポン',
+  give: 'クーポンを発行',
+  past: '使用済み・期限切れ（{{total}}）',
+  create: 'クーポンを作成',
+  created: 'クーポンを作成しました',
+  kind: '割引の種類',
+  kinds: {
+    percent: '割合 (%)',
+    fixed: '定額',
+  },
+  percentOff: '割引率 (%)',
+  amountOff: '割引額',
+  code: 'クーポン名・コード',
+  codeHint: '空欄の場合は自動で作成されます。',
+  expires: '有効期限を設定',
+  lastDay: '有効期限',
+  delete: 'クーポン{{code}}を削除',
+  deleteTitle: 'このクーポンを削除しますか？',
+  deleted: 'クーポンを削除しました',
+  stamps: {
+    title: 'スタンプカード',
+    earns: '今回のお会計でスタンプが1個付きます。貯まると{{amount}}引き。',
+    fills: '今回でカードがいっぱいになり、{{amount}}引きクーポンを発行します。',
+    toGo: 'あと{{total}}個で{{amount}}引き',
+    rewards_other: 'これまでの特典 {{count}}回',
+    earned: 'スタンプ付与',
+    filled: '特典クーポン発行',
+    how: '登録済みのお客様はお会計ごとにスタンプが1個貯まります。いっぱいになると期限なしのクーポンを発行し、新しいカードが始まります。',
+    target: '特典までのスタンプ数',
+    value: '特典クーポンの金額',
+    valueHint: '発行済みクーポンの金額は変わりません。',
+    lowered:
+      'すでに{{target}}個以上お持ちのお客様には、次回のお会計でクーポンを1枚発行し、0個から再開します。',
+  },
+} satisfies TranslationWithoutPlurals<typeof english>;

@@ -1,4 +1,37 @@
 import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/checkout';
 
-export default {} satisfies TranslationWithoutPlurals<typeof english>;
+export default {
+  title: '결제 · {{name}}',
+  change: '시술·금액 변경',
+  services: '시술',
+  price: '시술 금액',
+  product: '제품',
+  addProduct: '제품 추가',
+  removeProduct: '제품 빼기',
+  couponLost: '쿠폰 금액이 결제 금액보다 커서 남는 {{amount}}은 사라져요.',
+  depositExcess: '남는 예약금 {{amount}}은 선불 잔액으로 남아요.',
+  useBalance: '선불권 사용',
+  available: '{{amount}} 사용 가능',
+  deduct: '차감할 금액',
+  extras: '팁·분할 결제·외상',
+  walkInExtras: '팁·분할 결제·날짜',
+  split: {
+    cash: '일부 현금',
+    card: '일부 카드',
+    transfer: '일부 계좌이체',
+  },
+  splitDay: '{{method}} 받은 날',
+  later: '외상',
+  laterHint: '받을 때까지 미수금으로 표시돼요.',
+  allOfIt: '전액',
+  overpaid: '나눈 금액의 합이 {{amount}}보다 많아요.',
+  dueNow: '지금 받을 금액',
+  pay: '결제하기',
+  finish: '결제 마치기',
+  done: '{{amount}} 결제를 저장했어요',
+  doneWithReward: '{{amount}} 결제를 저장했어요. 스탬프 쿠폰이 발급됐어요!',
+  chooseClient: '고객을 선택하면 스탬프가 적립돼요',
+  removeClient: '비회원으로 결제',
+  earlierToday: '오늘 바로 결제 내역',
+} satisfies TranslationWithoutPlurals<typeof english>;

@@ -1,4 +1,61 @@
 import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/loyalty';
 
-export default {} satisfies TranslationWithoutPlurals<typeof english>;
+export default {
+  coupon: '쿠폰',
+  coupons: '쿠폰',
+  reward: '스탬프 쿠폰',
+  off: '{{amount}} 할인',
+  usedOn: '{{date}} 사용',
+  until: '{{date}}까지',
+  noExpiry: '기한 없음',
+  anyone: '누구나',
+  anyoneHint: '누구든 쓸 수 있지만 딱 한 번만 사용돼요.',
+  oneClient: '특정 고객',
+  owner: '대상',
+  statuses: {
+    active: '사용 가능',
+    used: '사용 완료',
+    expired: '기간 만료',
+  },
+  none: {
+    active: '사용 가능한 쿠폰이 없어요',
+    used: '아직 사용된 쿠폰이 없어요',
+    expired: '만료된 쿠폰이 없어요',
+  },
+  noneHint: '생일이나 첫 방문 쿠폰을 만들어 보세요. 결제할 때 고를 수 있어요.',
+  newCoupon: '새 쿠폰',
+  give: '쿠폰 주기',
+  past: '사용·만료된 쿠폰 ({{total}})',
+  create: '쿠폰 만들기',
+  created: '쿠폰을 만들었어요',
+  kind: '할인 방식',
+  kinds: {
+    percent: '정률 (%)',
+    fixed: '정액',
+  },
+  percentOff: '할인율 (%)',
+  amountOff: '할인 금액',
+  code: '쿠폰 이름·코드',
+  codeHint: '비워 두면 자동으로 만들어져요.',
+  expires: '유효 기간 설정',
+  lastDay: '사용 기한',
+  delete: '쿠폰 {{code}} 삭제',
+  deleteTitle: '이 쿠폰을 삭제할까요?',
+  deleted: '쿠폰을 삭제했어요',
+  stamps: {
+    title: '스탬프 카드',
+    earns: '이번 결제로 스탬프 1개가 적립돼요. 다 모으면 {{amount}} 할인!',
+    fills: '이번 결제로 카드가 다 차서 {{amount}} 할인 쿠폰이 발급돼요.',
+    toGo: '{{total}}개 더 모으면 {{amount}} 할인',
+    rewards_other: '지금까지 쿠폰 {{count}}장',
+    earned: '스탬프 적립',
+    filled: '스탬프 쿠폰 발급',
+    how: '등록된 고객이 결제할 때마다 스탬프가 1개 쌓여요. 다 모으면 기한 없는 쿠폰이 발급되고 새 카드가 시작돼요.',
+    target: '카드 한 장의 스탬프 수',
+    value: '쿠폰 금액',
+    valueHint: '이미 발급된 쿠폰의 금액은 그대로예요.',
+    lowered:
+      '스탬프가 이미 {{target}}개 이상인 고객은 다음 결제 때 쿠폰 1장을 받고 0개부터 다시 시작해요.',
+  },
+} satisfies TranslationWithoutPlurals<typeof english>;

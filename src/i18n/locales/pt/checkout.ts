@@ -1,4 +1,37 @@
 import type { Translation } from '../../translation';
 import type english from '../en/checkout';
 
-export default {} satisfies Translation<typeof english>;
+export default {
+  title: 'Fechar conta · {{name}}',
+  change: 'Alterar serviços ou preço',
+  services: 'Serviços',
+  price: 'Preço dos serviços',
+  product: 'Produto',
+  addProduct: 'Adicionar produto',
+  removeProduct: 'Remover produto',
+  couponLost: 'O cupom vale mais que o preço, então {{amount}} se perdem.',
+  depositExcess: 'Sobram {{amount}} do sinal, que ficam no saldo dela.',
+  useBalance: 'Usar saldo pré-pago',
+  available: 'Disponível: {{amount}}',
+  deduct: 'Valor a descontar',
+  extras: 'Gorjeta, dividir ou pagar depois',
+  walkInExtras: 'Gorjeta, dividir ou outra data',
+  split: {
+    cash: 'Parte em dinheiro',
+    card: 'Parte no cartão',
+    transfer: 'Parte transferida',
+  },
+  splitDay: 'Data ({{method}})',
+  later: 'Pagar depois',
+  laterHint: 'Fica como valor em aberto até ela pagar.',
+  allOfIt: 'Tudo',
+  overpaid: 'As partes somam mais que {{amount}}.',
+  dueNow: 'A pagar agora',
+  pay: 'Receber pagamento',
+  finish: 'Fechar a conta',
+  done: 'Venda de {{amount}} salva',
+  doneWithReward: 'Venda de {{amount}} salva. Ela ganhou um cupom!',
+  chooseClient: 'Escolha uma cliente para dar um selo',
+  removeClient: 'Vender sem cadastro',
+  earlierToday: 'Vendas rápidas de hoje',
+} satisfies Translation<typeof english>;

@@ -1,4 +1,62 @@
 import type { Translation } from '../../translation';
 import type english from '../en/loyalty';
 
-export default {} satisfies Translation<typeof english>;
+export default {
+  coupon: 'Cupom',
+  coupons: 'Cupons',
+  reward: 'Prêmio de fidelidade',
+  off: '{{amount}} de desconto',
+  usedOn: 'Usado em {{date}}',
+  until: 'Até {{date}}',
+  noExpiry: 'Sem validade',
+  anyone: 'Qualquer pessoa',
+  anyoneHint: 'Qualquer cliente pode usar, uma única vez no total.',
+  oneClient: 'Uma cliente',
+  owner: 'Para quem',
+  statuses: {
+    active: 'Ativo',
+    used: 'Usado',
+    expired: 'Vencido',
+  },
+  none: {
+    active: 'Nenhum cupom ativo',
+    used: 'Nenhum cupom usado ainda',
+    expired: 'Nenhum cupom vencido',
+  },
+  noneHint: 'Crie um para aniversário ou primeira visita. Ele aparece na hora de pagar.',
+  newCoupon: 'Novo cupom',
+  give: 'Dar um cupom',
+  past: 'Usados e vencidos ({{total}})',
+  create: 'Criar cupom',
+  created: 'Cupom criado',
+  kind: 'Tipo de desconto',
+  kinds: {
+    percent: 'Porcentagem',
+    fixed: 'Valor fixo',
+  },
+  percentOff: 'Desconto (%)',
+  amountOff: 'Valor do desconto',
+  code: 'Nome ou código',
+  codeHint: 'Deixe em branco para gerar um código.',
+  expires: 'Tem validade',
+  lastDay: 'Último dia de uso',
+  delete: 'Excluir cupom {{code}}',
+  deleteTitle: 'Excluir este cupom?',
+  deleted: 'Cupom excluído',
+  stamps: {
+    title: 'Cartão fidelidade',
+    earns: 'Este pagamento vale um selo rumo a {{amount}} de desconto.',
+    fills: 'Isto completa o cartão: ela ganha um cupom de {{amount}}.',
+    toGo: 'Mais {{total}} para {{amount}} de desconto',
+    rewards_one: '{{count}} prêmio até agora',
+    rewards_other: '{{count}} prêmios até agora',
+    earned: 'Ganhou um selo',
+    filled: 'Ganhou o prêmio',
+    how: 'Cada pagamento de uma cliente cadastrada vale um selo. O cartão completo dá um cupom sem validade, e um novo cartão começa.',
+    target: 'Selos para completar o cartão',
+    value: 'Valor do cupom',
+    valueHint: 'Os cupons já dados mantêm o valor.',
+    lowered:
+      'Quem já tem {{target}} selos ou mais ganha um cupom no próximo pagamento e recomeça do zero.',
+  },
+} satisfies Translation<typeof english>;

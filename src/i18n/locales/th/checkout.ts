@@ -1,4 +1,37 @@
 import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/checkout';
 
-export default {} satisfies TranslationWithoutPlurals<typeof english>;
+export default {
+  title: 'ชำระเงิน · {{name}}',
+  change: 'เปลี่ยนบริการหรือราคา',
+  services: 'บริการ',
+  price: 'ราคาค่าบริการ',
+  product: 'สินค้า',
+  addProduct: 'เพิ่มสินค้า',
+  removeProduct: 'นำสินค้าออก',
+  couponLost: 'คูปองมีมูลค่ามากกว่าราคา ส่วนเกิน {{amount}} จะใช้ไม่ได้อีก',
+  depositExcess: 'มัดจำที่เหลือ {{amount}} จะเก็บไว้ในยอดเงินของลูกค้า',
+  useBalance: 'ใช้ยอดเงินเติมล่วงหน้า',
+  available: 'ใช้ได้ {{amount}}',
+  deduct: 'จำนวนที่หัก',
+  extras: 'ทิป แบ่งจ่าย หรือจ่ายทีหลัง',
+  walkInExtras: 'ทิป แบ่งจ่าย หรือเปลี่ยนวัน',
+  split: {
+    cash: 'ส่วนที่จ่ายเงินสด',
+    card: 'ส่วนที่จ่ายบัตร',
+    transfer: 'ส่วนที่โอน',
+  },
+  splitDay: 'วันที่ ({{method}})',
+  later: 'จ่ายทีหลัง',
+  laterHint: 'จะแสดงเป็นยอดค้างจนกว่าจะชำระ',
+  allOfIt: 'ทั้งหมด',
+  overpaid: 'ยอดที่แบ่งรวมกันเกิน {{amount}}',
+  dueNow: 'ยอดชำระตอนนี้',
+  pay: 'รับชำระเงิน',
+  finish: 'ปิดบิล',
+  done: 'บันทึกยอดขาย {{amount}} แล้ว',
+  doneWithReward: 'บันทึกยอดขาย {{amount}} แล้ว ลูกค้าได้คูปองรางวัล!',
+  chooseClient: 'เลือกลูกค้าเพื่อสะสมแสตมป์',
+  removeClient: 'ขายให้ลูกค้าขาจร',
+  earlierToday: 'ขายด่วนวันนี้',
+} satisfies TranslationWithoutPlurals<typeof english>;

@@ -1,4 +1,37 @@
 import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/checkout';
 
-export default {} satisfies TranslationWithoutPlurals<typeof english>;
+export default {
+  title: 'Thanh toán · {{name}}',
+  change: 'Đổi dịch vụ hoặc giá',
+  services: 'Dịch vụ',
+  price: 'Giá dịch vụ',
+  product: 'Sản phẩm',
+  addProduct: 'Thêm sản phẩm',
+  removeProduct: 'Bỏ sản phẩm',
+  couponLost: 'Phiếu giảm giá lớn hơn giá tiền nên sẽ mất {{amount}}.',
+  depositExcess: 'Tiền cọc còn dư {{amount}} sẽ nằm trong số dư của khách.',
+  useBalance: 'Dùng số dư trả trước',
+  available: 'Có thể dùng {{amount}}',
+  deduct: 'Số tiền trừ',
+  extras: 'Tiền tip, chia tiền, trả sau',
+  walkInExtras: 'Tiền tip, chia tiền, đổi ngày',
+  split: {
+    cash: 'Phần tiền mặt',
+    card: 'Phần trả thẻ',
+    transfer: 'Phần chuyển khoản',
+  },
+  splitDay: 'Ngày ({{method}})',
+  later: 'Trả sau',
+  laterHint: 'Được ghi là khoản nợ cho đến khi khách trả.',
+  allOfIt: 'Toàn bộ',
+  overpaid: 'Tổng các phần vượt quá {{amount}}.',
+  dueNow: 'Cần trả bây giờ',
+  pay: 'Nhận thanh toán',
+  finish: 'Hoàn tất thanh toán',
+  done: 'Đã lưu hóa đơn {{amount}}',
+  doneWithReward: 'Đã lưu hóa đơn {{amount}}. Khách nhận được phiếu thưởng!',
+  chooseClient: 'Chọn khách để tích dấu',
+  removeClient: 'Bán cho khách vãng lai',
+  earlierToday: 'Bán nhanh hôm nay',
+} satisfies TranslationWithoutPlurals<typeof english>;

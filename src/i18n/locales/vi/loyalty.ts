@@ -1,4 +1,61 @@
 import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/loyalty';
 
-export default {} satisfies TranslationWithoutPlurals<typeof english>;
+export default {
+  coupon: 'Phiếu giảm giá',
+  coupons: 'Phiếu giảm giá',
+  reward: 'Thưởng tích dấu',
+  off: 'Giảm {{amount}}',
+  usedOn: 'Đã dùng {{date}}',
+  until: 'Đến hết {{date}}',
+  noExpiry: 'Không hết hạn',
+  anyone: 'Bất kỳ ai',
+  anyoneHint: 'Ai cũng dùng được, nhưng chỉ một lần duy nhất.',
+  oneClient: 'Một khách',
+  owner: 'Dành cho',
+  statuses: {
+    active: 'Còn hạn',
+    used: 'Đã dùng',
+    expired: 'Hết hạn',
+  },
+  none: {
+    active: 'Không có phiếu còn hạn',
+    used: 'Chưa có phiếu nào được dùng',
+    expired: 'Không có phiếu hết hạn',
+  },
+  noneHint: 'Hãy tạo phiếu cho sinh nhật hoặc lần đầu đến. Phiếu sẽ hiện khi thanh toán.',
+  newCoupon: 'Phiếu mới',
+  give: 'Tặng phiếu giảm giá',
+  past: 'Đã dùng và hết hạn ({{total}})',
+  create: 'Tạo phiếu',
+  created: 'Đã tạo phiếu',
+  kind: 'Kiểu giảm giá',
+  kinds: {
+    percent: 'Phần trăm',
+    fixed: 'Số tiền cố định',
+  },
+  percentOff: 'Phần trăm giảm',
+  amountOff: 'Số tiền giảm',
+  code: 'Tên hoặc mã',
+  codeHint: 'Để trống thì mã sẽ được tạo tự động.',
+  expires: 'Có hạn dùng',
+  lastDay: 'Ngày dùng cuối',
+  delete: 'Xóa phiếu {{code}}',
+  deleteTitle: 'Xóa phiếu này?',
+  deleted: 'Đã xóa phiếu',
+  stamps: {
+    title: 'Thẻ tích dấu',
+    earns: 'Lần này được thêm một dấu. Đủ thẻ được giảm {{amount}}.',
+    fills: 'Lần này đủ thẻ: khách nhận phiếu giảm {{amount}}.',
+    toGo: 'Thêm {{total}} dấu để được giảm {{amount}}',
+    rewards_other: 'Đã nhận {{count}} phần thưởng',
+    earned: 'Đã tích dấu',
+    filled: 'Đã nhận thưởng',
+    how: 'Mỗi lần thanh toán, khách đã lưu tên được một dấu. Đủ thẻ thì khách nhận phiếu không hết hạn và bắt đầu thẻ mới.',
+    target: 'Số dấu để đủ thẻ',
+    value: 'Giá trị phiếu thưởng',
+    valueHint: 'Phiếu đã phát vẫn giữ nguyên giá trị.',
+    lowered:
+      'Khách đã có từ {{target}} dấu sẽ nhận một phiếu ở lần thanh toán tới, rồi bắt đầu lại từ 0.',
+  },
+} satisfies TranslationWithoutPlurals<typeof english>;

@@ -1,0 +1,1 @@
+export { StampRuleScreen as default } from '@/components/loyalty/StampRuleScreen';

@@ -1,0 +1,110 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { freeCreditOf } from '@/rules/ledger/balance';
+import { billFor, type Payer } from '@/rules/ledger/bill';
+import { incomeOf, lastMethodOf } from '@/rules/ledger/payments';
+import type { Booking } from '@/types/booking';
+import { type Payment, paymentMethodSchema } from '@/types/ledger';
+import type { ServiceLine } from '@/types/preset';
+
+import { usePastDaySchema } from '../ledger/usePastDaySchema';
+import { useFormats } from '../useFormats';
+import { useSalonParts, useSetting } from '../useSalon';
+import { useAppStore } from '../useStore';
+import { useZodForm } from '../useZodForm';
+import { methodsBesides, type SaleValues, termsOf } from './saleValues';
+
+/** The form behind both the checkout sheet and a quick sale. */
+export function useSaleForm(payer: Payer, booking?: Booking) {
+  const { t } = useTranslation();
+  const { money, editableMoney } = useFormats();
+  const currency = useSetting('currency');
+  const pastDay = usePastDaySchema();
+  const store = useAppStore();
+  const termsFrom = (values: SaleValues) => termsOf(values, currency, t('checkout.product'));
+
+  function checkSums(values: SaleValues, context: z.RefinementCtx) {
+    const { salon } = store.getState();
+    const terms = termsFrom(values);
+    const flag = (message: string, ...path: string[]) =>
+      context.addIssue({ code: 'custom', message, path });
+
+    const credit = freeCreditOf(salon, payer.clientId);
+    if (values.balance.trim() !== '' && (terms.balance ?? 0) > credit)
+      flag(t('ledger.refusals.tooMuch', { amount: money(credit) }), 'balance');
+
+    const { isOverpaid, paid, later } = billFor(salon, payer, terms);
+    if (!isOverpaid) return;
+    const message = t('checkout.overpaid', { amount: money(paid) });
+    if (later > 0) flag(message, 'later');
+    for (const method of methodsBesides(values.method))
+      if (values.split[method].amount !== '') flag(message, 'split', method, 'amount');
+  }
+
+  const part = { amount: '', date: payer.date };
+  const form = useZodForm<SaleValues, SaleValues>(
+    (fields) => {
+      // The text itself is kept, so that what is saved is worked out just as what was shown.
+      const typed = (schema: z.ZodType) =>
+        z.string().superRefine((text, context) => {
+          const [issue] = schema.safeParse(text).error?.issues ?? [];
+          if (issue) context.addIssue(issue.message);
+        });
+      const amount = typed(fields.optionalMoney());
+      const product = z
+        .object({ name: fields.text('name'), price: amount })
+        .refine(({ name, price }) => name === '' || price.trim() !== '', {
+          path: ['price'],
+          message: t('common.errors.required'),
+        });
+      return z
+        .object({
+          services: z.custom<ServiceLine[]>(),
+          price: typed(fields.money()),
+          products: z.array(product),
+          couponId: z.string(),
+          usesBalance: z.boolean(),
+          balance: amount,
+          method: paymentMethodSchema,
+          receivedOn: pastDay(),
+          split: z.record(paymentMethodSchema, z.object({ amount, date: pastDay() })),
+          later: amount,
+          tip: amount,
+          tipMethod: paymentMethodSchema.or(z.literal('')),
+        })
+        .superRefine(checkSums);
+    },
+    {
+      services: booking?.services ?? [],
+      price: editableMoney(booking?.price ?? 0),
+      products: booking ? [] : [{ name: '', price: '' }],
+      couponId: '',
+      usesBalance: true,
+      balance: '',
+      method: lastMethodOf(store.getState().salon, payer.clientId),
+      receivedOn: payer.date,
+      split: { cash: part, card: part, transfer: part },
+      later: '',
+      tip: '',
+      tipMethod: '',
+    },
+  );
+
+  const successMessage = (payment: Payment) =>
+    t(payment.stamp?.rewardCouponId ? 'checkout.doneWithReward' : 'checkout.done', {
+      amount: money(incomeOf(payment)),
+    });
+
+  return { form, payer, termsFrom, successMessage };
+}
+
+export type SaleForm = ReturnType<typeof useSaleForm>;
+
+/** The sums as they stand at each keystroke. */
+export function useBill({ form, payer, termsFrom }: SaleForm) {
+  const salon = useSalonParts('clients', 'bookings', 'coupons');
+  const terms = termsFrom(useWatch({ control: form.control }) as SaleValues);
+  return { ...billFor(salon, payer, terms), lines: terms.services };
+}
