@@ -1,3 +1,4 @@
+import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,6 +8,7 @@ import type { PaymentMethod } from '@/types/ledger';
 import { Icon, type IconName } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Tile } from '../common/Tile';
+import type { FieldProps } from '../form/fieldProps';
 import { Labelled } from '../form/Labelled';
 
 export const METHOD_ICONS: Record<PaymentMethod, IconName> = {
@@ -49,4 +51,10 @@ export function MethodTiles({ label, value, onChange }: MethodTilesProps) {
       </View>
     </Labelled>
   );
+}
+
+export function MethodField<Values extends FieldValues, Output>(props: FieldProps<Values, Output>) {
+  const { control, name, label } = props;
+  const { field } = useController({ control, name });
+  return <MethodTiles label={label} value={field.value} onChange={field.onChange} />;
 }

@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,18 +6,25 @@ import { useClientName } from '@/hooks/useClientName';
 import { useFormats } from '@/hooks/useFormats';
 import type { Payment } from '@/types/ledger';
 
-import { ListRow } from '../common/Rows';
-import { Text } from '../common/Text';
+import { ListRow, RowGroup } from '../common/Rows';
+import { Section } from '../common/Section';
 import { paymentLook } from './paymentLook';
+import { RowAmount } from './RowAmount';
 
 interface PaymentRowProps {
   payment: Payment;
   /** For a list of several clients' payments. */
   showsClient?: boolean;
+  /** Shown in place of the whole, such as its share of one category. */
+  amount?: number;
 }
 
 /** A sale, fee or refund, which opens its own screen. */
-export const PaymentRow = memo(function PaymentRow({ payment, showsClient }: PaymentRowProps) {
+export const PaymentRow = memo(function PaymentRow({
+  payment,
+  showsClient,
+  amount,
+}: PaymentRowProps) {
   const { t } = useTranslation();
   const { money, date } = useFormats();
   const clientName = useClientName(payment.clientId);
@@ -37,16 +43,32 @@ export const PaymentRow = memo(function PaymentRow({ payment, showsClient }: Pay
       title={showsClient ? clientName : sold || name}
       detail={details.filter(Boolean).join(' · ')}
       trailing={
-        <Text
-          bold
-          size="label"
-          color={voidedAt ? 'muted' : kind === 'refund' ? 'danger' : 'main'}
-          className={clsx('max-w-[45%] text-right', voidedAt && 'line-through')}
-        >
-          {money(paid + payment.balanceUsed)}
-        </Text>
+        <RowAmount
+          text={money(amount ?? paid + payment.balanceUsed)}
+          color={kind === 'refund' ? 'danger' : 'main'}
+          isVoided={!!voidedAt}
+        />
       }
       onPress={() => router.push(`/payment/${payment.id}`)}
     />
   );
 });
+
+interface PaymentListProps extends Pick<PaymentRowProps, 'showsClient'> {
+  title: string;
+  payments: readonly Payment[];
+}
+
+/** A few payments under a heading, or nothing when there are none. */
+export function PaymentList({ title, payments, showsClient }: PaymentListProps) {
+  if (payments.length === 0) return null;
+  return (
+    <Section title={title}>
+      <RowGroup>
+        {payments.map((payment) => (
+          <PaymentRow key={payment.id} payment={payment} showsClient={showsClient} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,121 @@
+import { useController, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { PAYMENT_METHODS } from '@/constants/money';
+import { methodsBesides } from '@/hooks/checkout/saleValues';
+import { type SaleForm, useBill } from '@/hooks/checkout/useSaleForm';
+import { useFormats } from '@/hooks/useFormats';
+import type { PaymentMethod } from '@/types/ledger';
+
+import { Button } from '../common/Button';
+import { Chip, ChipWrap } from '../common/Chip';
+import { Disclosure } from '../common/Disclosure';
+import { DateTimeField } from '../form/DateTimeField';
+import { MoneyField } from '../form/TextField';
+import { METHOD_ICONS } from '../ledger/MethodTiles';
+
+interface FieldsProps {
+  sale: SaleForm;
+  method: PaymentMethod;
+}
+
+function TipFields({ sale, method }: FieldsProps) {
+  const { t } = useTranslation();
+  const { control } = sale.form;
+  const { field } = useController({ control, name: 'tipMethod' });
+  const hasTip = useWatch({ control, name: 'tip' }) !== '';
+  return (
+    <View>
+      <MoneyField control={control} name="tip" label={t('ledger.receipts.tip')} />
+      {hasTip && (
+        <ChipWrap>
+          {PAYMENT_METHODS.map((each) => (
+            <Chip
+              key={each}
+              icon={METHOD_ICONS[each]}
+              label={t(`common.methods.${each}`)}
+              aria-label={`${t('ledger.receipts.tip')}, ${t(`common.methods.${each}`)}`}
+              selected={each === (field.value || method)}
+              onPress={() => field.onChange(each)}
+            />
+          ))}
+        </ChipWrap>
+      )}
+    </View>
+  );
+}
+
+function SplitFields({ sale, method }: FieldsProps) {
+  const { t } = useTranslation();
+  const { control } = sale.form;
+  const hasAmount = useWatch({ control, name: `split.${method}.amount` }) !== '';
+  return (
+    <View className="flex-1 gap-3">
+      <MoneyField
+        control={control}
+        name={`split.${method}.amount`}
+        label={t(`checkout.split.${method}`)}
+      />
+      {hasAmount && (
+        <DateTimeField
+          control={control}
+          name={`split.${method}.date`}
+          mode="date"
+          label={t('checkout.splitDay', { method: t(`common.methods.${method}`) })}
+        />
+      )}
+    </View>
+  );
+}
+
+function LaterField({ sale }: { sale: SaleForm }) {
+  const { t } = useTranslation();
+  const { editableMoney } = useFormats();
+  const { control, setValue } = sale.form;
+  const { deferrable } = useBill(sale);
+  const deferAll = () =>
+    setValue('later', editableMoney(deferrable), { shouldDirty: true, shouldValidate: true });
+  return (
+    <MoneyField
+      control={control}
+      name="later"
+      label={t('checkout.later')}
+      hint={t('checkout.laterHint')}
+      trailing={
+        <Button
+          compact
+          variant="quiet"
+          className="-mr-2 min-w-11"
+          label={t('checkout.allOfIt')}
+          onPress={deferAll}
+        />
+      }
+    />
+  );
+}
+
+/** Folded away, so that a plain checkout is one tap. */
+export function ExtraFields({ sale, method, canOwe }: FieldsProps & { canOwe: boolean }) {
+  const { t } = useTranslation();
+  const { control } = sale.form;
+  const { errors } = useFormState({ control });
+  const hasError = !!(errors.tip ?? errors.split ?? errors.later ?? errors.receivedOn);
+  return (
+    <Disclosure title={t(canOwe ? 'checkout.extras' : 'checkout.walkInExtras')} mustShow={hasError}>
+      <TipFields sale={sale} method={method} />
+      <View className="flex-row gap-2">
+        {methodsBesides(method).map((other) => (
+          <SplitFields key={other} sale={sale} method={other} />
+        ))}
+      </View>
+      {canOwe && <LaterField sale={sale} />}
+      <DateTimeField
+        control={control}
+        name="receivedOn"
+        mode="date"
+        label={t('ledger.receivedOn')}
+      />
+    </Disclosure>
+  );
+}

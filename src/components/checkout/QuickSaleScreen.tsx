@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSaleForm } from '@/hooks/checkout/useSaleForm';
+import { useEntryId, useLedger } from '@/hooks/ledger/useLedger';
+import { useToday } from '@/hooks/useClock';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useRow, useSalon } from '@/hooks/useSalon';
+import { useAppStore } from '@/hooks/useStore';
+import { lastMethodOf, quickSalesOn } from '@/rules/ledger/payments';
+import { quickSale } from '@/rules/ledger/sale';
+
+import { Avatar } from '../client/Avatar';
+import { ClientPickerSheet } from '../client/ClientPickerSheet';
+import { PersonRow } from '../client/PersonRow';
+import { IconButton } from '../common/IconButton';
+import { ListRow, RowGroup } from '../common/Rows';
+import { Section } from '../common/Section';
+import { goBack } from '../layout/goBack';
+import { Screen } from '../layout/Screen';
+import { PaymentList } from '../ledger/PaymentRow';
+import { PaymentFields } from './PaymentFields';
+import { ProductFields } from './ProductFields';
+import { SaleFooter } from './SaleFooter';
+import { ServiceFields } from './ServiceFields';
+
+export function QuickSaleScreen() {
+  const { t } = useTranslation();
+  const { record, undoPayment } = useLedger();
+  const store = useAppStore();
+  const today = useToday();
+  const id = useEntryId();
+  const [clientId, setClientId] = useState<string>();
+  const [isPicking, setIsPicking] = useState(false);
+  const client = useRow('clients', clientId);
+  const earlier = useSalon((salon) => quickSalesOn(salon, today));
+  const sale = useSaleForm({ clientId, date: today });
+  const { formState, handleSubmit, resetField, setValue } = sale.form;
+  const markSaved = useDiscardGuard(formState.isDirty);
+  const hasChosenMethod = formState.dirtyFields.method;
+
+  function chooseClient(chosenId: string | undefined) {
+    setClientId(chosenId);
+    setIsPicking(false);
+    for (const hers of ['couponId', 'balance', 'later'] as const) resetField(hers);
+    if (!hasChosenMethod) setValue('method', lastMethodOf(store.getState().salon, chosenId));
+  }
+
+  const pay = handleSubmit(async (values) => {
+    const input = { id, clientId, date: values.receivedOn, ...sale.termsFrom(values) };
+    if (!(await record(quickSale, input, sale.successMessage, undoPayment))) return;
+    markSaved();
+    goBack();
+  });
+
+  const pick = () => setIsPicking(true);
+  return (
+    <Screen
+      title={t('common.dial.sale')}
+      icon="shopping-outline"
+      footer={<SaleFooter sale={sale} onPay={pay} />}
+    >
+      <RowGroup>
+        {client ? (
+          <PersonRow
+            client={client}
+            onPress={pick}
+            trailing={
+              <IconButton
+                icon="close"
+                label={t('checkout.removeClient')}
+                onPress={() => chooseClient(undefined)}
+              />
+            }
+          />
+        ) : (
+          <ListRow
+            leading={<Avatar />}
+            title={t('common.walkIn')}
+            detail={t('checkout.chooseClient')}
+            onPress={pick}
+          />
+        )}
+      </RowGroup>
+      <ProductFields sale={sale} />
+      <Section title={t('checkout.services')}>
+        <ServiceFields sale={sale} />
+      </Section>
+      <PaymentFields sale={sale} />
+      <PaymentList title={t('checkout.earlierToday')} payments={earlier} showsClient />
+      {isPicking && (
+        <ClientPickerSheet
+          canCreate
+          onPick={(picked) => chooseClient(picked.id)}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </Screen>
+  );
+}
