@@ -99,7 +99,6 @@ export default {
     days_other: '{{count}} days',
     history: 'Visit history',
     wholeHistory: 'See the whole history',
-    importedVisit: 'From your imported list',
     merge: 'Merge with another client',
   },
   delete: {

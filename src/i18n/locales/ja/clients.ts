@@ -98,7 +98,6 @@ export default {
     days_other: '{{count}}日',
     history: '来店履歴',
     wholeHistory: 'すべての履歴を見る',
-    importedVisit: '取り込んだ名簿の記録',
     merge: '他のお客様と統合',
   },
   delete: {

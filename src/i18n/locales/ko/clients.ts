@@ -97,7 +97,6 @@ export default {
     days_other: '{{count}}일',
     history: '방문 기록',
     wholeHistory: '전체 기록 보기',
-    importedVisit: '가져온 명단의 방문 기록',
     merge: '다른 고객과 합치기',
   },
   delete: {

@@ -103,7 +103,6 @@ export default {
     days_other: '{{count}} dias',
     history: 'Histórico de visitas',
     wholeHistory: 'Ver todo o histórico',
-    importedVisit: 'Da lista importada',
     merge: 'Unir com outra cliente',
   },
   delete: {

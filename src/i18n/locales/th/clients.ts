@@ -96,7 +96,6 @@ export default {
     days_other: '{{count}} วัน',
     history: 'ประวัติการใช้บริการ',
     wholeHistory: 'ดูประวัติทั้งหมด',
-    importedVisit: 'จากรายชื่อที่นำเข้า',
     merge: 'รวมกับลูกค้าคนอื่น',
   },
   delete: {

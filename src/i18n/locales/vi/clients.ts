@@ -97,7 +97,6 @@ export default {
     days_other: '{{count}} ngày',
     history: 'Lịch sử làm móng',
     wholeHistory: 'Xem toàn bộ lịch sử',
-    importedVisit: 'Từ danh sách đã nhập',
     merge: 'Gộp với khách khác',
   },
   delete: {
