@@ -1,1 +1,39 @@
-export default {};
+export default {
+  fields: {
+    name: 'Name',
+    mobile: 'Mobile',
+    phone: 'Phone',
+    birthday: 'Birthday',
+    notes: 'Notes',
+    tags: 'Tags',
+    cautions: 'Cautions',
+    vip: 'VIP',
+    balance: 'Prepaid balance',
+    stamps: 'Stamps',
+    lastVisit: 'Last visit',
+    givenName: 'First name',
+    middleName: 'Middle name',
+    familyName: 'Last name',
+    nickname: 'Nickname',
+    reading: 'Reading',
+    givenReading: 'First name reading',
+    familyReading: 'Last name reading',
+    areaCode: 'Area code',
+    birthMonth: 'Birth month',
+    preferences: 'Preferences',
+    revisitDays: 'Revisit interval',
+    noShows: 'No-shows',
+    doNotPost: 'Do not post',
+    tipSizes: 'Tip sizes',
+  },
+  refusals: {
+    tooLarge: 'This file is over 50 MB. Export it without photos, or split it into smaller files.',
+    tooManyRows: 'This list has more than 20,000 rows. Split it and import one part at a time.',
+    empty: 'There are no clients in it. Check that it has rows under its headings.',
+    oldExcel:
+      'This is an old .xls file, or it has a password. Save it as .xlsx or CSV with no password, then choose it again.',
+    damaged: 'This file is damaged or incomplete. Save or download it again.',
+    notAList:
+      'This kind of file can’t be imported. Save the list as Excel (.xlsx), CSV or vCard (.vcf).',
+  },
+};

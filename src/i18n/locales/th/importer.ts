@@ -1,4 +1,40 @@
 import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/importer';
 
-export default {} satisfies TranslationWithoutPlurals<typeof english>;
+export default {
+  fields: {
+    name: 'ชื่อ',
+    mobile: 'มือถือ',
+    phone: 'เบอร์โทร',
+    birthday: 'วันเกิด',
+    notes: 'บันทึก',
+    tags: 'แท็ก',
+    cautions: 'ข้อควรระวัง',
+    vip: 'VIP',
+    balance: 'ยอดเงินคงเหลือ',
+    stamps: 'แสตมป์',
+    lastVisit: 'มาครั้งล่าสุด',
+    givenName: 'ชื่อจริง',
+    middleName: 'ชื่อกลาง',
+    familyName: 'นามสกุล',
+    nickname: 'ชื่อเล่น',
+    reading: 'คำอ่าน',
+    givenReading: 'คำอ่านชื่อจริง',
+    familyReading: 'คำอ่านนามสกุล',
+    areaCode: 'รหัสพื้นที่',
+    birthMonth: 'เดือนเกิด',
+    preferences: 'ความชอบ',
+    revisitDays: 'รอบกลับมา',
+    noShows: 'ไม่มาตามนัด',
+    doNotPost: 'ห้ามโพสต์',
+    tipSizes: 'ขนาดทิป',
+  },
+  refusals: {
+    tooLarge: 'ไฟล์ใหญ่เกิน 50 MB ลองส่งออกโดยไม่รวมรูป หรือแบ่งเป็นหลายไฟล์',
+    tooManyRows: 'รายชื่อมีมากกว่า 20,000 แถว โปรดแบ่งแล้วนำเข้าทีละส่วน',
+    empty: 'ไม่พบลูกค้าเลย โปรดตรวจว่ามีข้อมูลอยู่ใต้หัวตาราง',
+    oldExcel: 'ไฟล์นี้เป็น .xls รุ่นเก่าหรือมีรหัสผ่าน โปรดบันทึกเป็น .xlsx หรือ CSV แบบไม่มีรหัสผ่าน แล้วเลือกอีกครั้ง',
+    damaged: 'ไฟล์เสียหายหรือไม่ครบ โปรดบันทึกหรือดาวน์โหลดใหม่',
+    notAList: 'นำเข้าไฟล์ชนิดนี้ไม่ได้ โปรดบันทึกรายชื่อเป็น Excel (.xlsx), CSV หรือ vCard (.vcf)',
+  },
+} satisfies TranslationWithoutPlurals<typeof english>;

@@ -1,0 +1,55 @@
+import type { Client } from '@/types/client';
+import type { Salon, Tables } from '@/types/salon';
+
+import { isTimed } from '../booking/diary';
+import { type Change, removeRow } from '../salon/changes';
+import { rowsOfClient } from '../salon/clientRows';
+import { allRows, findRow } from '../salon/queries';
+import { accept, refuse, type Rule } from '../salon/rule';
+
+/** 0 when no client came by import. */
+export const latestImportNumber = (salon: Tables<'clients'>): number =>
+  allRows(salon.clients).reduce((latest, { importNumber = 0 }) => Math.max(latest, importNumber), 0);
+
+export const clientsOfImport = (salon: Tables<'clients'>, number: number): Client[] =>
+  allRows(salon.clients).filter(({ importNumber }) => importNumber === number);
+
+type Dependant = 'payment' | 'balance' | 'booking' | 'coupon' | 'photo';
+
+/** What has happened to a client since her import, and would be left without her. */
+function dependantOf(salon: Salon, { id }: Client): Dependant | undefined {
+  if (rowsOfClient(salon, 'payments', id).some(({ voidedAt }) => !voidedAt)) return 'payment';
+  const entries = rowsOfClient(salon, 'balanceTxs', id);
+  if (entries.some(({ kind }) => kind !== 'opening')) return 'balance';
+  const bookings = rowsOfClient(salon, 'bookings', id).filter(isTimed);
+  if (bookings.some(({ status }) => status !== 'cancelled')) return 'booking';
+  if (rowsOfClient(salon, 'coupons', id).some(({ isReward }) => !isReward)) return 'coupon';
+  return rowsOfClient(salon, 'portfolio', id).length > 0 ? 'photo' : undefined;
+}
+
+/** A cancelled booking or an undone payment stays, as it does when a client is deleted. */
+function removalsOf(salon: Salon, client: Client): Change[] {
+  const card = findRow(salon, 'stampCards', client.id);
+  const visits = rowsOfClient(salon, 'bookings', client.id).filter((booking) => !isTimed(booking));
+  return [
+    removeRow('clients', client),
+    ...(card ? [removeRow('stampCards', card)] : []),
+    ...visits.map((visit) => removeRow('bookings', visit)),
+    ...(['balanceTxs', 'coupons', 'nailCharts'] as const).flatMap((table) =>
+      rowsOfClient(salon, table, client.id).map((row) => removeRow(table, row)),
+    ),
+  ];
+}
+
+/** Removes the clients of an import with all that came with them. Its value is how many. */
+export const undoImport: Rule<{ importNumber: number }, number, { code: Dependant; client: Client }> = (
+  salon,
+  { importNumber },
+) => {
+  const clients = clientsOfImport(salon, importNumber);
+  for (const client of clients) {
+    const code = dependantOf(salon, client);
+    if (code) return refuse({ code, client });
+  }
+  return accept('importUndone', clients.flatMap((client) => removalsOf(salon, client)), clients.length);
+};
