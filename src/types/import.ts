@@ -49,7 +49,8 @@ export interface ListedClient extends ImportedClient {
   row: number;
 }
 
-export type ProblemCause = 'noName' | 'unreadable' | 'rounded' | 'lunar' | 'future' | 'tooLong' | 'cut';
+export type ProblemCause =
+  'noName' | 'unreadable' | 'rounded' | 'lunar' | 'future' | 'tooLong' | 'cut';
 
 /** Only a row with no name is left out. Any other problem costs one field, whose text is kept. */
 export interface Problem {

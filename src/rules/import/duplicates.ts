@@ -51,10 +51,15 @@ export function* findDuplicates<Listed extends ImportedClient>(
   region?: string,
 ): Work<Map<Listed, Duplicate<Listed>>> {
   const phones = createPhoneReader(region);
-  const sharePhone = (a: Person, b: Person) => !!a.phone && !!b.phone && phones.areSame(a.phone, b.phone);
+  const sharePhone = (a: Person, b: Person) =>
+    !!a.phone && !!b.phone && phones.areSame(a.phone, b.phone);
   const bothKeysOf = (person: Person) => `${keysOf(person).name} ${keysOf(person).ending ?? ''}`;
 
-  const [byName, byEnding, byBoth] = [createIndex<Client>(), createIndex<Client>(), createIndex<Client>()];
+  const [byName, byEnding, byBoth] = [
+    createIndex<Client>(),
+    createIndex<Client>(),
+    createIndex<Client>(),
+  ];
   const indexing = visitEach(allRows(clients), (client) => {
     byName.add(keysOf(client).name, client);
     byEnding.add(keysOf(client).ending, client);
@@ -86,7 +91,10 @@ export function* findDuplicates<Listed extends ImportedClient>(
   const matching = visitEach(listed, (row) => {
     const key = bothKeysOf(row.details);
     const client = findClient(row.details);
-    const earlier = newcomers.get(key).slice(-MOST_COMPARED).find((each) => repeats(row, each));
+    const earlier = newcomers
+      .get(key)
+      .slice(-MOST_COMPARED)
+      .find((each) => repeats(row, each));
     if (client) duplicates.set(row, { client });
     else if (earlier) duplicates.set(row, { earlier });
     else newcomers.add(key, row);

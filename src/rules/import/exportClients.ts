@@ -11,11 +11,15 @@ import { writeTagList } from './cells/tagList';
 
 const tick = (isSet?: boolean) => (isSet ? '✓' : undefined);
 
+/** An import takes a leading apostrophe for a spreadsheet's guard, so one of her own is doubled. */
+const guarded = (cell: CsvCell) => (typeof cell === 'string' ? cell.replace(/^'/, "''") : cell);
+
 const CELLS = {
   name: (client) => client.name,
   reading: (client) => client.reading,
   // Grouped, since a spreadsheet drops the leading zero of a bare number.
-  phone: (client) => client.phone?.replace(/^(\d{3})(\d{0,8}?)(\d{4})$/, '$1 $2 $3').replace('  ', ' '),
+  phone: (client) =>
+    client.phone?.replace(/^(\d{3})(\d{0,8}?)(\d{4})$/, '$1 $2 $3').replace('  ', ' '),
   // A spreadsheet would turn a bare 03-04 into a date, and in most countries into 3 April.
   birthday: (client) => client.birthday && `--${client.birthday}`,
   tags: (client) => writeTagList(client.styleTags),
@@ -40,7 +44,7 @@ export function clientListCsv(
 ): string {
   const { language, currency } = salon.settings;
   const rows = clientsByName(salon.clients, language).map((client) =>
-    ROLES.map((role) => CELLS[role](client, salon)),
+    ROLES.map((role) => guarded(CELLS[role](client, salon))),
   );
   return toCsv([ROLES.map((role) => labels[role]), ...rows], { currency, decimalMark });
 }

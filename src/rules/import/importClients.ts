@@ -50,7 +50,8 @@ function newcomersAmong(salon: Salon, { clients, separate, region }: Import): Im
         details,
         balance: first.balance || row.balance,
         stamps: first.stamps || row.stamps,
-        lastVisit: (first.lastVisit ?? '') > (row.lastVisit ?? '') ? first.lastVisit : row.lastVisit,
+        lastVisit:
+          (first.lastVisit ?? '') > (row.lastVisit ?? '') ? first.lastVisit : row.lastVisit,
       });
     }
   }
@@ -64,9 +65,13 @@ export const importClients: Rule<Import, number> = (salon, input, context) => {
   const changes: Change[] = [];
   for (const { details, balance = 0, stamps, lastVisit } of newcomers) {
     const { revisitDays = DEFAULT_REVISIT_DAYS, noShowCount = 0 } = details;
-    const client = newClient({ ...details, revisitDays, noShowCount, balance, importNumber }, context);
+    const client = newClient(
+      { ...details, revisitDays, noShowCount, balance, importNumber },
+      context,
+    );
     changes.push(addRow('clients', client));
-    if (balance > 0) changes.push(addRow('balanceTxs', openingBalanceTx(client.id, balance, context)));
+    if (balance > 0)
+      changes.push(addRow('balanceTxs', openingBalanceTx(client.id, balance, context)));
     if (stamps) changes.push(...addStamps(salon, client.id, stamps, context).changes);
     if (lastVisit) changes.push(pastVisit(client.id, lastVisit, context));
   }

@@ -9,7 +9,10 @@ import { accept, refuse, type Rule } from '../salon/rule';
 
 /** 0 when no client came by import. */
 export const latestImportNumber = (salon: Tables<'clients'>): number =>
-  allRows(salon.clients).reduce((latest, { importNumber = 0 }) => Math.max(latest, importNumber), 0);
+  allRows(salon.clients).reduce(
+    (latest, { importNumber = 0 }) => Math.max(latest, importNumber),
+    0,
+  );
 
 export const clientsOfImport = (salon: Tables<'clients'>, number: number): Client[] =>
   allRows(salon.clients).filter(({ importNumber }) => importNumber === number);
@@ -42,14 +45,19 @@ function removalsOf(salon: Salon, client: Client): Change[] {
 }
 
 /** Removes the clients of an import with all that came with them. Its value is how many. */
-export const undoImport: Rule<{ importNumber: number }, number, { code: Dependant; client: Client }> = (
-  salon,
-  { importNumber },
-) => {
+export const undoImport: Rule<
+  { importNumber: number },
+  number,
+  { code: Dependant; client: Client }
+> = (salon, { importNumber }) => {
   const clients = clientsOfImport(salon, importNumber);
   for (const client of clients) {
     const code = dependantOf(salon, client);
     if (code) return refuse({ code, client });
   }
-  return accept('importUndone', clients.flatMap((client) => removalsOf(salon, client)), clients.length);
+  return accept(
+    'importUndone',
+    clients.flatMap((client) => removalsOf(salon, client)),
+    clients.length,
+  );
 };

@@ -47,6 +47,8 @@ export function* openList(source: ListSource, today: Day): Work<OpenedList | Ref
 
   const sheets = read.filter(({ lines }) => lines.length > 0);
   if (sheets.length === 0) return refuse({ code: 'empty' });
-  const sheet = sheets.reduce((best, each) => (likelihoodOf(each) > likelihoodOf(best) ? each : best));
+  const sheet = sheets.reduce((best, each) =>
+    likelihoodOf(each) > likelihoodOf(best) ? each : best,
+  );
   return openSheet(sheets, { sheet, today });
 }

@@ -69,10 +69,15 @@ export function* readClients(table: ClientTable, options: ReadOptions): Work<Rea
 
   function* study(role: DateRole): Work<DateColumn> {
     const cells: string[] = [];
-    const gather = (line: Line) => cells.push(values.dateTextOf(createRowReader(line, columns), role));
+    const gather = (line: Line) =>
+      cells.push(values.dateTextOf(createRowReader(line, columns), role));
     if (columns[role]) yield* stage(visitEach(table.lines, gather), 0, 0.5);
     const heading = columns[role]?.[0]?.heading ?? '';
-    return yield* stage(studyDates(cells, { heading, region, order: options.orders?.[role] }), 0.5, 1);
+    return yield* stage(
+      studyDates(cells, { heading, region, order: options.orders?.[role] }),
+      0.5,
+      1,
+    );
   }
   const birthdays = yield* stage(study('birthday'), 0, 0.2);
   const visits = yield* stage(study('lastVisit'), 0.2, 0.3);

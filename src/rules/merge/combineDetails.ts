@@ -52,8 +52,12 @@ export function combineDetails(kept: Details, other: Details, labels?: DetailLab
     isVip: Boolean(kept.isVip || other.isVip),
     doNotPost: kept.doNotPost || other.doNotPost,
     revisitDays: ownInterval(kept) ?? other.revisitDays ?? DEFAULT_REVISIT_DAYS,
-    tipSizes: kept.tipSizes?.map((size, at) => size || (other.tipSizes?.[at] ?? '')) ?? other.tipSizes,
-    lastMessagedAt: [kept, other].flatMap(({ lastMessagedAt = [] }) => lastMessagedAt).sort().at(-1),
+    tipSizes:
+      kept.tipSizes?.map((size, at) => size || (other.tipSizes?.[at] ?? '')) ?? other.tipSizes,
+    lastMessagedAt: [kept, other]
+      .flatMap(({ lastMessagedAt = [] }) => lastMessagedAt)
+      .sort()
+      .at(-1),
   } satisfies Details;
 }
 

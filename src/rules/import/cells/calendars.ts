@@ -19,7 +19,14 @@ export const monthNamedIn = (text: string): number =>
 
 const JAPANESE_ERA = /^(昭和?|平成?|令和?|[shr])\.? ?(\d{1,2}|元)(?=[年./-])/;
 /** The year before each era's first. */
-const ERA_OFFSETS: Record<string, number> = { 昭: 1925, s: 1925, 平: 1988, h: 1988, 令: 2018, r: 2018 };
+const ERA_OFFSETS: Record<string, number> = {
+  昭: 1925,
+  s: 1925,
+  平: 1988,
+  h: 1988,
+  令: 2018,
+  r: 2018,
+};
 
 /** `平成2年2月14日` and `h2.2.14` both start with 1990. */
 export const withWesternYear = (text: string): string =>

@@ -75,7 +75,9 @@ export function createPhoneReader(region = '') {
       const [abroad, local] = one.startsWith('+') ? [one, other] : [other, one];
       const number = parse(abroad);
       // A client from another country may be listed once with its code and once as she dials it.
-      return !!number && parsePhoneNumberFromString(local, number.country)?.number === number.number;
+      return (
+        !!number && parsePhoneNumberFromString(local, number.country)?.number === number.number
+      );
     },
   };
 }

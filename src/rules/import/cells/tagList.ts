@@ -1,5 +1,5 @@
 import { splitTags, uniqueTags } from '../../client/tags';
-import { oneLine } from './text';
+import { meansNothing, meansYes, oneLine } from './text';
 
 const QUOTED = /(?:^|, )"((?:[^"]|"")+)"(?=,|$)/;
 const OTHER_SEPARATORS = /:::|\|| \/ |(?:^|\s)#(?!\d)/g;
@@ -15,7 +15,8 @@ export function readTagList(cell: string): string[] {
   return uniqueTags(tags.map(oneLine));
 }
 
-const standsAlone = (tag: string) => !tag.includes('"') && readTagList(tag)[0] === tag;
+const standsAlone = (tag: string) =>
+  !tag.includes('"') && !meansNothing(tag) && !meansYes(tag) && readTagList(tag)[0] === tag;
 
 export const writeTagList = (tags: readonly string[]): string =>
   tags.map((tag) => (standsAlone(tag) ? tag : `"${tag.replace(/"/g, '""')}"`)).join(', ');

@@ -5,7 +5,7 @@ import { foldText } from '@/utils/foldText';
 const UNSEEN = /\x1b\[[\d;]*m|[\0-\x08\x0b-\x1f\x7f\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 const COMBINING = /[\u0300-\u036f]|[\u1100-\u11ff]|[\u3099\u309a]/;
 /** Spreadsheets keep a cell as text by writing `'+1 201…` or `="0102…"`. */
-const TEXT_GUARD = /^'(?=[=+\-@＝＋－＠\d(][^]*$)(?!\d+[a-z])|^="([^"]*)"$/;
+const TEXT_GUARD = /^'(?=['=+\-@＝＋－＠]|[\d(][\d ()./-]*$)|^="([^"]*)"$/;
 const DASHES = /^[-–—ー－]*$/;
 
 export const LETTER = /\p{L}/u;

@@ -15,7 +15,8 @@ export type Convention = 'dmy' | 'mdy' | 'ymd';
 export type DateReadings = Partial<Record<Convention, DateParts>>;
 
 const LONGEST_DATE = 70;
-const TIME_OF_DAY = /(?:t|,? |(?<=[일日]))(?:at |às |오전 ?|오후 ?|เวลา )?\d\d?(?::\d\d|[h시時]).*|(?<=\d)t\d{4}.*/;
+const TIME_OF_DAY =
+  /(?:t|,? |(?<=[일日]))(?:at |às |오전 ?|오후 ?|เวลา )?\d\d?(?::\d\d|[h시時]).*|(?<=\d)t\d{4}.*/;
 const REMARK = /\([^)]*\)/g;
 const DAYS_IN_MONTH = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 /** Address books and databases write an unknown year as 0000, 1604 or 1900. */
@@ -58,6 +59,8 @@ export function readingsOf(typed: string): DateReadings {
     .replace(REMARK, ' ')
     .replace(TIME_OF_DAY, '')
     .trim();
+  const yearless = /^--(\d\d)-?(\d\d)$/.exec(text);
+  if (yearless) return certain(dateOf(undefined, yearless[1], yearless[2]));
   const packed = /^(\d{5,})[.,]\d+$|^(\d+)$/.exec(text);
   if (packed) return readPacked(packed[1] ?? packed[2] ?? '');
 

@@ -9,7 +9,8 @@ import { hasRole, isAboutSomethingElse, NAME_ROLES, PHONE_ROLES } from './headin
 
 type Kind = 'phone' | 'date' | 'words' | 'number' | 'other';
 
-const IDENTIFIER = /\bid\b|id$|cpf|cnpj|\brg\b|cep|zip|postal|card|ref|(?:고객|회원|우편) ?번호|(?:顧客|会員|郵便)番号|mã|รหัส/i;
+const IDENTIFIER =
+  /\bid\b|id$|cpf|cnpj|\brg\b|cep|zip|postal|card|ref|(?:고객|회원|우편) ?번호|(?:顧客|会員|郵便)番号|mã|รหัส/i;
 const AMOUNT = /^\D?\d{1,3}(?:,\d{3})+\D?$|^[1-9][\d.]{0,5}000$/;
 const ONE_NAME = /^(?:[A-ZÀ-ÞĐ][^\s\d]+|[ก-๙]+|[\u3400-\u9fff々]{1,3})$/;
 const KANA = /^[\u3040-\u30ff\uff66-\uff9f\s]+$/;
@@ -81,7 +82,8 @@ export function fillInRoles(sampled: readonly SampledColumn[], today: Day): Colu
   }
 
   // Among known headings, an unknown one such as "Joined" heads something that is not wanted.
-  const isUnlabelled = ({ role, heading }: Column) => !role && (!hasKnownHeadings || heading === '');
+  const isUnlabelled = ({ role, heading }: Column) =>
+    !role && (!hasKnownHeadings || heading === '');
   const recently = Number(today.slice(0, 4)) - RECENT_YEARS;
   for (const column of free('date').filter(isUnlabelled)) {
     const isRecent = column.cells.every((cell) => (anyDateIn(cell)?.year ?? 0) >= recently);

@@ -11,8 +11,10 @@ export const HEADINGS: Record<ColumnRole, string> = {
     성명, 성함, 고객명, 회원명, 예약자, 예약자명, 손님, 氏名, お名前, 姓名, 顧客名, お客様名, 会員名, 漢字,
     họ tên, họ và tên, tên đầy đủ, ชื่อ-นามสกุล, ชื่อ-สกุล, ชื่อและนามสกุล, ชื่อเต็ม,
     nome completo, nome e sobrenome`,
-  givenName: 'first name, first, given name, forename, fname, 名, ชื่อจริง, primeiro nome, nome próprio',
-  middleName: 'middle name, additional name, 중간 이름, ミドルネーム, tên đệm, tên lót, nome do meio, segundo nome',
+  givenName:
+    'first name, first, given name, forename, fname, 名, ชื่อจริง, primeiro nome, nome próprio',
+  middleName:
+    'middle name, additional name, 중간 이름, ミドルネーム, tên đệm, tên lót, nome do meio, segundo nome',
   familyName: `last name, last, surname, family name, lname, 성, 姓, 氏, 名字, 苗字,
     ${VIETNAMESE_FAMILY_NAME}, นามสกุล, สกุล, sobrenome, último nome`,
   nickname: `nickname, preferred name, 별명, 애칭, 닉네임, ニックネーム, 愛称, biệt danh, tên gọi,
@@ -37,7 +39,8 @@ export const HEADINGS: Record<ColumnRole, string> = {
   notes: `notes, note, memo, comments, comment, remarks, description, 메모, 비고, 특이사항, 참고,
     メモ, 備考, 備考欄, 特記事項, コメント, ghi chú, หมายเหตุ, บันทึก, โน้ต,
     observações, observação, obs, notas, anotações, comentários`,
-  preferences: 'preferences, preference, likes, 취향, 선호, 선호사항, 好み, お好み, sở thích, ความชอบ, preferências',
+  preferences:
+    'preferences, preference, likes, 취향, 선호, 선호사항, 好み, お好み, sở thích, ความชอบ, preferências',
   tags: `tags, tag, labels, groups, group, group membership, categories, category, styles, style,
     favourite styles, favorite styles, tier, 태그, 그룹, 등급, 분류, 스타일, 선호 스타일, タグ, グループ, 分類,
     ランク, 好きなデザイン, nhãn, thẻ, nhóm, hạng, phân loại, แท็ก, กลุ่ม, ระดับ, สไตล์,
@@ -59,7 +62,8 @@ export const HEADINGS: Record<ColumnRole, string> = {
     มาล่าสุด, มาครั้งล่าสุด, ใช้บริการล่าสุด, última visita, último atendimento, último agendamento`,
   revisitDays: `revisit days, revisit interval, 재방문 주기, 来店周期, chu kỳ quay lại, รอบกลับมา,
     intervalo de retorno`,
-  noShows: 'no-shows, no-show count, 노쇼, 노쇼 횟수, 無断キャンセル, số lần không đến, ไม่มาตามนัด, faltas',
+  noShows:
+    'no-shows, no-show count, 노쇼, 노쇼 횟수, 無断キャンセル, số lần không đến, ไม่มาตามนัด, faltas',
   doNotPost: 'do not post, 게시 금지, 掲載不可, không đăng ảnh, ห้ามโพสต์, não publicar',
 };
 
@@ -75,7 +79,8 @@ export const HEADING_PARTS: Partial<Record<ColumnRole, string>> = {
   reading: 'フリガナ, カナ',
   mobile: 'mobile, cell phone, celular, whatsapp, 휴대, 핸드폰, 携帯, di động, มือถือ',
   phone: 'phone, telefone, 전화, 연락처, 電話, điện thoại, sđt, โทร',
-  birthday: 'birth, 생일, 생년월일, 誕生日, 生年月日, ngày sinh, sinh nhật, เกิด, nascimento, aniversário',
+  birthday:
+    'birth, 생일, 생년월일, 誕生日, 生年月日, ngày sinh, sinh nhật, เกิด, nascimento, aniversário',
   lastVisit: `last visit, last appointment, 최근 방문, 마지막 방문, 最終来店, gần nhất, ล่าสุด,
     última visita, último atendimento`,
   cautions: 'allerg, 알레르기, 알러지, アレルギー, dị ứng, แพ้, alergia',

@@ -32,9 +32,11 @@ const HINTS: [ColumnRole, RegExp][] = [
   ]),
 ];
 
-const roleOfKey = (key: string) => ROLES_BY_KEY.get(key) ?? ROLES_BY_KEY.get(key.replace(FILLER, ''));
+const roleOfKey = (key: string) =>
+  ROLES_BY_KEY.get(key) ?? ROLES_BY_KEY.get(key.replace(FILLER, ''));
 
-export const isAboutSomethingElse = (heading: string): boolean => OTHER_SUBJECT.test(keyOf(heading));
+export const isAboutSomethingElse = (heading: string): boolean =>
+  OTHER_SUBJECT.test(keyOf(heading));
 
 /** Also knows a heading in two languages or with a remark: "이름 / Name", "DOB (dd/mm)". */
 export function roleOfHeading(heading: string): ColumnRole | undefined {

@@ -51,7 +51,10 @@ function countTitles(lines: readonly Line[]): number {
   const [above, below] = [lines[firstFull - 1], lines[firstFull]];
   if (above && below && firstFull <= 2 && below.number > above.number + 1) return firstFull;
   const isTitle = (line: Line) => filledIn(line).length === 1 && TITLE.test(line.cells.join(' '));
-  return Math.max(lines.slice(0, PREAMBLE_LINES).findIndex((line) => !isTitle(line)), 0);
+  return Math.max(
+    lines.slice(0, PREAMBLE_LINES).findIndex((line) => !isTitle(line)),
+    0,
+  );
 }
 
 /** Headings in words that are not known still stand out, above columns of phones or dates. */
@@ -68,10 +71,13 @@ function standsOut([first, ...rest]: readonly Line[]): boolean {
 /** A heading merged over two rows is stored in the upper one. */
 function headingsAt(lines: readonly Line[], at: number): string[] {
   const [above, line] = [lines[at - 1], lines[at]];
-  const isUpperRow = above?.number === (line?.number ?? 0) - 1 && headingScoreOf(filledIn(above)) > 0;
+  const isUpperRow =
+    above?.number === (line?.number ?? 0) - 1 && headingScoreOf(filledIn(above)) > 0;
   const upper = isUpperRow && filledIn(above).length > 1 ? cellsOf(above) : [];
   const own = cellsOf(line);
-  return (own.length > upper.length ? own : upper).map((_, column) => own[column] || upper[column] || '');
+  return (own.length > upper.length ? own : upper).map(
+    (_, column) => own[column] || upper[column] || '',
+  );
 }
 
 function isClientLine({ cells }: Line, headingLine?: Line): boolean {

@@ -1,4 +1,5 @@
 import { Buffer } from 'buffer';
+
 import { detect } from 'chardet';
 import iconv from 'iconv-lite';
 
@@ -13,9 +14,7 @@ import { readWorkbook } from './xlsx';
 
 /** `encoding` is her own choice, for when the names came out garbled. */
 export type ListSource =
-  | { bytes: Uint8Array; encoding?: Encoding }
-  | { text: string }
-  | { cards: readonly ContactCard[] };
+  { bytes: Uint8Array; encoding?: Encoding } | { text: string } | { cards: readonly ContactCard[] };
 
 const PIECE = 16_384;
 const ZIP = 'PK\x03\x04';

@@ -8,14 +8,15 @@ import { collectLines } from './lines';
 
 const BULLET = /^\s*(?:[-*•·・]|\d{1,5}[.)](?!\s?\d))\s*/;
 const DATE =
-  /(?<![\d.-]|\d\/)(?:(?:\d{2,4} ?[년年] ?)?\d\d? ?[월月] ?\d\d? ?[일日]|\d{4}[./-]\d\d?[./-]\d\d?|\d\d?[./-]\d\d?(?:[./-](?:\d{4}|\d\d))?)(?![./-]?\d)/;
-const PHONE = /\(?\+?\d(?:[ ().-]{0,2}\d){6,}/;
+  /(?<![\d.‐-―−ー-])(?:(?:\d{2,4} ?[년年] ?)?\d\d? ?[월月] ?\d\d? ?[일日]|\d{4}[./-]\d\d?[./-]\d\d?|\d\d?[./-]\d\d?(?:[./-](?:\d{4}|\d\d))?)(?![./‐-―−ー-]?\d)/;
+const PHONE = /\(?\+?\d(?:[ ().‐-―−ー-]{0,2}\d){6,}/;
 const EDGES = /^[\s,;:|/、–—-]+|(?<![\s,;:|/、–—-])[\s,;:|/、–—-]+$/g;
 const GAP = '\n';
 
 /** `1. Anna Lee - 201 555 0123 - 3/14 likes chrome` has a name, a phone, a date and a note. */
 function cellsOf(typed: string): string[] {
-  const text = normalizeDigits(typed).replace(BULLET, '');
+  // Only digits and signs: normalising a whole line would respell Thai names such as น้ำ.
+  const text = typed.replace(/[\u3000！-～๐-๙]+/g, normalizeDigits).replace(BULLET, '');
   const undated = text.replace(DATE, GAP);
   const [name = '', ...remarks] = undated
     .replace(PHONE, GAP)

@@ -1,4 +1,5 @@
 import { Buffer } from 'buffer';
+
 import iconv from 'iconv-lite';
 
 export interface Property {
@@ -27,8 +28,10 @@ export function* propertiesIn(text: string): Generator<[Property, number]> {
 
   while (at < text.length) {
     let line = nextLine().trimStart();
-    while (isFolded() && !line.includes(':') && line.length < LONGEST_HEAD) line += nextLine().slice(1);
-    const [head, group = '', name = '', parameters = ''] = HEAD.exec(line.slice(0, LONGEST_HEAD)) ?? [];
+    while (isFolded() && !line.includes(':') && line.length < LONGEST_HEAD)
+      line += nextLine().slice(1);
+    const [head, group = '', name = '', parameters = ''] =
+      HEAD.exec(line.slice(0, LONGEST_HEAD)) ?? [];
     if (!head) continue;
 
     const parts: string[] = [];
@@ -36,7 +39,8 @@ export function* propertiesIn(text: string): Generator<[Property, number]> {
     for (;;) {
       const hasSoftBreak = part.endsWith('=') && QUOTED_PRINTABLE.test(parameters);
       parts.push(hasSoftBreak ? part.slice(0, -1) : part);
-      if (hasSoftBreak && !text.startsWith('END:VCARD', at)) part = nextLine().replace(/^[ \t](?==)/, '');
+      if (hasSoftBreak && !text.startsWith('END:VCARD', at))
+        part = nextLine().replace(/^[ \t](?==)/, '');
       else if (isFolded()) part = nextLine().slice(1);
       else break;
     }
@@ -49,7 +53,9 @@ function decoded({ parameters, raw }: Property): string {
   const charset = /charset="?([\w-]+)/i.exec(parameters)?.[1] ?? 'utf-8';
   // The second byte of a Shift_JIS character may be written as a plain letter.
   return raw.replace(/[ -~]+/g, (run) => {
-    const bytes = run.replace(/=([\da-f]{2})/gi, (_, hex) => String.fromCharCode(parseInt(hex, 16)));
+    const bytes = run.replace(/=([\da-f]{2})/gi, (_, hex) =>
+      String.fromCharCode(parseInt(hex, 16)),
+    );
     return iconv.decode(Buffer.from(bytes, 'latin1'), charset);
   });
 }
@@ -62,4 +68,8 @@ export const textOf = (property?: Property): string =>
 
 /** The parts of a value such as `Doe;John;;;`. */
 export const partsOf = (property?: Property): string[] =>
-  property ? decoded(property).split(/(?<!\\);/).map(unescaped) : [];
+  property
+    ? decoded(property)
+        .split(/(?<!\\);/)
+        .map(unescaped)
+    : [];

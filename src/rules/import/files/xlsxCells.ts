@@ -30,7 +30,9 @@ function valuesOf(holder: string, onValue: (value: string) => void) {
       isInValue = false;
       if (tag === 'rPh') isInFurigana = false;
       if (tag !== holder) return;
-      onValue(value.replace(/_x([\dA-F]{4})_/g, (_, hex) => String.fromCharCode(parseInt(hex, 16))));
+      onValue(
+        value.replace(/_x([\dA-F]{4})_/g, (_, hex) => String.fromCharCode(parseInt(hex, 16))),
+      );
       value = '';
     },
   } satisfies XmlVisitor;
@@ -38,7 +40,10 @@ function valuesOf(holder: string, onValue: (value: string) => void) {
 
 export function* readSharedStrings(part?: Part): Work<string[]> {
   const strings: string[] = [];
-  yield* walkXml(part, valuesOf('si', (text) => strings.push(text)));
+  yield* walkXml(
+    part,
+    valuesOf('si', (text) => strings.push(text)),
+  );
   return strings;
 }
 

@@ -48,7 +48,8 @@ export function readPhone(row: RowReader, phones: PhoneReader): string | undefin
 
   const labelled = found.filter(({ isLabelledMobile }) => isLabelledMobile);
   const rivals = labelled.length > 0 ? labelled : found;
-  const mobile = rivals.length > 1 ? rivals.find(({ number }) => phones.isMobile(number)) : undefined;
+  const mobile =
+    rivals.length > 1 ? rivals.find(({ number }) => phones.isMobile(number)) : undefined;
   const phone = (mobile ?? rivals[0])?.number;
   for (const { number, typed } of found) {
     if (LETTER.test(typed.replace(/ー|\de\+?\d+$/gi, ''))) row.keep('phone', typed);

@@ -67,7 +67,11 @@ export function readCount(row: RowReader, role: ColumnRole, most: number): numbe
 
 export function readTick(row: RowReader, role: ColumnRole, region?: string): true | undefined {
   const typed = row.text(role);
-  if (typed === '' || meansNothing(typed) || /^(?:regular|normal|일반|一般|thường|ทั่วไป|no[nt].vip)$/i.test(typed)) {
+  if (
+    typed === '' ||
+    meansNothing(typed) ||
+    /^(?:regular|normal|일반|一般|thường|ทั่วไป|no[nt].vip)$/i.test(typed)
+  ) {
     return undefined;
   }
   if (isCross(typed)) return region === 'KR' || region === 'JP' ? undefined : true;
@@ -84,11 +88,17 @@ export function readTags(row: RowReader, role: 'tags' | 'cautions'): string[] {
   if (tags.length > CLIENT_LIMITS.tags || tags.some(({ length }) => length > TEXT_LIMITS.tag)) {
     row.reject(role, 'tooLong', tags.join(', '));
   }
-  return uniqueTags(tags.slice(0, CLIENT_LIMITS.tags).map((tag) => shortened(tag, TEXT_LIMITS.tag)));
+  return uniqueTags(
+    tags.slice(0, CLIENT_LIMITS.tags).map((tag) => shortened(tag, TEXT_LIMITS.tag)),
+  );
 }
 
 /** Text from a column that she sent here, such as "Email", is put under its heading. */
-export function readProse(row: RowReader, role: 'notes' | 'preferences', more: string[] = []): string {
+export function readProse(
+  row: RowReader,
+  role: 'notes' | 'preferences',
+  more: string[] = [],
+): string {
   const paragraphs = row
     .cells(role)
     .map(({ text, column }) => (column.isPlain ? text : `${column.heading}: ${text}`));
