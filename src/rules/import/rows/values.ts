@@ -10,7 +10,7 @@ import { uniqueTags } from '../../client/tags';
 import { monthNamedIn } from '../cells/calendars';
 import { type DateColumn, monthDayOf, recentDayOf } from '../cells/dateColumn';
 import { readTagList } from '../cells/tagList';
-import { isCross, meansNothing, meansYes, shortened } from '../cells/text';
+import { isCross, meansNothing, meansYes, oneLine, shortened } from '../cells/text';
 import type { RowReader } from './rowReader';
 
 const LUNAR = /음|旧暦|âm|lunar/i;
@@ -54,7 +54,7 @@ export function readBalance(row: RowReader, currency: Currency): number | undefi
   const typed = valueOf(row, 'balance');
   // An accounting format writes zero as "R$ -".
   if (typed === undefined || /^\D{1,4}\s*-$/.test(typed)) return undefined;
-  return parseMoney(typed, currency) ?? row.reject('balance', 'unreadable', typed);
+  return parseMoney(oneLine(typed), currency) ?? row.reject('balance', 'unreadable', typed);
 }
 
 /** Also reads `7/10` and `7개`. */
