@@ -1,0 +1,35 @@
+import assert from 'node:assert/strict';
+import { before, describe, test } from 'node:test';
+
+import licences from '../../assets/licences.json';
+import { licenceNotices } from '../../dev/tools/licenceNotices';
+import { exportRelease, readReleaseBundle } from '../../dev/tools/releaseBundle';
+
+describe('the release export', () => {
+  before(() => exportRelease('android', 'ios'));
+
+  for (const platform of ['android', 'ios']) {
+    test(`for ${platform} holds the real adapters and nothing from development`, () => {
+      const { modules, bytecode } = readReleaseBundle(platform);
+      const sources = modules.map(({ source }) => source);
+      assert.ok(sources.includes('/adapters/phoneServices.ts'));
+      assert.deepEqual(
+        sources.filter((source) => /^\/(dev|test|bench|server)\//.test(source)),
+        [],
+      );
+      assert.ok(bytecode.includes('topcoat-salon'));
+      assert.ok(!bytecode.includes('test-login'));
+    });
+
+    test(`for ${platform} ships five font weights and one icon set`, () => {
+      assert.equal(readReleaseBundle(platform).fontSizes.length, 6);
+    });
+  }
+
+  test('is covered by the licences screen; if not, run `npm run licences`', () => {
+    assert.deepEqual(
+      licences.map(({ name }) => name),
+      licenceNotices().map(({ name }) => name),
+    );
+  });
+});
