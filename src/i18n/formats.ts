@@ -32,7 +32,7 @@ function dateFormat(locale: string, options: Intl.DateTimeFormatOptions) {
   };
 }
 
-function moneyFormats(locale: string, currency: Currency) {
+export function moneyFormats(locale: string, currency: Currency) {
   const { decimals, mark } = CURRENCIES[currency];
   const format = new Intl.NumberFormat(locale, {
     style: 'currency',

@@ -1,4 +1,25 @@
 import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/about';
 
-export default {} satisfies TranslationWithoutPlurals<typeof english>;
+export default {
+  version: 'เวอร์ชัน {{version}}',
+  privacy: 'ความเป็นส่วนตัว',
+  licences: 'สัญญาอนุญาตโอเพนซอร์ส',
+  device: {
+    title: 'ข้อมูลเก็บอยู่ในเครื่องนี้',
+    detail: 'ไม่ต้องมีบัญชีและไม่มีโฆษณา การสำรองข้อมูลของเครื่องอาจรวมข้อมูลของแอปด้วย',
+  },
+  backups: {
+    title: 'ข้อมูลสำรองไปเฉพาะที่ที่คุณส่ง',
+    detail:
+      'ข้อมูลสำรองมีข้อมูลลูกค้าและรูป โดยไม่มีรหัสผ่าน หากใช้คลาวด์ Kakao เซิร์ฟเวอร์ของเราจะเก็บหมายเลขผู้ใช้ Kakao และข้อมูลสำรอง 3 ชุดล่าสุดจนกว่าคุณจะลบบัญชี',
+  },
+  analytics: {
+    title: 'ส่งสถิติเฉพาะเมื่อคุณเปิดเท่านั้น',
+    detail: 'นับเพียงการเปิดหน้า การชำระเงิน การสำรอง และข้อผิดพลาด ไม่ระบุตัวตน และเก็บไว้ 90 วัน',
+  },
+  photos: {
+    title: 'รูปไม่มีข้อมูลตำแหน่ง',
+    detail: 'ตำแหน่งจะถูกลบตอนเพิ่มรูป โพสต์แล้วจึงไม่เผยที่อยู่ของคุณ',
+  },
+} satisfies TranslationWithoutPlurals<typeof english>;
