@@ -1,1 +1,39 @@
-export default {};
+export default {
+  title: 'Expenses',
+  add: 'Add expense',
+  edit: 'Edit expense',
+  delete: 'Delete expense',
+  saved: 'Expense saved for {{date}}',
+  deleted: 'Expense deleted',
+  category: 'Category',
+  categories: {
+    materials: 'Materials',
+    rent: 'Rent',
+    supplies: 'Supplies',
+    other: 'Other',
+  },
+  noteExample: 'What was it for?',
+  empty: {
+    title: 'No expenses this month',
+    message: 'Add what you spend on materials and rent to see your real profit.',
+  },
+  repeat: {
+    label: 'Repeat',
+    every: {
+      never: 'Never',
+      week: 'Weekly',
+      month: 'Monthly',
+    },
+    next: 'Next on {{date}}',
+    catchUp_one: 'Also adds {{count}} that is already due',
+    catchUp_other: 'Also adds {{count}} that are already due',
+    tooEarly: 'A repeat can start at most {{years}} years ago.',
+    section: 'Repeating',
+    title: 'Repeating expense',
+    onlyThis: 'This expense repeats. Changes here apply to this date only.',
+    change: 'Change future ones',
+    appliesFrom: 'Changes apply from {{date}}. Earlier expenses stay as they are.',
+    stop: 'Stop repeating',
+    stopped: 'It will no longer repeat',
+  },
+};
