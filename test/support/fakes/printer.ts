@@ -1,2 +1,1 @@
-// UNBUILT(reports)
-export const createFakePrinter = (_core) => ({});
+export const createFakePrinter = () => ({ sharePdf: jest.fn(async () => undefined) });

@@ -1,0 +1,53 @@
+import type { DayRange } from '@/types/primitives';
+import type { Tables } from '@/types/salon';
+import { sumBy } from '@/utils/sum';
+
+import { findRow } from '../salon/queries';
+import { countedPayments } from './report';
+
+interface ServiceWork {
+  id: string;
+  name: string;
+  income: number;
+  minutes: number;
+  timesSold: number;
+}
+
+const perHour = (income: number, minutes: number) => Math.round((income * 60) / minutes);
+
+/** A refund takes money off a service and gives no time back. Products and fees take no time. */
+function workByService(salon: Tables<'payments' | 'presets'>, range: DayRange): ServiceWork[] {
+  const services = new Map<string, ServiceWork>();
+  for (const { kind, lines } of countedPayments(salon, range)) {
+    for (const line of lines) {
+      const id = line.presetId ?? line.name;
+      let work = services.get(id);
+      if (!work) {
+        const { name } = findRow(salon, 'presets', line.presetId) ?? line;
+        services.set(id, (work = { id, name, income: 0, minutes: 0, timesSold: 0 }));
+      }
+      work.income += line.income;
+      if (kind !== 'sale') continue;
+      work.minutes += line.durationMin;
+      work.timesSold++;
+    }
+  }
+  return [...services.values()].filter(({ minutes }) => minutes > 0);
+}
+
+/** Best first. Undefined when she sold no timed service in the range. */
+export function hourlyEarnings(salon: Tables<'payments' | 'presets'>, range: DayRange) {
+  const services = workByService(salon, range)
+    .map((work) => ({ ...work, rate: perHour(work.income, work.minutes) }))
+    .sort((a, b) => b.rate - a.rate);
+  const last = services.at(-1);
+  if (!last) return undefined;
+
+  const income = sumBy(services, (work) => work.income);
+  const minutes = sumBy(services, (work) => work.minutes);
+  const average = perHour(income, minutes);
+  const brings = Math.round(last.income / last.timesSold);
+  const matchingPrice = Math.round((income * last.minutes) / (minutes * last.timesSold));
+  const weakest = matchingPrice > brings ? { name: last.name, brings, matchingPrice } : undefined;
+  return { services, average, weakest };
+}
