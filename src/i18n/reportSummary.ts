@@ -2,8 +2,10 @@ import type { TFunction } from 'i18next';
 
 import { EXPENSE_CATEGORIES, PAYMENT_METHODS } from '@/constants/money';
 import { SERVICE_CATEGORIES } from '@/constants/services';
+import { negated } from '@/rules/ledger/lines';
+import type { Headline } from '@/rules/report/comparison';
 import { reportFor } from '@/rules/report/report';
-import { tillFor } from '@/rules/report/till';
+import { type Till, tillFor } from '@/rules/report/till';
 import type { DayRange } from '@/types/primitives';
 import type { Tables } from '@/types/salon';
 
@@ -21,6 +23,15 @@ export interface SummaryGroup {
 
 const line = (label: string, amount: number): SummaryLine => ({ label, amount });
 
+/** The steps from income to money received, which they add up to. */
+export const bridgeLines = (till: Till, t: TFunction): SummaryLine[] => [
+  line(t('reports.figures.income'), till.income),
+  line(t('reports.figures.tips'), till.tips),
+  line(t('reports.till.creditChange'), till.creditChange),
+  line(t('reports.till.unfunded'), negated(till.unfundedCredit)),
+  line(t('reports.till.debts'), negated(till.owedChange)),
+];
+
 /** A period's figures with their names, so that the screen, the CSV and the PDF say the same. */
 export function summaryOf(
   salon: Tables<'payments' | 'expenses' | 'receipts' | 'balanceTxs'>,
@@ -28,7 +39,7 @@ export function summaryOf(
   { t, lastDay }: { t: TFunction; lastDay: string },
 ) {
   const figures = { ...reportFor(salon, range), ...tillFor(salon, range) };
-  const named = (name: 'income' | 'expenses' | 'profit' | 'received' | 'tips' | 'owed' | 'credit') =>
+  const named = (name: Headline | 'owed' | 'credit') =>
     line(t(`reports.figures.${name}`), figures[name]);
 
   return {
@@ -59,13 +70,7 @@ export function summaryOf(
     },
     bridge: {
       title: t('reports.till.bridge'),
-      lines: [
-        named('income'),
-        named('tips'),
-        line(t('reports.till.creditChange'), figures.creditChange),
-        line(t('reports.till.unfunded'), -figures.unfundedCredit),
-        line(t('reports.till.debts'), -figures.owedChange),
-      ],
+      lines: bridgeLines(figures, t),
       total: named('received'),
     },
     standing: {

@@ -1,9 +1,57 @@
+import { router } from 'expo-router';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TabScreen } from '../layout/Screen';
+import { usePeriod } from '@/hooks/report/usePeriod';
+import { useToday } from '@/hooks/useClock';
+import { dayStandingFor, type Period } from '@/rules/report/periods';
 
-// UNBUILT(reports)
+import { ListRow, RowGroup } from '../common/Rows';
+import { TabScreen } from '../layout/Screen';
+import { ExportButtons } from './ExportButtons';
+import { FigureGrid } from './FigureGrid';
+import { FullnessCard, HourlySection } from './HourlySection';
+import { ServiceChart, TrendChart } from './IncomeCharts';
+import { PeriodPicker } from './PeriodPicker';
+import { SameDays } from './SameDays';
+import { TillSection } from './TillSection';
+import { TopClients } from './TopClients';
+import { VisitStats } from './VisitStats';
+
+const Details = memo(function Details({ period }: { period: Period }) {
+  return (
+    <>
+      <SameDays period={period} />
+      <ServiceChart period={period} />
+      <TrendChart period={period} />
+      <VisitStats period={period} />
+      <TillSection period={period} />
+      <HourlySection period={period} />
+      <FullnessCard period={period} />
+      <TopClients period={period} />
+    </>
+  );
+});
+
 export function ReportsScreen() {
   const { t } = useTranslation();
-  return <TabScreen title={t('common.tabs.reports')}>{null}</TabScreen>;
+  const today = useToday();
+  const [period, setPeriod] = usePeriod();
+  // The figures answer her tap at once, and what lies below them follows.
+  const detailedPeriod = useDeferredValue<Period | null>(period, null);
+  return (
+    <TabScreen title={t('common.tabs.reports')} actions={<ExportButtons range={period} />}>
+      <PeriodPicker period={period} onChange={setPeriod} />
+      <FigureGrid period={period} />
+      <RowGroup>
+        <ListRow
+          icon="receipt-text-edit-outline"
+          tone="warning"
+          title={t('reports.manageExpenses')}
+          onPress={() => router.push(`/expenses?day=${dayStandingFor(period, today)}`)}
+        />
+      </RowGroup>
+      {detailedPeriod && <Details period={detailedPeriod} />}
+    </TabScreen>
+  );
 }

@@ -3,7 +3,7 @@ import type { Tables } from '@/types/salon';
 
 import { reportFor } from './report';
 import { receivedByMethod } from './till';
-import { totalOf } from './totals';
+import { grandTotal } from './totals';
 
 export const HEADLINES = ['income', 'received', 'expenses', 'profit'] as const;
 export type Headline = (typeof HEADLINES)[number];
@@ -13,7 +13,7 @@ export const headlinesFor = (
   range: DayRange,
 ): Record<Headline, number> => ({
   ...reportFor(salon, range),
-  received: totalOf(receivedByMethod(salon, range)),
+  received: grandTotal(receivedByMethod(salon, range)),
 });
 
 type FigureChange = { percent: number } | { amount: number };

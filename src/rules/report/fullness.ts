@@ -5,6 +5,7 @@ import { sumBy } from '@/utils/sum';
 
 import { workingSpansOn } from '../booking/availability';
 import { bookingsOn, holdsTime } from '../booking/diary';
+import { lastDaySoFar } from './periods';
 
 /**
  * Minutes booked against minutes open, less time off. Days still to come and days before she kept
@@ -17,7 +18,7 @@ export function fullnessOf(
 ) {
   const startedOn = dayOf(salon.settings.onboardedAt ?? range.from);
   let [bookedMin, openMin] = [0, 0];
-  for (const day of daysIn({ from: range.from, to: range.to < today ? range.to : today })) {
+  for (const day of daysIn({ from: range.from, to: lastDaySoFar(range, today) })) {
     const booked = sumBy(bookingsOn(salon, day).filter(holdsTime), (each) => each.durationMin);
     bookedMin += booked;
     if (bookedMin === 0 && day < startedOn) continue;

@@ -6,7 +6,7 @@ import { findRow } from '../salon/queries';
 import { countedPayments } from './report';
 
 interface ServiceWork {
-  id: string;
+  presetId: string;
   name: string;
   income: number;
   minutes: number;
@@ -20,11 +20,12 @@ function workByService(salon: Tables<'payments' | 'presets'>, range: DayRange): 
   const services = new Map<string, ServiceWork>();
   for (const { kind, lines } of countedPayments(salon, range)) {
     for (const line of lines) {
-      const id = line.presetId ?? line.name;
-      let work = services.get(id);
+      const { presetId } = line;
+      if (!presetId) continue;
+      let work = services.get(presetId);
       if (!work) {
-        const { name } = findRow(salon, 'presets', line.presetId) ?? line;
-        services.set(id, (work = { id, name, income: 0, minutes: 0, timesSold: 0 }));
+        const { name } = findRow(salon, 'presets', presetId) ?? line;
+        services.set(presetId, (work = { presetId, name, income: 0, minutes: 0, timesSold: 0 }));
       }
       work.income += line.income;
       if (kind !== 'sale') continue;

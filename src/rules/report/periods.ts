@@ -25,6 +25,12 @@ export const periodAround = (day: Day, unit: CalendarUnit): Period =>
 
 export const includesDay = ({ from, to }: DayRange, day: Day): boolean => from <= day && day <= to;
 
+/** The day to carry over when she moves from a period to another view: today if it is inside. */
+export const dayStandingFor = (range: DayRange, today: Day): Day =>
+  includesDay(range, today) ? today : range.from;
+
+export const lastDaySoFar = ({ to }: DayRange, today: Day): Day => (to < today ? to : today);
+
 const shiftDay = (day: Day, { from, to, months }: Period, steps: number): Day =>
   months > 0 ? addMonths(day, months * steps) : addDays(day, (daysBetween(from, to) + 1) * steps);
 

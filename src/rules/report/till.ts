@@ -6,11 +6,13 @@ import { monthOf } from '@/utils/days';
 import { memoizeByReference } from '@/utils/memoize';
 import { sumBy } from '@/utils/sum';
 
+import { incomeOf } from '../ledger/payments';
 import { pageKeysOf, rowsBetween } from '../salon/queries';
-import { amountsBy, totalOf } from './totals';
+import { amountsBy, grandTotal } from './totals';
 
 /** `received = income + tips + creditChange − unfundedCredit − owedChange`, over any range. */
 export interface Till {
+  income: number;
   received: number;
   byMethod: Record<PaymentMethod, number>;
   tips: number;
@@ -26,8 +28,8 @@ export interface Till {
 
 // What is owed is what was charged less what was handed over for it. Counted this way, it also
 // covers the days between a checkout and money that she dated later.
-const chargedBy = ({ paid, voidedAt }: Payment) => (voidedAt ? 0 : paid);
-const clearedBy = ({ kind, amount }: Receipt) => (kind === 'tip' || kind === 'credit' ? 0 : amount);
+export const chargedBy = ({ paid, voidedAt }: Payment) => (voidedAt ? 0 : paid);
+export const clearedBy = ({ kind, amount }: Receipt) => (kind === 'tip' || kind === 'credit' ? 0 : amount);
 const creditedBy = ({ amount }: BalanceTx) => amount;
 
 /** A sum over all history up to a day, which reads the rows of that day's month alone. */
@@ -46,6 +48,9 @@ const chargedThrough = runningTotal(chargedBy);
 const clearedThrough = runningTotal(clearedBy);
 const creditedThrough = runningTotal(creditedBy);
 
+export const receivedByMethod = (salon: Tables<'receipts'>, range: DayRange) =>
+  amountsBy(PAYMENT_METHODS, rowsBetween(salon, 'receipts', range), ({ method }) => method);
+
 export function tillFor(
   salon: Tables<'payments' | 'receipts' | 'balanceTxs'>,
   range: DayRange,
@@ -53,9 +58,10 @@ export function tillFor(
   const payments = rowsBetween(salon, 'payments', range);
   const receipts = rowsBetween(salon, 'receipts', range);
   const balanceTxs = rowsBetween(salon, 'balanceTxs', range);
-  const byMethod = amountsBy(PAYMENT_METHODS, receipts, ({ method }) => method);
+  const byMethod = receivedByMethod(salon, range);
   return {
-    received: totalOf(byMethod),
+    income: sumBy(payments, incomeOf),
+    received: grandTotal(byMethod),
     byMethod,
     tips: sumBy(receipts, ({ kind, amount }) => (kind === 'tip' ? amount : 0)),
     creditChange: sumBy(balanceTxs, creditedBy),

@@ -2,7 +2,7 @@ import type { Day, DayRange } from '@/types/primitives';
 import type { Tables } from '@/types/salon';
 import { addDays, daysBetween, rangeAround } from '@/utils/days';
 
-import { incomeOf } from '../ledger/amounts';
+import { incomeOf } from '../ledger/payments';
 import { type CalendarUnit, includesDay } from './periods';
 import { countedPayments } from './report';
 

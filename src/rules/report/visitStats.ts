@@ -4,7 +4,7 @@ import type { Tables } from '@/types/salon';
 import { sumBy } from '@/utils/sum';
 
 import { isTimed } from '../booking/diary';
-import { incomeOf } from '../ledger/amounts';
+import { incomeOf } from '../ledger/payments';
 import { findRow, rowsBetween } from '../salon/queries';
 import { countedPayments } from './report';
 import { amountsByClient } from './totals';

@@ -2,7 +2,8 @@ import type { TFunction } from 'i18next';
 
 import { SERVICE_CATEGORIES } from '@/constants/services';
 import { type SummaryGroup, summaryOf } from '@/i18n/reportSummary';
-import { incomeOf } from '@/rules/ledger/amounts';
+import { incomeOf } from '@/rules/ledger/payments';
+import { lastDaySoFar } from '@/rules/report/periods';
 import { countedPayments, shareOf } from '@/rules/report/report';
 import { findRow, rowsBetween } from '@/rules/salon/queries';
 import type { Day, DayRange } from '@/types/primitives';
@@ -21,7 +22,7 @@ const amount = <Item>(heading: string, minorOf: (row: Item) => number): Column<I
 export function reportCsv(
   salon: Salon,
   range: DayRange,
-  { t, decimalMark }: { t: TFunction; decimalMark: string },
+  { t, decimalMark, today }: { t: TFunction; decimalMark: string; today: Day },
 ): string {
   const { currency } = salon.settings;
   const section = <Item>(title: string, rows: Item[], columns: Column<NoInfer<Item>>[]) => [
@@ -42,7 +43,7 @@ export function reportCsv(
     date,
     [t('reports.columns.kind'), ({ kind }) => t(`reports.paymentKinds.${kind}`)],
     client,
-    [t('reports.columns.services'), ({ lines }) => lines.map(({ name }) => name).join(' + ')],
+    [t('reports.columns.services'), ({ lines }) => lines.flatMap(({ name }) => name || []).join(' + ')],
     amount(t('reports.columns.gross'), ({ gross }) => gross),
     amount(t('reports.columns.discount'), ({ discount }) => discount),
     amount(t('reports.figures.income'), incomeOf),
@@ -54,7 +55,7 @@ export function reportCsv(
       ({ paid, deferred = 0, method }) => (paid === deferred ? '' : t(`common.methods.${method}`)),
     ],
     ...SERVICE_CATEGORIES.map((category) =>
-      amount(t(`common.categories.${category}`), shareOf(category)),
+      amount(t(`common.categories.${category}`), shareOf((line) => line.category === category)),
     ),
   ]);
 
@@ -81,7 +82,8 @@ export function reportCsv(
     ],
   );
 
-  const groups: SummaryGroup[] = Object.values(summaryOf(salon, range, { t, lastDay: range.to }));
+  const lastDay = lastDaySoFar(range, today);
+  const groups: SummaryGroup[] = Object.values(summaryOf(salon, range, { t, lastDay }));
   const summary = section(
     t('reports.export.summary'),
     groups.flatMap(({ title, lines, total }) =>

@@ -12,9 +12,9 @@ const fileNameFor = ({ from, to }: DayRange, extension: string) =>
 
 export const shareReportCsv =
   (range: DayRange, t: TFunction): AppThunk =>
-  async (dispatch, getState, { device }) => {
+  async (dispatch, getState, { clock, device: { decimalMark } }) => {
     const { reportCsv } = await import('./reportCsv');
-    const text = reportCsv(getState().salon, range, { t, decimalMark: device.decimalMark });
+    const text = reportCsv(getState().salon, range, { t, decimalMark, today: dayOf(clock.now()) });
     await dispatch(shareTextFile({ name: fileNameFor(range, 'csv'), mimeType: 'text/csv', text }));
   };
 

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { Formats } from '@/i18n/formats';
 import { type SummaryGroup, type SummaryLine, summaryOf } from '@/i18n/reportSummary';
+import { lastDaySoFar } from '@/rules/report/periods';
 import type { Day, DayRange } from '@/types/primitives';
 import type { Salon } from '@/types/salon';
 
@@ -17,7 +18,8 @@ export function statementHtml(
 ): string {
   const { language, salonName, currency } = salon.settings;
   const { money, date, dayRange } = formats;
-  const { result, ...groups } = summaryOf(salon, range, { t, lastDay: date(range.to) });
+  const lastDay = date(lastDaySoFar(range, today));
+  const { result, ...groups } = summaryOf(salon, range, { t, lastDay });
   const title = escaped(t('reports.export.statement'));
   const dates = escaped(range.from === range.to ? date(range.from) : dayRange(range));
 

@@ -67,7 +67,7 @@ export default {
   hourly: {
     title: 'Earnings per hour',
     rate: '{{amount}}/h',
-    average: 'Your average',
+    average: 'Your average hour',
     detail: '{{amount}} in {{duration}}',
     weakest: '{{service}} earns the least per hour',
     advice: 'It brings {{current}} each time. At {{price}} it would match your average.',
@@ -81,7 +81,6 @@ export default {
     count_other: '{{count}} entries',
     empty: 'Nothing in this period',
     emptyHint: 'Go back and choose another period.',
-    voided: 'Undone',
   },
   paymentKinds: {
     sale: 'Sale',
@@ -119,4 +118,5 @@ export default {
     method: 'Method',
     currency: 'Currency',
   },
+  goToDate: 'Go to a date',
 };

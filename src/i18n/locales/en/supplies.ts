@@ -128,5 +128,30 @@ export default {
       use: 'Protect you from dust and uncured gel.',
       tip: 'Nitrile, changed after touching gel or acetone, and a close-fitting dust mask.',
     },
+    sticks: {
+      name: 'Wooden sticks',
+      use: 'Slide softened gel off without scraping the nail.',
+      tip: 'Smooth, with a flat bevel, in packs large enough to use each once.',
+    },
+    wipes: {
+      name: 'Lint-free wipes',
+      use: 'Clean nails and brushes without leaving fibres in the gel.',
+      tip: 'Soft, absorbent and pre-cut, in a box that keeps dust out.',
+    },
+    deskLight: {
+      name: 'Task light',
+      use: 'Shows true colour as you work, and in your photos.',
+      tip: 'Neutral white, a CRI above 90, a dimmer and no flicker on camera.',
+    },
+    armRest: {
+      name: 'Arm rest',
+      use: 'Keeps her hand steady and your back straight.',
+      tip: 'A cover that can be disinfected, and room for a lamp beneath.',
+    },
+    footFile: {
+      name: 'Foot file and toe separators',
+      use: 'Smooth heels and keep toes apart during a pedicure.',
+      tip: 'A steel handle with single-use pads, and new separators for each client.',
+    },
   },
 };

@@ -70,7 +70,7 @@ export default {
   hourly: {
     title: '1時間あたりの売上',
     rate: '{{amount}}/時',
-    average: '全体の平均',
+    average: '1時間の平均',
     detail: '{{duration}}で{{amount}}',
     weakest: '時間あたりの売上が最も低いのは{{service}}です',
     advice: '現在は1回{{current}}です。{{price}}なら平均と同じになります。',
@@ -83,7 +83,6 @@ export default {
     count_other: '{{count}}件',
     empty: 'この期間の記録はありません',
     emptyHint: '戻って別の期間を選んでください。',
-    voided: '取消済み',
   },
   paymentKinds: {
     sale: 'お会計',
@@ -121,4 +120,5 @@ export default {
     method: '支払方法',
     currency: '通貨',
   },
+  goToDate: '日付を選ぶ',
 } satisfies TranslationWithoutPlurals<typeof english>;

@@ -70,7 +70,7 @@ export default {
   hourly: {
     title: '시간당 매출',
     rate: '{{amount}}/시간',
-    average: '내 평균',
+    average: '시간당 평균',
     detail: '{{duration}} 동안 {{amount}}',
     weakest: '시간당 매출이 가장 낮은 시술: {{service}}',
     advice: '지금은 1회에 {{current}} 정도예요. {{price}} 받으면 평균과 같아져요.',
@@ -83,7 +83,6 @@ export default {
     count_other: '{{count}}건',
     empty: '이 기간에는 내역이 없어요',
     emptyHint: '돌아가서 다른 기간을 선택해 보세요.',
-    voided: '결제 취소',
   },
   paymentKinds: {
     sale: '결제',
@@ -121,4 +120,5 @@ export default {
     method: '결제 수단',
     currency: '통화',
   },
+  goToDate: '날짜로 이동',
 } satisfies TranslationWithoutPlurals<typeof english>;

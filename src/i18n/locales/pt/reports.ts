@@ -70,7 +70,7 @@ export default {
   hourly: {
     title: 'Ganho por hora',
     rate: '{{amount}}/h',
-    average: 'Sua média',
+    average: 'Sua média por hora',
     detail: '{{amount}} em {{duration}}',
     weakest: '{{service}} é o que menos rende por hora',
     advice: 'Hoje rende {{current}} por vez. A {{price}}, alcançaria a sua média.',
@@ -84,7 +84,6 @@ export default {
     count_other: '{{count}} lançamentos',
     empty: 'Nada neste período',
     emptyHint: 'Volte e escolha outro período.',
-    voided: 'Desfeito',
   },
   paymentKinds: {
     sale: 'Venda',
@@ -122,4 +121,5 @@ export default {
     method: 'Forma de pagamento',
     currency: 'Moeda',
   },
+  goToDate: 'Ir para uma data',
 } satisfies Translation<typeof english>;

@@ -131,5 +131,30 @@ export default {
       use: 'Protegem você do pó e do gel não curado.',
       tip: 'Luvas nitrílicas, trocadas após contato com gel ou acetona, e máscara contra pó bem ajustada.',
     },
+    sticks: {
+      name: 'Palitos de madeira',
+      use: 'Empurram o gel amolecido sem raspar a unha.',
+      tip: 'Lisos, com ponta chanfrada, em pacote grande para usar uma vez só.',
+    },
+    wipes: {
+      name: 'Lenços sem fiapos',
+      use: 'Limpam unhas e pincéis sem deixar fibras no gel.',
+      tip: 'Macios, absorventes e já cortados, em caixa que proteja do pó.',
+    },
+    deskLight: {
+      name: 'Luminária de mesa',
+      use: 'Mostra a cor real no trabalho e nas fotos.',
+      tip: 'Branco neutro, IRC acima de 90, brilho ajustável e sem cintilar na câmera.',
+    },
+    armRest: {
+      name: 'Apoio de braço',
+      use: 'Deixa a mão da cliente firme e a sua coluna reta.',
+      tip: 'Revestimento que possa ser desinfetado e espaço para a cabine embaixo.',
+    },
+    footFile: {
+      name: 'Lixa de pé e separadores de dedos',
+      use: 'Alisam o calcanhar e afastam os dedos na pedicure.',
+      tip: 'Cabo de inox com refis descartáveis e separadores novos para cada cliente.',
+    },
   },
 } satisfies Translation<typeof english>;

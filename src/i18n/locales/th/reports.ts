@@ -70,7 +70,7 @@ export default {
   hourly: {
     title: 'รายได้ต่อชั่วโมง',
     rate: '{{amount}}/ชม.',
-    average: 'ค่าเฉลี่ยของคุณ',
+    average: 'เฉลี่ยต่อชั่วโมง',
     detail: '{{amount}} ใน {{duration}}',
     weakest: '{{service}} ทำรายได้ต่อชั่วโมงน้อยที่สุด',
     advice: 'ตอนนี้ได้ครั้งละ {{current}} ถ้าคิด {{price}} จะเท่ากับค่าเฉลี่ยของคุณ',
@@ -83,7 +83,6 @@ export default {
     count_other: '{{count}} รายการ',
     empty: 'ไม่มีรายการในช่วงนี้',
     emptyHint: 'ย้อนกลับแล้วเลือกช่วงอื่น',
-    voided: 'ยกเลิกแล้ว',
   },
   paymentKinds: {
     sale: 'ขาย',
@@ -121,4 +120,5 @@ export default {
     method: 'วิธีชำระ',
     currency: 'สกุลเงิน',
   },
+  goToDate: 'ไปยังวันที่',
 } satisfies TranslationWithoutPlurals<typeof english>;

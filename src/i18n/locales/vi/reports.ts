@@ -70,7 +70,7 @@ export default {
   hourly: {
     title: 'Doanh thu mỗi giờ',
     rate: '{{amount}}/giờ',
-    average: 'Trung bình của bạn',
+    average: 'Trung bình mỗi giờ',
     detail: '{{amount}} trong {{duration}}',
     weakest: '{{service}} thu được ít nhất mỗi giờ',
     advice: 'Hiện mỗi lần thu {{current}}. Với giá {{price}} sẽ bằng mức trung bình của bạn.',
@@ -83,7 +83,6 @@ export default {
     count_other: '{{count}} mục',
     empty: 'Kỳ này chưa có mục nào',
     emptyHint: 'Hãy quay lại và chọn kỳ khác.',
-    voided: 'Đã hoàn tác',
   },
   paymentKinds: {
     sale: 'Bán hàng',
@@ -121,4 +120,5 @@ export default {
     method: 'Hình thức',
     currency: 'Tiền tệ',
   },
+  goToDate: 'Chọn ngày',
 } satisfies TranslationWithoutPlurals<typeof english>;

@@ -131,5 +131,30 @@ export default {
       use: 'Bảo vệ bạn khỏi bụi và gel chưa khô.',
       tip: 'Găng nitrile, thay khi dính gel hoặc axeton, và khẩu trang chống bụi ôm sát.',
     },
+    sticks: {
+      name: 'Que gỗ',
+      use: 'Gạt lớp gel đã mềm mà không làm xước móng.',
+      tip: 'Nhẵn, đầu vát dẹt, gói lớn để mỗi que chỉ dùng một lần.',
+    },
+    wipes: {
+      name: 'Bông lau không xơ',
+      use: 'Lau móng và cọ mà không để lại sợi trong gel.',
+      tip: 'Mềm, thấm tốt, cắt sẵn, đựng trong hộp kín bụi.',
+    },
+    deskLight: {
+      name: 'Đèn bàn làm móng',
+      use: 'Cho thấy đúng màu khi làm và khi chụp ảnh.',
+      tip: 'Ánh sáng trung tính, CRI trên 90, chỉnh được độ sáng, không nhấp nháy khi quay.',
+    },
+    armRest: {
+      name: 'Gối kê tay',
+      use: 'Giữ tay khách ổn định và giúp bạn ngồi thẳng lưng.',
+      tip: 'Vỏ lau khử trùng được, bên dưới đặt vừa đèn hơ.',
+    },
+    footFile: {
+      name: 'Dũa gót và mút tách ngón',
+      use: 'Làm mịn gót và tách ngón khi làm móng chân.',
+      tip: 'Cán thép với miếng nhám dùng một lần, mút tách ngón thay mới cho mỗi khách.',
+    },
   },
 } satisfies TranslationWithoutPlurals<typeof english>;
