@@ -40,7 +40,11 @@ export function CostFields<Values extends Record<keyof Cost, string>, Output>({
           icon: EXPENSE_ICONS[value],
         }))}
       />
-      <TextField {...field('note')} label={t('common.note')} placeholder={t('expenses.noteExample')} />
+      <TextField
+        {...field('note')}
+        label={t('common.note')}
+        placeholder={t('expenses.noteExample')}
+      />
     </>
   );
 }

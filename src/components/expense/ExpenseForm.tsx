@@ -46,7 +46,10 @@ function RepeatField({ control, expenseId }: RepeatFieldProps) {
       name="every"
       label={t('expenses.repeat.label')}
       hint={preview()}
-      options={REPEAT_CHOICES.map((value) => ({ value, label: t(`expenses.repeat.every.${value}`) }))}
+      options={REPEAT_CHOICES.map((value) => ({
+        value,
+        label: t(`expenses.repeat.every.${value}`),
+      }))}
     />
   );
 }
@@ -61,13 +64,24 @@ export function ExpenseForm({ expense, day }: { expense?: Expense; day?: Day }) 
       icon="receipt-text-outline"
       tone="warning"
       actions={
-        expense && <IconButton icon="trash-can-outline" tone="danger" label={t('expenses.delete')} onPress={remove} />
+        expense && (
+          <IconButton
+            icon="trash-can-outline"
+            tone="danger"
+            label={t('expenses.delete')}
+            onPress={remove}
+          />
+        )
       }
       footer={<Button label={t('common.save')} onPress={save} />}
     >
       <CostFields control={control} autoFocus={!expense} />
       <DateTimeField mode="date" control={control} name="date" label={t('common.date')} />
-      {repeat ? <RepeatNotice repeat={repeat} /> : <RepeatField control={control} expenseId={expense?.id} />}
+      {repeat ? (
+        <RepeatNotice repeat={repeat} />
+      ) : (
+        <RepeatField control={control} expenseId={expense?.id} />
+      )}
     </Screen>
   );
 }

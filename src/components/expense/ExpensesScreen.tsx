@@ -28,7 +28,13 @@ import { TotalStrip } from '../report/TotalStrip';
 import { ExpenseRow } from './ExpenseRow';
 import { RepeatList } from './RepeatList';
 
-function MonthTotals({ count, totals }: { count: number; totals: Record<ExpenseCategory, number> }) {
+function MonthTotals({
+  count,
+  totals,
+}: {
+  count: number;
+  totals: Record<ExpenseCategory, number>;
+}) {
   const { t } = useTranslation();
   const { money } = useFormats();
   const total = grandTotal(totals);
@@ -56,7 +62,10 @@ export function ExpensesScreen({ day }: { day?: Day }) {
   const today = useToday();
   const [month, setMonth] = usePeriod(day);
   const salon = useSalonParts('expenses');
-  const expenses = useMemo(() => newestFirst(rowsBetween(salon, 'expenses', month)), [salon, month]);
+  const expenses = useMemo(
+    () => newestFirst(rowsBetween(salon, 'expenses', month)),
+    [salon, month],
+  );
   const add = () => router.push(`/expense/new?day=${dayStandingFor(month, today)}`);
   return (
     <Screen
@@ -78,7 +87,11 @@ export function ExpensesScreen({ day }: { day?: Day }) {
           </>
         }
         empty={
-          <EmptyState icon="receipt-text-outline" title={t('expenses.empty.title')} message={t('expenses.empty.message')} />
+          <EmptyState
+            icon="receipt-text-outline"
+            title={t('expenses.empty.title')}
+            message={t('expenses.empty.message')}
+          />
         }
         footer={
           <>

@@ -48,7 +48,13 @@ export function RepeatSheet({ repeat, onClose }: { repeat: ExpenseRepeat; onClos
       </Text>
       <CostFields control={control} />
       <Button label={t('common.save')} onPress={save} />
-      <Button variant="tinted" tone="danger" icon="repeat-off" label={t('expenses.repeat.stop')} onPress={stop} />
+      <Button
+        variant="tinted"
+        tone="danger"
+        icon="repeat-off"
+        label={t('expenses.repeat.stop')}
+        onPress={stop}
+      />
     </Sheet>
   );
 }

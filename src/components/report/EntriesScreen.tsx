@@ -7,7 +7,12 @@ import { useClientName } from '@/hooks/useClientName';
 import { useToday } from '@/hooks/useClock';
 import { useFormats } from '@/hooks/useFormats';
 import { useRow, useSalonParts } from '@/hooks/useSalon';
-import { entriesBehind, type Entry, type FigureQuery, figureQuerySchema } from '@/rules/report/entries';
+import {
+  entriesBehind,
+  type Entry,
+  type FigureQuery,
+  figureQuerySchema,
+} from '@/rules/report/entries';
 import { lastDaySoFar } from '@/rules/report/periods';
 import { sumBy } from '@/utils/sum';
 
@@ -47,7 +52,14 @@ function Entries({ query }: { query: FigureQuery }) {
   const { t } = useTranslation();
   const { number } = useFormats();
   const { bottom } = useSafeAreaInsets();
-  const salon = useSalonParts('payments', 'expenses', 'receipts', 'bookings', 'clients', 'balanceTxs');
+  const salon = useSalonParts(
+    'payments',
+    'expenses',
+    'receipts',
+    'bookings',
+    'clients',
+    'balanceTxs',
+  );
   const entries = useMemo(() => entriesBehind(salon, query), [salon, query]);
   const total = sumBy(entries, ({ amount }) => amount);
   const header = (

@@ -32,7 +32,11 @@ function ReceiptEntry({ receipt }: { receipt: Receipt }) {
   const { date } = useFormats();
   const { title, onPress } = useClientRow(receipt.clientId);
   const { kind, method, amount, paymentId } = receipt;
-  const details = [t(`reports.receiptKinds.${kind}`), date(receipt.date), t(`common.methods.${method}`)];
+  const details = [
+    t(`reports.receiptKinds.${kind}`),
+    date(receipt.date),
+    t(`common.methods.${method}`),
+  ];
   return (
     <MoneyRow
       icon={METHOD_ICONS[method]}
@@ -64,7 +68,11 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: Entry }) {
   switch (entry.kind) {
     case 'payment':
       return (
-        <PaymentRow showsClient payment={entry.payment} amount={entry.payment.voidedAt ? undefined : entry.amount} />
+        <PaymentRow
+          showsClient
+          payment={entry.payment}
+          amount={entry.payment.voidedAt ? undefined : entry.amount}
+        />
       );
     case 'expense':
       return <ExpenseRow expense={entry.expense} amount={entry.amount} />;

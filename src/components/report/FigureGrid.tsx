@@ -27,7 +27,9 @@ function useCardLayout(amounts: string[]) {
     SIZES.map((size) => ({ width, size })),
   );
   const fitting = layouts.find(({ width, size }) =>
-    amounts.every((text) => roughWidthOf(text, fontSizes[size] * fontScale) <= width - CARD_PADDING),
+    amounts.every(
+      (text) => roughWidthOf(text, fontSizes[size] * fontScale) <= width - CARD_PADDING,
+    ),
   );
   return fitting ?? ({ width: full, size: 'heading' } as const);
 }

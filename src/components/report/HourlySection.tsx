@@ -35,7 +35,10 @@ export function HourlySection({ period }: { period: Period }) {
               key={presetId}
               label={name}
               value={t('reports.hourly.rate', { amount: money(rate) })}
-              detail={t('reports.hourly.detail', { amount: money(income), duration: duration(minutes) })}
+              detail={t('reports.hourly.detail', {
+                amount: money(income),
+                duration: duration(minutes),
+              })}
               fraction={rate / bestRate}
               onPress={() => openFigure(period, { figure: 'income', presetId })}
             />
@@ -71,7 +74,10 @@ export function FullnessCard({ period }: { period: Period }) {
       <ShareRow
         label={t('reports.hourly.fullness')}
         value={percent((bookedMin / openMin) * 100)}
-        detail={t('reports.hourly.booked', { booked: duration(bookedMin), open: duration(openMin) })}
+        detail={t('reports.hourly.booked', {
+          booked: duration(bookedMin),
+          open: duration(openMin),
+        })}
         fraction={bookedMin / openMin}
       />
     </Card>

@@ -30,7 +30,11 @@ export function ServiceChart({ period }: { period: Period }) {
 
   if (bars.length === 0) {
     return (
-      <EmptyState icon="chart-bar" title={t('reports.empty.title')} message={t('reports.empty.message')} />
+      <EmptyState
+        icon="chart-bar"
+        title={t('reports.empty.title')}
+        message={t('reports.empty.message')}
+      />
     );
   }
   return <ChartCard title={t('reports.chart.byService')} bars={bars} orientation="horizontal" />;

@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useToday } from '@/hooks/useClock';
-import { CALENDAR_UNITS, dayStandingFor, type Period, periodAround, periodOf } from '@/rules/report/periods';
+import {
+  CALENDAR_UNITS,
+  dayStandingFor,
+  type Period,
+  periodAround,
+  periodOf,
+} from '@/rules/report/periods';
 
 import { Chip, ChipRow } from '../common/Chip';
 import { PeriodStepper } from './PeriodStepper';

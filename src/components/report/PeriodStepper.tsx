@@ -3,7 +3,13 @@ import { View } from 'react-native';
 
 import { useRangeName } from '@/hooks/report/useRangeName';
 import { useToday } from '@/hooks/useClock';
-import { dayStandingFor, includesDay, type Period, periodAround, shiftPeriod } from '@/rules/report/periods';
+import {
+  dayStandingFor,
+  includesDay,
+  type Period,
+  periodAround,
+  shiftPeriod,
+} from '@/rules/report/periods';
 
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';

@@ -86,18 +86,30 @@ const receipts = (salon: Books, query: FigureQuery) =>
     });
 
 const bookings = (status: BookingStatus) => (salon: Books, query: FigureQuery) =>
-  bookingsEnding(salon, query, status).map(
-    (booking): Entry => ({ kind: 'booking', id: booking.id, date: booking.start, amount: 1, booking }),
-  );
+  bookingsEnding(salon, query, status).map((booking): Entry => ({
+    kind: 'booking',
+    id: booking.id,
+    date: booking.start,
+    amount: 1,
+    booking,
+  }));
 
 const balances = (amounts: ClientAmount[], date: string) =>
-  amounts.map((each): Entry => ({ kind: 'balance', id: each.clientId ?? 'walk-in', date, ...each }));
+  amounts.map((each): Entry => ({
+    kind: 'balance',
+    id: each.clientId ?? 'walk-in',
+    date,
+    ...each,
+  }));
 
 const DATED_LISTS = {
   income,
   sales: (salon: Books, query: FigureQuery) => asEntries(salesIn(salon, query)),
   expenses,
-  profit: (salon: Books, query: FigureQuery) => [...expenses(salon, query, -1), ...income(salon, query)],
+  profit: (salon: Books, query: FigureQuery) => [
+    ...expenses(salon, query, -1),
+    ...income(salon, query),
+  ],
   received: receipts,
   tips: receipts,
   visits: bookings('completed'),

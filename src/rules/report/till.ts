@@ -29,7 +29,8 @@ export interface Till {
 // What is owed is what was charged less what was handed over for it. Counted this way, it also
 // covers the days between a checkout and money that she dated later.
 export const chargedBy = ({ paid, voidedAt }: Payment) => (voidedAt ? 0 : paid);
-export const clearedBy = ({ kind, amount }: Receipt) => (kind === 'tip' || kind === 'credit' ? 0 : amount);
+export const clearedBy = ({ kind, amount }: Receipt) =>
+  kind === 'tip' || kind === 'credit' ? 0 : amount;
 const creditedBy = ({ amount }: BalanceTx) => amount;
 
 /** A sum over all history up to a day, which reads the rows of that day's month alone. */

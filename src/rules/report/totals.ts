@@ -24,7 +24,8 @@ export interface ClientAmount {
 /** Largest first, leaving out those who come to nothing. */
 export function amountsByClient(rows: readonly ClientAmount[]): ClientAmount[] {
   const totals = new Map<string | undefined, number>();
-  for (const { clientId, amount } of rows) totals.set(clientId, (totals.get(clientId) ?? 0) + amount);
+  for (const { clientId, amount } of rows)
+    totals.set(clientId, (totals.get(clientId) ?? 0) + amount);
   return Array.from(totals, ([clientId, amount]) => ({ clientId, amount }))
     .filter(({ amount }) => amount !== 0)
     .sort((a, b) => b.amount - a.amount);

@@ -18,7 +18,7 @@ function stepFor({ from, to }: DayRange): CalendarUnit {
 export function incomeTrend(salon: Tables<'payments'>, range: DayRange) {
   const step = stepFor(range);
   const points: (DayRange & { income: number })[] = [];
-  for (let from = range.from; points.at(-1)?.to !== range.to; ) {
+  for (let from = range.from; points.at(-1)?.to !== range.to;) {
     const end = step === 'day' ? from : rangeAround(from, step).to;
     const to = includesDay(range, end) ? end : range.to;
     points.push({ from, to, income: 0 });

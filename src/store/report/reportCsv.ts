@@ -39,25 +39,36 @@ export function reportCsv(
       t(clientId ? 'common.deletedClient' : 'common.walkIn'),
   ];
 
-  const payments = section(t('reports.export.payments'), oldestFirst(countedPayments(salon, range)), [
-    date,
-    [t('reports.columns.kind'), ({ kind }) => t(`reports.paymentKinds.${kind}`)],
-    client,
-    [t('reports.columns.services'), ({ lines }) => lines.flatMap(({ name }) => name || []).join(' + ')],
-    amount(t('reports.columns.gross'), ({ gross }) => gross),
-    amount(t('reports.columns.discount'), ({ discount }) => discount),
-    amount(t('reports.figures.income'), incomeOf),
-    amount(t('reports.columns.balanceUsed'), ({ balanceUsed }) => balanceUsed),
-    amount(t('reports.columns.paid'), ({ paid }) => paid),
-    amount(t('reports.columns.deferred'), ({ deferred = 0 }) => deferred),
+  const payments = section(
+    t('reports.export.payments'),
+    oldestFirst(countedPayments(salon, range)),
     [
-      t('reports.columns.method'),
-      ({ paid, deferred = 0, method }) => (paid === deferred ? '' : t(`common.methods.${method}`)),
+      date,
+      [t('reports.columns.kind'), ({ kind }) => t(`reports.paymentKinds.${kind}`)],
+      client,
+      [
+        t('reports.columns.services'),
+        ({ lines }) => lines.flatMap(({ name }) => name || []).join(' + '),
+      ],
+      amount(t('reports.columns.gross'), ({ gross }) => gross),
+      amount(t('reports.columns.discount'), ({ discount }) => discount),
+      amount(t('reports.figures.income'), incomeOf),
+      amount(t('reports.columns.balanceUsed'), ({ balanceUsed }) => balanceUsed),
+      amount(t('reports.columns.paid'), ({ paid }) => paid),
+      amount(t('reports.columns.deferred'), ({ deferred = 0 }) => deferred),
+      [
+        t('reports.columns.method'),
+        ({ paid, deferred = 0, method }) =>
+          paid === deferred ? '' : t(`common.methods.${method}`),
+      ],
+      ...SERVICE_CATEGORIES.map((category) =>
+        amount(
+          t(`common.categories.${category}`),
+          shareOf((line) => line.category === category),
+        ),
+      ),
     ],
-    ...SERVICE_CATEGORIES.map((category) =>
-      amount(t(`common.categories.${category}`), shareOf((line) => line.category === category)),
-    ),
-  ]);
+  );
 
   const expenses = section(
     t('reports.figures.expenses'),
