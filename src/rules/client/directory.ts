@@ -1,15 +1,18 @@
 import type { Language } from '@/constants/languages';
 import type { Client } from '@/types/client';
 import type { Day } from '@/types/primitives';
-import type { SalonParts, Tables } from '@/types/salon';
+import type { Salon, Tables } from '@/types/salon';
 import { memoizeByReference } from '@/utils/memoize';
+import { visitEach, type Work } from '@/utils/work';
 
+import { debtorsIn } from '../ledger/debts';
 import { totalSpendOf } from '../ledger/payments';
+import { CLIENT_TABLE_NAMES, rowsOfClient } from '../salon/clientRows';
 import { isOverdue, lastVisitOf } from '../visits';
 import { clientsByName } from './nameOrder';
 import { clientsWithPhone } from './samePhone';
 import { searchKeysOf } from './search';
-import { tagKeyOf } from './tags';
+import { tagKeyOf, tagsInUse } from './tags';
 
 export const CLIENT_FLAGS = ['vip', 'noShow', 'overdue'] as const;
 export const CLIENT_SORTS = ['name', 'lastVisit', 'spend'] as const;
@@ -61,11 +64,26 @@ export function filterClients(
   return tests.reduce((left, passes) => left.filter(passes), clients);
 }
 
-/** Builds what the first list and the first keystroke would otherwise wait for. */
-export function warmClientIndexes(salon: SalonParts<'clients' | 'bookings' | 'settings'>): void {
-  for (const client of clientsByName(salon.clients, salon.settings.language)) {
-    searchKeysOf(client);
-    lastVisitOf(salon, client.id);
+/**
+ * Builds the lazy indexes that the client list, search and client page would otherwise build on
+ * first use. Yields between steps so that the caller can spread it over idle time.
+ */
+export function* warmClientIndexes(salon: Salon): Work<void> {
+  // A lookup of any key builds the whole index.
+  for (const tableName of CLIENT_TABLE_NAMES) {
+    rowsOfClient(salon, tableName, '');
+    yield 0;
   }
+  debtorsIn(salon);
+  yield 0;
   clientsWithPhone(salon.clients, '');
+  tagsInUse(salon.clients, 'styleTags');
+  tagsInUse(salon.clients, 'cautionTags');
+  yield 0;
+  yield* visitEach(clientsByName(salon.clients, salon.settings.language), (client) => {
+    searchKeysOf(client);
+    tagKeysOf(client);
+    lastVisitOf(salon, client.id);
+    totalSpendOf(salon, client.id);
+  });
 }

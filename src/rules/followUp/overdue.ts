@@ -1,44 +1,69 @@
 import type { Client } from '@/types/client';
 import type { Day } from '@/types/primitives';
-import type { Table, Tables } from '@/types/salon';
-import { memoizeByReference } from '@/utils/memoize';
+import type { Tables } from '@/types/salon';
+import { findPartitionIndex, insertSorted } from '@/utils/sortedList';
 
-import { allRows } from '../salon/queries';
+import { diffTables } from '../salon/diffTables';
+import { allRows, findRow } from '../salon/queries';
 import { daysPastDue } from '../visits';
 
-type Clientele = Tables<'clients' | 'bookings'>;
+type SourceTables = Tables<'clients' | 'bookings'>;
 
 export interface UnbookedClient {
   client: Client;
-  /** Days since her revisit fell due; negative before it does. */
+  /** Days since the revisit due date; negative before that date. */
   days: number;
 }
 
-type Survey = Record<'unbooked' | 'overdue', readonly UnbookedClient[]>;
-
-const surveysOf = memoizeByReference((_clients: Table<unknown>) =>
-  memoizeByReference((_bookings: Table<unknown>) => new Map<Day, Survey>()),
-);
-
-/** One pass over the clients serves Home, Follow-ups and every gap until something changes. */
-function survey(salon: Clientele, today: Day): Survey {
-  const surveys = surveysOf(salon.clients)(salon.bookings);
-  const known = surveys.get(today);
-  if (known) return known;
-
-  const unbooked: UnbookedClient[] = [];
-  for (const client of allRows(salon.clients)) {
-    const days = daysPastDue(salon, client, today);
-    if (days !== undefined) unbooked.push({ client, days });
-  }
-  unbooked.sort((a, b) => a.days - b.days);
-  const fresh = { unbooked, overdue: unbooked.filter(({ days }) => days > 0) };
-  surveys.set(today, fresh);
-  return fresh;
+interface UnbookedIndex extends SourceTables {
+  today: Day;
+  entries: readonly UnbookedClient[];
 }
 
-/** Everyone who has visited and has no future booking, from the least due to the most. */
-export const unbookedClients = (salon: Clientele, today: Day) => survey(salon, today).unbooked;
+const compareEntries = (a: UnbookedClient, b: UnbookedClient) =>
+  a.days - b.days || (a.client.id < b.client.id ? -1 : 1);
 
-/** The most recently due first, since they are the likeliest to come back. */
-export const overdueClients = (salon: Clientele, today: Day) => survey(salon, today).overdue;
+const createEntries = (salon: SourceTables, clients: readonly Client[], today: Day) =>
+  clients.flatMap((client) => {
+    const days = daysPastDue(salon, client, today);
+    return days === undefined ? [] : { client, days };
+  });
+
+function getChangedClientIds(previous: SourceTables, current: SourceTables): Set<string> {
+  const clients = diffTables(previous.clients, current.clients);
+  const bookings = diffTables(previous.bookings, current.bookings);
+  return new Set([
+    ...[...clients.added, ...clients.removed].map(({ id }) => id),
+    ...[...bookings.added, ...bookings.removed].map(({ clientId }) => clientId),
+  ]);
+}
+
+/** Recomputes only the entries of clients whose row or bookings differ from those in `index`. */
+function updateEntries(index: UnbookedIndex, salon: SourceTables): readonly UnbookedClient[] {
+  const changedIds = getChangedClientIds(index, salon);
+  if (changedIds.size === 0) return index.entries;
+  const changedClients = [...changedIds].flatMap((id) => findRow(salon, 'clients', id) ?? []);
+  return insertSorted(
+    index.entries.filter(({ client }) => !changedIds.has(client.id)),
+    createEntries(salon, changedClients, index.today),
+    compareEntries,
+  );
+}
+
+let cachedIndex: UnbookedIndex | undefined;
+
+/** Returns the clients who have a visit and no future booking, by ascending `days`. */
+export function getUnbookedClients(salon: SourceTables, today: Day): readonly UnbookedClient[] {
+  const entries =
+    cachedIndex?.today === today
+      ? updateEntries(cachedIndex, salon)
+      : createEntries(salon, allRows(salon.clients), today).sort(compareEntries);
+  cachedIndex = { clients: salon.clients, bookings: salon.bookings, today, entries };
+  return entries;
+}
+
+/** Sorted by ascending `days`, because recently due clients are the most likely to return. */
+export function overdueClients(salon: SourceTables, today: Day): readonly UnbookedClient[] {
+  const entries = getUnbookedClients(salon, today);
+  return entries.slice(findPartitionIndex(entries, ({ days }) => days > 0));
+}

@@ -9,7 +9,7 @@ import { dayOf, daysBetween, weekdayOf } from '@/utils/days';
 import { hasElapsed } from '../booking/availability';
 import { bookingsOn } from '../booking/diary';
 import { durationOf, servicesFor } from '../booking/services';
-import { unbookedClients } from '../followUp/overdue';
+import { getUnbookedClients } from '../followUp/overdue';
 import { freeSlots, type Span } from '../slots';
 import { visitsOf } from '../visits';
 import { SAME_HOUR_MIN, usualMinuteOf, usualVisitOf, usualWeekdayOf } from './habits';
@@ -86,7 +86,7 @@ export function suggestForGap(salon: GapSalon, gap: Gap, now: LocalTime): GapSug
   const regulars: GapSuggestion[] = [];
   const lapsed: GapSuggestion[] = [];
 
-  for (const { client, days } of unbookedClients(salon, dayOf(now))) {
+  for (const { client, days } of getUnbookedClients(salon, dayOf(now))) {
     const daysPastDue = days + daysAhead;
     const hasLapsed = days > LAPSED_AFTER_DAYS;
     if (hasLapsed && regulars.length + lapsed.length >= MOST_SUGGESTIONS) break;
