@@ -1,9 +1,9 @@
 import { Blob } from 'node:buffer';
 
 import { createStore } from '@/store/createStore';
-import { createSalonRepository } from '@/store/persistence/repository';
 import { openSalon } from '@/store/salonThunks';
 
+import { storeSalon } from '../../dev/samples/storeSalon';
 import { createBlobFiles } from '../../dev/standIns/blobFiles';
 import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
 import { createFakeAnalytics } from './fakes/analytics';
@@ -75,9 +75,6 @@ export function createTestServices({ now = NOW, device = {}, ...overrides } = {}
   };
 }
 
-export const storeSalon = (storage, salon) =>
-  createSalonRepository(storage).inTurn((write) => write(salon));
-
 /** A store as it is just after launch. Call it again with the same services for a restart. */
 export async function launchStore(services, salon = undefined) {
   if (salon) await storeSalon(services.storage, salon);
@@ -85,3 +82,4 @@ export async function launchStore(services, salon = undefined) {
   await store.dispatch(openSalon());
   return store;
 }
+export { storeSalon };

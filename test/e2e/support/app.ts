@@ -1,8 +1,8 @@
 import { test as base, expect } from '@playwright/test';
 
 import { readSalon } from '@/store/persistence/readSalon';
-import { createSalonRepository } from '@/store/persistence/repository';
 
+import { storeSalon } from '../../../dev/samples/storeSalon';
 import { createMemoryStorage } from '../../../dev/standIns/memoryStorage';
 import { NOW } from '../../support/salon';
 
@@ -54,7 +54,7 @@ export async function driveApp(page, baseURL) {
       await page.clock.setSystemTime(await page.evaluate((time) => Date.parse(time), now));
       if (salon) {
         const storage = createMemoryStorage();
-        await createSalonRepository(storage).inTurn((write) => write(salon));
+        await storeSalon(storage, salon);
         await app.writeStoredValues([...storage.values]);
       }
       await page.goto(baseURL + url);

@@ -1,0 +1,35 @@
+import { CURRENCY_CODES } from '@/constants/currencies';
+import { LANGUAGES } from '@/constants/languages';
+import { defaultSettings } from '@/rules/settings/defaults';
+import type { Services } from '@/services';
+
+import { storeSalon } from '../samples/storeSalon';
+import { launchOptions } from './launchOptions';
+
+const readOption = <Value extends string>(key: string, allowedValues: readonly Value[]) =>
+  allowedValues.find((value) => value === launchOptions.get(key));
+
+/** Stores the salon that `?sample=` names, in the optional `&language=` and `&currency=`. */
+export async function installRequestedSample(services: Services): Promise<void> {
+  if (!launchOptions.has('sample')) return;
+  const { generateSalon, SAMPLE_NAMES } = await import('../samples/generateSalon');
+
+  // Removed from the URL so that a reload keeps what has been entered since.
+  const url = new URL(location.href);
+  for (const key of ['sample', 'language', 'currency']) url.searchParams.delete(key);
+  history.replaceState(null, '', url);
+
+  const name = readOption('sample', SAMPLE_NAMES);
+  if (!name) return alert(`Unknown sample. Expected one of: ${SAMPLE_NAMES.join(', ')}.`);
+  const hasData = (await services.storage.getAllKeys()).length > 0;
+  if (hasData && !confirm(`Replace all data in this browser with the "${name}" sample?`)) return;
+
+  const defaults = defaultSettings(services.device);
+  const salon = await generateSalon({
+    name,
+    now: services.clock.now(),
+    language: readOption('language', LANGUAGES) ?? defaults.language,
+    currency: readOption('currency', CURRENCY_CODES) ?? defaults.currency,
+  });
+  await storeSalon(services.storage, salon);
+}
