@@ -2,12 +2,26 @@ import { CURRENCY_CODES } from '@/constants/currencies';
 import { LANGUAGES } from '@/constants/languages';
 import { defaultSettings } from '@/rules/settings/defaults';
 import type { Services } from '@/services';
+import type { LocalTime } from '@/types/primitives';
+import type { Salon } from '@/types/salon';
 
+import type { SampleName } from '../samples/generateSalon';
+import { addPortfolioHistory, addShowcase } from '../samples/pictures/showcase';
+import { storePictures } from '../samples/pictures/storePictures';
 import { storeSalon } from '../samples/storeSalon';
 import { launchOptions } from './launchOptions';
+import { saveDrawing } from './saveDrawing';
+
+const LARGE_SAMPLE_LOOK_COUNT = 4;
 
 const readOption = <Value extends string>(key: string, allowedValues: readonly Value[]) =>
   allowedValues.find((value) => value === launchOptions.get(key));
+
+async function addPictures(salon: Salon, name: SampleName, now: LocalTime): Promise<Salon> {
+  if (name === 'demo') return addShowcase(salon, now, await storePictures(saveDrawing));
+  const pictures = await storePictures(saveDrawing, LARGE_SAMPLE_LOOK_COUNT);
+  return addPortfolioHistory(addShowcase(salon, now, pictures), pictures);
+}
 
 /** Stores the salon that `?sample=` names, in the optional `&language=` and `&currency=`. */
 export async function installRequestedSample(services: Services): Promise<void> {
@@ -25,11 +39,12 @@ export async function installRequestedSample(services: Services): Promise<void> 
   if (hasData && !confirm(`Replace all data in this browser with the "${name}" sample?`)) return;
 
   const defaults = defaultSettings(services.device);
+  const now = services.clock.now();
   const salon = await generateSalon({
     name,
-    now: services.clock.now(),
+    now,
     language: readOption('language', LANGUAGES) ?? defaults.language,
     currency: readOption('currency', CURRENCY_CODES) ?? defaults.currency,
   });
-  await storeSalon(services.storage, salon);
+  await storeSalon(services.storage, await addPictures(salon, name, now));
 }

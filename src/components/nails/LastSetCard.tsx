@@ -1,13 +1,14 @@
 import { View } from 'react-native';
 
 import { useNailHistory } from '@/hooks/nails/useNailHistory';
+import type { Booking } from '@/types/booking';
 
 import { LastSetRow } from './LastSetRow';
 import { RecurringTroubleNotes } from './RecurringTroubleNotes';
 
-/** What to know of a client's nails as she walks in. Nothing, until she has a chart or a photo. */
-export function LastSetCard({ clientId }: { clientId: string }) {
-  const { lastSet, recurring } = useNailHistory(clientId);
+/** Shows the last set and any recurring trouble from the visits that precede `before`. */
+export function LastSetCard({ clientId, before }: { clientId: string; before?: Booking }) {
+  const { lastSet, recurring } = useNailHistory(clientId, before);
   if (!lastSet) return null;
   return (
     <View className="gap-2">
