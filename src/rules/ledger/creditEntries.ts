@@ -27,15 +27,16 @@ export const openingBalanceTx = (
 ): BalanceTx => ({ id: newId(), kind: 'opening', clientId, amount, unfunded: amount, date: today });
 
 /** A payment with what it takes from the balance or, as a refund, puts back. */
-export function paymentEntries(payment: Payment, { newId }: RuleContext): Entries {
+export function paymentEntries(payment: Payment, { today, newId }: RuleContext): Entries {
   const { id: paymentId, clientId, bookingId, date, balanceUsed, depositHeld = 0 } = payment;
   const balanceTxs: BalanceTx[] = [];
   if (clientId) {
     const shared = { clientId, date, paymentId, bookingId };
     const kind = balanceUsed > 0 ? 'use' : 'refund';
     if (balanceUsed !== 0) balanceTxs.push({ id: newId(), kind, amount: -balanceUsed, ...shared });
+    // Dated today, not `payment.date`: the excess deposit must sort as the newest credit source.
     if (depositHeld > Math.max(balanceUsed, 0))
-      balanceTxs.push({ id: newId(), kind: 'release', amount: 0, ...shared });
+      balanceTxs.push({ id: newId(), kind: 'release', amount: 0, ...shared, date: today });
   }
   return { payments: [payment], balanceTxs };
 }

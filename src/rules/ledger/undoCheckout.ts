@@ -14,12 +14,11 @@ import { receiptsOf, refundsOf } from './payments';
 import type { LedgerRefusal, LedgerRule } from './refusal';
 import { bookedAs } from './sale';
 
-function obstacleTo(salon: Salon, payment: Payment): LedgerRefusal | undefined {
-  const { kind, clientId, balanceUsed, deferred } = payment;
+function findUndoRefusal(salon: Salon, payment: Payment): LedgerRefusal | undefined {
+  const { clientId, balanceUsed, deferred } = payment;
   if (payment.voidedAt) return { code: 'alreadyDone' };
 
-  const reopensBooking = kind === 'sale' && !!payment.bookingId;
-  const needsClient = reopensBooking || balanceUsed !== 0 || !!deferred;
+  const needsClient = balanceUsed !== 0 || !!deferred;
   if (needsClient && !findRow(salon, 'clients', clientId)) return { code: 'clientDeleted' };
   if (balanceUsed < 0 && freeCreditOf(salon, clientId) < -balanceUsed)
     return { code: 'creditSpent' };
@@ -58,7 +57,7 @@ function restoreBooking(salon: Salon, payment: Payment): Change[] {
 export const undoCheckout: LedgerRule<{ paymentId: string }> = (salon, { paymentId }, { now }) => {
   const payment = findRow(salon, 'payments', paymentId);
   if (!payment) return refuse({ code: 'missing' });
-  const obstacle = obstacleTo(salon, payment);
+  const obstacle = findUndoRefusal(salon, payment);
   if (obstacle) return refuse(obstacle);
   const withdrawal = withdrawStamp(salon, payment);
   if (!withdrawal.ok) return withdrawal;
