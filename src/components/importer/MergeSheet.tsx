@@ -1,6 +1,24 @@
+import { useState } from 'react';
+
 import type { Client } from '@/types/client';
 
-// UNBUILT(importer)
-export function MergeSheet(_props: { client: Client; onClose: () => void }) {
-  return null;
+import { ClientPickerSheet } from '../client/ClientPickerSheet';
+import { MergeConfirmSheet } from './MergeConfirmSheet';
+
+/** Asks for the other client, then shows the result of merging that client into `client`. */
+export function MergeSheet({ client, onClose }: { client: Client; onClose: () => void }) {
+  const [other, setOther] = useState<Client>();
+  return (
+    <>
+      <ClientPickerSheet excludeId={client.id} onPick={setOther} onClose={onClose} />
+      {other && (
+        <MergeConfirmSheet
+          kept={client}
+          other={other}
+          onMerged={onClose}
+          onClose={() => setOther(undefined)}
+        />
+      )}
+    </>
+  );
 }

@@ -1,5 +1,8 @@
+import { UNDO_IMPORT_DAYS } from '@/constants/import';
 import type { Client } from '@/types/client';
+import type { Day } from '@/types/primitives';
 import type { Salon, Tables } from '@/types/salon';
+import { dayOf, daysBetween } from '@/utils/days';
 
 import { isTimed } from '../booking/diary';
 import { type Change, removeRow } from '../salon/changes';
@@ -14,8 +17,18 @@ export const latestImportNumber = (salon: Tables<'clients'>): number =>
     0,
   );
 
-export const clientsOfImport = (salon: Tables<'clients'>, number: number): Client[] =>
+const clientsOfImport = (salon: Tables<'clients'>, number: number): Client[] =>
   allRows(salon.clients).filter(({ importNumber }) => importNumber === number);
+
+/** Returns the latest import, or undefined when there is none within `UNDO_IMPORT_DAYS` of `today`. */
+export function findUndoableImport(salon: Tables<'clients'>, today: Day) {
+  const importNumber = latestImportNumber(salon);
+  const clients = clientsOfImport(salon, importNumber);
+  if (!clients[0]) return undefined;
+  const day = dayOf(clients[0].createdAt);
+  if (daysBetween(day, today) > UNDO_IMPORT_DAYS) return undefined;
+  return { importNumber, day, clientCount: clients.length };
+}
 
 type Dependant = 'payment' | 'balance' | 'booking' | 'coupon' | 'photo';
 
