@@ -26,6 +26,10 @@ const FIELDS = [
 ];
 const FIELDS_WITHOUT_DATES = FIELDS.filter((field) => field !== ContactField.DATES);
 
+// On Android, UserDefault applies no sorting and GivenName sorts by display name.
+const SORT_ORDER =
+  Platform.OS === 'ios' ? ContactsSortOrder.UserDefault : ContactsSortOrder.GivenName;
+
 /** Android stores dates as free text, and expo-contacts rejects a query over one like `19900314`. */
 const isDateFormatError = (error: unknown) => String(error).includes('Invalid date format');
 
@@ -62,7 +66,7 @@ async function readDetails(contact: Contact) {
 }
 
 async function readAllDetails() {
-  const options = { sortOrder: ContactsSortOrder.UserDefault };
+  const options = { sortOrder: SORT_ORDER };
   try {
     return await Contact.getAllDetails(FIELDS, options);
   } catch (error) {

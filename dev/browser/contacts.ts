@@ -33,7 +33,8 @@ export function createBrowserContacts(): Contacts {
     pickContact: async () => (permission === 'denied' ? { status: 'denied' } : showContactPicker()),
     async readAddressBook() {
       if (permission === 'denied') return { access: 'denied', cards: [] };
-      if (permission === 'limited') return { access: 'limited', cards: SAMPLE_CONTACTS.slice(0, 3) };
+      if (permission === 'limited')
+        return { access: 'limited', cards: SAMPLE_CONTACTS.slice(0, 3) };
       return { access: 'full', cards: SAMPLE_CONTACTS };
     },
   };

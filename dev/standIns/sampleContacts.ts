@@ -15,5 +15,9 @@ export const SAMPLE_CONTACTS: ContactCard[] = [
   createCard('Mum', '+1 201 555 0199', '--09-21'),
   createCard('สมหญิง ใจดี', '+66 81 234 5678'),
   createCard('김민지', '+82 10-2000-0001', '--12-01'),
-  { ...createCard('山田 花子', '+81 90-1234-5678'), familyReading: 'ヤマダ', givenReading: 'ハナコ' },
+  {
+    ...createCard('山田 花子', '+81 90-1234-5678'),
+    familyReading: 'ヤマダ',
+    givenReading: 'ハナコ',
+  },
 ];

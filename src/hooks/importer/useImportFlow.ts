@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
@@ -38,6 +39,7 @@ function isInputDirty(input?: SourceInput): boolean {
 export function useImportFlow() {
   const { files } = useServices();
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const { readDraft, ...reader } = useDraftReader();
   const [state, setState] = useState<FlowState>({ step: 'source' });
@@ -86,13 +88,18 @@ export function useImportFlow() {
 
   async function goToPreviousStep() {
     reader.cancelRead();
-    if (state.step === 'preview' && hasColumns(state.draft)) setState({ ...state, step: 'columns' });
+    if (state.step === 'preview' && hasColumns(state.draft))
+      setState({ ...state, step: 'columns' });
     else if (state.step !== 'source') setState({ step: 'source' });
     else if (!isInputDirty(input) || (await confirmDiscard())) restartFlow();
   }
 
   const isEditingInput = state.step === 'source' && input !== undefined && input.kind !== 'file';
-  usePreventRemove('draft' in state || isEditingInput, () => void goToPreviousStep());
+  usePreventRemove('draft' in state || isEditingInput, ({ data: { action } }) => {
+    // Back moves one step; only "See clients", which dispatches POP_TO, leaves at once.
+    if (action.type === 'POP_TO') navigation.dispatch(action);
+    else void goToPreviousStep();
+  });
 
   return {
     ...reader,
