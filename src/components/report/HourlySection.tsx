@@ -50,7 +50,7 @@ export function HourlySection({ period }: { period: Period }) {
             icon="lightbulb-on-outline"
             title={t('reports.hourly.weakest', { service: weakest.name })}
             message={t('reports.hourly.advice', {
-              current: money(weakest.brings),
+              current: money(weakest.averagePrice),
               price: money(weakest.matchingPrice),
             })}
           />

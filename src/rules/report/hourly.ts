@@ -47,8 +47,8 @@ export function hourlyEarnings(salon: Tables<'payments' | 'presets'>, range: Day
   const income = sumBy(services, (work) => work.income);
   const minutes = sumBy(services, (work) => work.minutes);
   const average = perHour(income, minutes);
-  const brings = Math.round(last.income / last.timesSold);
+  const averagePrice = Math.round(last.income / last.timesSold);
   const matchingPrice = Math.round((income * last.minutes) / (minutes * last.timesSold));
-  const weakest = matchingPrice > brings ? { name: last.name, brings, matchingPrice } : undefined;
+  const weakest = matchingPrice > averagePrice ? { name: last.name, averagePrice, matchingPrice } : undefined;
   return { services, average, weakest };
 }
