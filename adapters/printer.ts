@@ -1,5 +1,3 @@
-import { printToFileAsync } from 'expo-print';
-
 import type { Printer } from '@/services/printer';
 
 import { adoptFile } from './files';
@@ -9,9 +7,11 @@ const A4_IN_POINTS = { width: 595, height: 842 };
 
 export const createPrinter = (): Printer => ({
   async sharePdf(html, path) {
-    // Android would otherwise apply her text size setting, and spill onto a second page.
+    // Imported on demand to keep the module off the launch path.
+    const { printToFileAsync } = await import('expo-print');
+    // Without textZoom, Android applies the system font scale and overflows onto a second page.
     const { uri } = await printToFileAsync({ html, ...A4_IN_POINTS, textZoom: 100 });
-    // The library names its file with a UUID, which is the name that her accountant would get.
+    // expo-print names the file with a UUID, which the recipient would otherwise see.
     await adoptFile(uri, path);
     await sharing.shareFile(path, 'application/pdf');
   },

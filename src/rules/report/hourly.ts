@@ -49,6 +49,7 @@ export function hourlyEarnings(salon: Tables<'payments' | 'presets'>, range: Day
   const average = perHour(income, minutes);
   const averagePrice = Math.round(last.income / last.timesSold);
   const matchingPrice = Math.round((income * last.minutes) / (minutes * last.timesSold));
-  const weakest = matchingPrice > averagePrice ? { name: last.name, averagePrice, matchingPrice } : undefined;
+  const weakest =
+    matchingPrice > averagePrice ? { name: last.name, averagePrice, matchingPrice } : undefined;
   return { services, average, weakest };
 }

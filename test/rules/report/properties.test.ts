@@ -64,7 +64,9 @@ function replayActions(actions) {
   return fixture;
 }
 
-const fixtureArbitrary = fc.array(actionArbitrary, { minLength: 100, maxLength: 140 }).map(replayActions);
+const fixtureArbitrary = fc
+  .array(actionArbitrary, { minLength: 100, maxLength: 140 })
+  .map(replayActions);
 
 test.each(['week', 'month'])('days add up to their %s', (unit) => {
   fc.assert(
