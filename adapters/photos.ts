@@ -10,7 +10,7 @@ import {
 } from 'expo-image-picker';
 
 import type { FilePath } from '@/services/files';
-import type { PhotoProblem, Photos } from '@/services/photos';
+import type { PhotoPick, PhotoProblem, Photos } from '@/services/photos';
 import type { PixelSize } from '@/types/portfolio';
 
 import { adoptFile, fileAt } from './files';
@@ -18,24 +18,29 @@ import { adoptFile, fileAt } from './files';
 // At full quality the picker hands over the file as it is, so it is compressed only once.
 const OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };
 
-const PROBLEMS: Record<string, PhotoProblem> = {
+const PROBLEMS_BY_ERROR_CODE: Record<string, PhotoProblem> = {
   // Android 9 and older ask for storage as well when the camera opens.
   ERR_USER_REJECTED_PERMISSIONS: 'denied',
   ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT: 'noCamera',
+  ERR_FAILED_TO_PICK_MEDIA: 'unreadable',
+  ERR_FAILED_CREATING_UI_IMAGE: 'unreadable',
   ERR_FAILED_TO_READ_FILE: 'unreadable',
   ERR_FAILED_TO_READ_IMAGE: 'unreadable',
   ERR_FAILED_TO_READ_IMAGE_DATA: 'unreadable',
 };
 
-async function adoptPick({ assets }: ImagePickerResult): Promise<FilePath | undefined> {
-  if (!assets?.[0]) return undefined;
+async function readPickerResult({ assets }: ImagePickerResult): Promise<PhotoPick> {
+  const asset = assets?.[0];
+  if (!asset) return { status: 'cancelled' };
+  // For an unknown media type Android returns the URI of the user's own file, which must not move.
+  if (asset.type !== 'image') return { status: 'unreadable' };
   const path: FilePath = `cache/picked/${randomUUID()}`;
-  await adoptFile(assets[0].uri, path);
-  return path;
+  await adoptFile(asset.uri, path);
+  return { status: 'picked', path };
 }
 
-/** Bitmaps are released by hand: the garbage collector does not feel their 48 MB. */
-async function render(source: string | ImageRef, size?: PixelSize): Promise<ImageRef> {
+/** The caller must release the result: a decoded 12-megapixel bitmap holds 48 MB. */
+async function renderImage(source: string | ImageRef, size?: PixelSize): Promise<ImageRef> {
   const context = ImageManipulator.manipulate(source);
   try {
     if (size) context.resize(size);
@@ -52,10 +57,9 @@ export const createPhotos = (): Photos => ({
       return { status: 'denied' };
     try {
       const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-      const path = await adoptPick(await launch(OPTIONS));
-      return path ? { status: 'picked', path } : { status: 'cancelled' };
+      return await readPickerResult(await launch(OPTIONS));
     } catch (error) {
-      const status = PROBLEMS[(error as { code?: string }).code ?? ''];
+      const status = PROBLEMS_BY_ERROR_CODE[(error as { code?: string }).code ?? ''];
       if (!status) throw error;
       return { status };
     }
@@ -63,17 +67,19 @@ export const createPhotos = (): Photos => ({
 
   async takeInterruptedPick() {
     const result = await getPendingResultAsync();
-    return result && 'assets' in result ? adoptPick(result) : undefined;
+    if (!result || !('assets' in result)) return undefined;
+    const pick = await readPickerResult(result);
+    return pick.status === 'picked' ? pick.path : undefined;
   },
 
   async open(path) {
-    const original = await render(fileAt(path).uri).catch(() => undefined);
+    const original = await renderImage(fileAt(path).uri).catch(() => undefined);
     if (!original) return undefined;
     return {
       width: original.width,
       height: original.height,
       async saveJpeg(to, size, compress) {
-        const resized = await render(original, size);
+        const resized = await renderImage(original, size);
         try {
           await adoptFile((await resized.saveAsync({ format: SaveFormat.JPEG, compress })).uri, to);
         } finally {

@@ -6,6 +6,7 @@ import type { FilePath } from '@/services/files';
 import type { PhotoProblem, PhotoSource } from '@/services/photos';
 import { type PhotoPurpose, photoPurposeSchema } from '@/types/portfolio';
 import { dayOf } from '@/utils/days';
+import { parseJson } from '@/utils/parseJson';
 
 import type { AppThunk } from './createStore';
 import { perform } from './salonThunks';
@@ -66,7 +67,7 @@ export const recoverInterruptedPhoto =
     const name = original && (await storePhoto(services, original));
     if (!name) return undefined;
 
-    const { data: purpose } = photoPurposeSchema.safeParse(note && JSON.parse(note));
+    const { data: purpose } = photoPurposeSchema.safeParse(note && parseJson(note));
     const kept = await dispatch(perform(keepInterruptedPhoto, { name, purpose }));
     if (kept.ok && kept.value) return { kind: 'portfolio', id: kept.value.id };
     return purpose?.kind === 'profile' ? { kind: 'client', id: purpose.clientId } : undefined;

@@ -26,7 +26,7 @@ export function BookingPhotos({ booking }: { booking: Booking }) {
           variant="tinted"
           icon="camera-outline"
           label={t('portfolio.addAfter')}
-          onPress={() => router.push(`/portfolio/${unfinished.id}/edit`)}
+          onPress={() => router.push(`/portfolio/${unfinished.id}/edit?pick=after`)}
         />
       )}
     </PhotosSection>

@@ -13,6 +13,7 @@ import { savePortfolioItem } from '@/rules/portfolio/items';
 import { PHOTO_SIDES, type PhotoSide, type PortfolioDraft } from '@/types/portfolio';
 
 import { Button } from '../common/Button';
+import { Text } from '../common/Text';
 import { DateTimeField } from '../form/DateTimeField';
 import { TextField } from '../form/TextField';
 import { goBack } from '../layout/goBack';
@@ -22,33 +23,45 @@ import { ClientChoice } from './ClientChoice';
 import { PhotoSlot } from './PhotoSlot';
 
 // The form holds '' for nothing: react-hook-form reads undefined as "back to the default".
-const formSchema = (fields: FieldSchemas) =>
-  z.object({
-    before: z.string(),
-    after: z.string(),
-    clientId: z.string(),
-    date: z.string(),
-    caption: fields.text('line'),
-  });
+const createFormSchema = (fields: FieldSchemas, noPhotoError: string) =>
+  z
+    .object({
+      before: z.string(),
+      after: z.string(),
+      clientId: z.string(),
+      date: z.string(),
+      caption: fields.text('line'),
+    })
+    .refine(({ before, after }) => before || after, { path: ['after'], error: noPhotoError });
 
-export function PortfolioForm({ draft }: { draft: PortfolioDraft }) {
+interface PortfolioFormProps {
+  draft: PortfolioDraft;
+  /** Opens the photo source sheet for this side on mount. */
+  initialSide?: PhotoSide;
+}
+
+export function PortfolioForm({ draft, initialSide }: PortfolioFormProps) {
   const { t } = useTranslation();
   const { showSuccess, showError } = useFeedback();
   const perform = usePerform();
-  const [pickingFor, setPickingFor] = useState<PhotoSide>();
-  const { control, handleSubmit, getValues, setValue, formState } = useZodForm(formSchema, {
-    before: draft.beforeUri ?? '',
-    after: draft.afterUri ?? '',
-    clientId: draft.clientId ?? '',
-    date: draft.date,
-    caption: draft.caption,
-  });
+  const [pickingFor, setPickingFor] = useState(initialSide);
+  const { control, handleSubmit, getValues, setValue, formState } = useZodForm(
+    (fields) => createFormSchema(fields, t('portfolio.form.noPhoto')),
+    {
+      before: draft.beforeUri ?? '',
+      after: draft.afterUri ?? '',
+      clientId: draft.clientId ?? '',
+      date: draft.date,
+      caption: draft.caption,
+    },
+  );
   const [before, after, clientId] = useWatch({ control, name: ['before', 'after', 'clientId'] });
+  const hasPhoto = !!(before || after);
   const allowLeaving = useDiscardGuard(formState.isDirty);
-  const set = (name: PhotoSide | 'clientId', value: string) =>
+  const setField = (name: PhotoSide | 'clientId', value: string) =>
     setValue(name, value, { shouldDirty: true });
 
-  const draftOf = (values = getValues()): PortfolioDraft => ({
+  const toDraft = (values = getValues()): PortfolioDraft => ({
     ...draft,
     beforeUri: values.before || undefined,
     afterUri: values.after || undefined,
@@ -58,11 +71,8 @@ export function PortfolioForm({ draft }: { draft: PortfolioDraft }) {
   });
 
   const save = handleSubmit(async (values) => {
-    const outcome = await perform(savePortfolioItem, draftOf(values));
-    if (!outcome.ok) {
-      const hasNoPhoto = outcome.refusal.code === 'noPhoto';
-      return showError(t(hasNoPhoto ? 'portfolio.form.noPhoto' : 'common.errors.missing'));
-    }
+    const outcome = await perform(savePortfolioItem, toDraft(values));
+    if (!outcome.ok) return showError(t('common.errors.missing'));
     const view = {
       label: t('photos.view'),
       onPress: () => router.push(`/portfolio/${outcome.value.id}`),
@@ -72,9 +82,9 @@ export function PortfolioForm({ draft }: { draft: PortfolioDraft }) {
     goBack();
   });
 
-  function swap() {
-    set('before', after);
-    set('after', before);
+  function swapPhotos() {
+    setField('before', after);
+    setField('after', before);
   }
 
   return (
@@ -91,22 +101,27 @@ export function PortfolioForm({ draft }: { draft: PortfolioDraft }) {
               side={side}
               name={{ before, after }[side]}
               onPick={() => setPickingFor(side)}
-              onRemove={() => set(side, '')}
+              onRemove={() => setField(side, '')}
             />
           ))}
         </View>
-        {!!(before || after) && (
+        {!hasPhoto && formState.errors.after && (
+          <Text role="alert" size="caption" color="danger" className="pt-1.5">
+            {formState.errors.after.message}
+          </Text>
+        )}
+        {hasPhoto && (
           <Button
             compact
             variant="quiet"
             icon="swap-horizontal"
             className="-mb-3 self-center"
             label={t('portfolio.form.swap')}
-            onPress={swap}
+            onPress={swapPhotos}
           />
         )}
       </View>
-      <ClientChoice clientId={clientId} onChange={(id) => set('clientId', id)} />
+      <ClientChoice clientId={clientId} onChange={(id) => setField('clientId', id)} />
       <DateTimeField control={control} name="date" mode="date" label={t('common.date')} />
       <TextField
         control={control}
@@ -118,8 +133,8 @@ export function PortfolioForm({ draft }: { draft: PortfolioDraft }) {
       {pickingFor && (
         <PhotoSourceSheet
           title={t(`portfolio.form.${pickingFor}Photo`)}
-          purpose={{ kind: 'work', draft: draftOf(), side: pickingFor }}
-          onPicked={(name) => set(pickingFor, name)}
+          purpose={{ kind: 'work', draft: toDraft(), side: pickingFor }}
+          onPicked={(name) => setField(pickingFor, name)}
           onClose={() => setPickingFor(undefined)}
         />
       )}

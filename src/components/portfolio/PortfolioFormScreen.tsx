@@ -1,5 +1,6 @@
 import { useToday } from '@/hooks/useClock';
 import { useRow } from '@/hooks/useSalon';
+import { PHOTO_SIDES } from '@/types/portfolio';
 import { dayOf } from '@/utils/days';
 
 import { MissingScreen } from '../layout/MissingScreen';
@@ -19,7 +20,8 @@ export function NewPhotosScreen({
   return <PortfolioForm draft={{ clientId: client?.id, bookingId, date, caption: '' }} />;
 }
 
-export function EditPhotosScreen({ id }: { id: string }) {
+export function EditPhotosScreen({ id, pick }: { id: string; pick?: string }) {
   const item = useRow('portfolio', id);
-  return item ? <PortfolioForm draft={item} /> : <MissingScreen />;
+  const initialSide = PHOTO_SIDES.find((side) => side === pick);
+  return item ? <PortfolioForm draft={item} initialSide={initialSide} /> : <MissingScreen />;
 }

@@ -6,24 +6,31 @@ import { View } from 'react-native';
 import { useToday } from '@/hooks/useClock';
 import { useFormats } from '@/hooks/useFormats';
 import { useColumnWidth } from '@/hooks/useLayout';
-import { GRID_COLUMNS, type GridRow, gridRows } from '@/rules/portfolio/grid';
+import { type DayGroup, getGridRows, GRID_COLUMNS, type GridRow } from '@/rules/portfolio/grid';
 import { GUTTER } from '@/theme/tokens';
 import type { PortfolioItem } from '@/types/portfolio';
-import type { Day } from '@/types/primitives';
 
 import { Text } from '../common/Text';
 import { PortfolioTiles } from './PortfolioTiles';
 
-const PADDING = { paddingBottom: GUTTER };
+const CONTENT_STYLE = { paddingBottom: GUTTER };
+const HEADING_HEIGHT = 36;
 
-function DayHeading({ day }: { day: Day }) {
+/** Spans the columns of the group's items. */
+function DayHeading({ group }: { group: DayGroup }) {
   const { t } = useTranslation();
-  const { date, longDate } = useFormats();
+  const { date, weekdayDate } = useFormats();
   const today = useToday();
-  const format = day.slice(0, 4) === today.slice(0, 4) ? longDate : date;
+  const formatDay = group.date.slice(0, 4) === today.slice(0, 4) ? weekdayDate : date;
   return (
-    <Text bold size="label" role="heading" className="pb-1.5 pt-3.5">
-      {day === today ? t('common.today') : format(day)}
+    <Text
+      bold
+      size="caption"
+      role="heading"
+      className="px-0.5"
+      style={{ width: `${(group.items.length / GRID_COLUMNS) * 100}%` }}
+    >
+      {group.date === today ? t('common.today') : formatDay(group.date)}
     </Text>
   );
 }
@@ -31,8 +38,17 @@ function DayHeading({ day }: { day: Day }) {
 const Row = memo(function Row({ row, isOneClient }: { row: GridRow; isOneClient: boolean }) {
   return (
     <View className="px-4">
-      {row.opensDay && <DayHeading day={row.date} />}
-      <PortfolioTiles items={row.items} shows={isOneClient ? 'caption' : 'client'} />
+      {row.hasHeadings && (
+        <View className="flex-row items-end pb-1.5 pt-3.5">
+          {row.groups.map((group) => (
+            <DayHeading key={group.date} group={group} />
+          ))}
+        </View>
+      )}
+      <PortfolioTiles
+        items={row.groups.flatMap(({ items }) => items)}
+        shows={isOneClient ? 'caption' : 'client'}
+      />
     </View>
   );
 });
@@ -44,15 +60,16 @@ interface PortfolioGridProps {
 }
 
 export function PortfolioGrid({ items, isOneClient, onEndReached }: PortfolioGridProps) {
-  const rows = useMemo(() => gridRows(items), [items]);
+  const rows = useMemo(() => getGridRows(items), [items]);
+  const rowHeight = (useColumnWidth() - GUTTER * 2) / GRID_COLUMNS + HEADING_HEIGHT;
   return (
     <LegendList
       data={rows}
       keyExtractor={({ key }) => key}
       renderItem={({ item: row }) => <Row row={row} isOneClient={isOneClient} />}
-      estimatedItemSize={useColumnWidth() / GRID_COLUMNS}
+      estimatedItemSize={rowHeight}
       recycleItems={false}
-      contentContainerStyle={PADDING}
+      contentContainerStyle={CONTENT_STYLE}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
     />

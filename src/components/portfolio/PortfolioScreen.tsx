@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useRow, useSalonParts } from '@/hooks/useSalon';
-import { latestPhotos, photosOfClient } from '@/rules/portfolio/queries';
+import { getLatestItems, photosOfClient } from '@/rules/portfolio/queries';
 
 import { ClientPickerSheet } from '../client/ClientPickerSheet';
 import { Button } from '../common/Button';
@@ -13,17 +13,17 @@ import { EmptyState } from '../common/EmptyState';
 import { Screen } from '../layout/Screen';
 import { PortfolioGrid } from './PortfolioGrid';
 
-const ITEMS_AT_A_TIME = 90;
+const PAGE_SIZE = 90;
 
-export function PortfolioScreen({ clientId: openedFor }: { clientId?: string }) {
+export function PortfolioScreen({ clientId: initialClientId }: { clientId?: string }) {
   const { t } = useTranslation();
-  const [clientId, setClientId] = useState(openedFor);
+  const [clientId, setClientId] = useState(initialClientId);
   const [isPicking, setIsPicking] = useState(false);
-  const [count, setCount] = useState(ITEMS_AT_A_TIME);
+  const [count, setCount] = useState(PAGE_SIZE);
   const client = useRow('clients', clientId);
   const salon = useSalonParts('portfolio');
   const items = useMemo(
-    () => (client ? photosOfClient(salon, client.id) : latestPhotos(salon, count)),
+    () => (client ? photosOfClient(salon, client.id) : getLatestItems(salon, count)),
     [salon, client, count],
   );
 
@@ -76,7 +76,7 @@ export function PortfolioScreen({ clientId: openedFor }: { clientId?: string }) 
           key={client?.id}
           items={items}
           isOneClient={!!client}
-          onEndReached={() => setCount(items.length + ITEMS_AT_A_TIME)}
+          onEndReached={() => setCount(items.length + PAGE_SIZE)}
         />
       ) : (
         <View className="p-4">

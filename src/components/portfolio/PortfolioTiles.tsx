@@ -1,8 +1,10 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAppearance } from '@/hooks/useAppearance';
 import { useFormats } from '@/hooks/useFormats';
 import { useRow, useSalon } from '@/hooks/useSalon';
 import { coverOf, isNotForPosting } from '@/rules/portfolio/queries';
@@ -13,21 +15,24 @@ import { Touchable } from '../common/Touchable';
 import { Photo } from '../photo/Photo';
 import { CornerIcons } from './CornerIcons';
 
+const LABEL_PADDING = { paddingHorizontal: 6, paddingTop: 20, paddingBottom: 4 };
+
 interface PortfolioTileProps {
   item: PortfolioItem;
-  /** What is written across its foot. */
+  /** Selects the label at the bottom of the tile. */
   shows: 'client' | 'date' | 'caption';
 }
 
-/** Where the tile does not need to name her, the viewer too stays among that client's photos. */
+/** Unless `shows` is `client`, the tile opens a viewer that is limited to the item's client. */
 const PortfolioTile = memo(function PortfolioTile({ item, shows }: PortfolioTileProps) {
   const { t } = useTranslation();
+  const { colors } = useAppearance();
   const { date, shortDate } = useFormats();
   const client = useRow('clients', item.clientId);
   const isPrivate = useSalon((salon) => isNotForPosting(salon, item));
   const isPair = !!(item.beforeUri && item.afterUri);
   const { id, caption } = item;
-  const foot = { client: client?.name ?? caption, date: shortDate(item.date), caption }[shows];
+  const label = { client: client?.name ?? caption, date: shortDate(item.date), caption }[shows];
   const kind = t(
     isPair ? 'portfolio.pair' : `portfolio.sides.${item.afterUri ? 'after' : 'before'}`,
   );
@@ -48,12 +53,16 @@ const PortfolioTile = memo(function PortfolioTile({ item, shows }: PortfolioTile
     >
       {cover && <Photo name={cover} />}
       <CornerIcons icons={[isPrivate && 'eye-off', isPair && 'image-multiple']} />
-      {!!foot && (
-        <View className="m-1 max-w-[93%] self-start rounded-small bg-photo-scrim px-1.5 py-0.5">
+      {!!label && (
+        <LinearGradient
+          colors={['transparent', colors.photoScrim]}
+          locations={[0, 0.6]}
+          style={LABEL_PADDING}
+        >
           <Text size="caption" color="white" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-            {foot}
+            {label}
           </Text>
-        </View>
+        </LinearGradient>
       )}
     </Touchable>
   );

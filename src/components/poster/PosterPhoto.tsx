@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { Photo } from '../photo/Photo';
@@ -9,11 +10,19 @@ interface PosterPhotoProps {
 }
 
 export function PosterPhoto({ name, style }: PosterPhotoProps) {
-  const { palette, onPhotoDrawn } = usePoster();
-  const report = () => onPhotoDrawn(name);
+  const { palette, trackPhotoLoad } = usePoster();
+  const resolveLoad = useRef<() => void>(undefined);
+  const finishLoad = () => resolveLoad.current?.();
+
+  useEffect(() => {
+    trackPhotoLoad(new Promise((resolve) => (resolveLoad.current = resolve)));
+    // A photo that is replaced while it loads must not block the capture.
+    return resolveLoad.current;
+  }, [name, trackPhotoLoad]);
+
   return (
     <View style={[{ overflow: 'hidden', backgroundColor: palette.tint }, style]}>
-      <Photo name={name} size="full" onDisplay={report} onError={report} />
+      <Photo name={name} size="full" onDisplay={finishLoad} onError={finishLoad} />
     </View>
   );
 }

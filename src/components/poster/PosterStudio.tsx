@@ -47,7 +47,7 @@ export function PosterStudio(props: PosterStudioProps) {
   const { t } = useTranslation();
   const perform = usePerform();
   const sharePicture = usePictureSharing();
-  const { view, onPhotoDrawn, writeTo } = usePosterCapture(pixels, photoNames);
+  const { viewRef, trackPhotoLoad, writeTo } = usePosterCapture(pixels);
   const isPrivate = useSalon((salon) => !!item && isNotForPosting(salon, item));
   const [paletteName, setPaletteName] = useState<PosterPaletteName>('cream');
   const savedName = useSetting('salonName');
@@ -55,13 +55,13 @@ export function PosterStudio(props: PosterStudioProps) {
   const [typedName, setTypedName] = useState(savedName ? undefined : '');
   const salonName = typedName?.trim() ?? savedName;
 
-  async function keepName() {
+  async function saveSalonName() {
     if (salonName !== savedName) await perform(changePreferences, { salonName });
   }
 
   async function share() {
     Keyboard.dismiss();
-    await keepName();
+    await saveSalonName();
     await sharePicture({ item, photoNames, fileName, writeTo });
   }
 
@@ -80,9 +80,9 @@ export function PosterStudio(props: PosterStudioProps) {
     >
       {!!obstacle && <Banner tone="info" icon="information-outline" message={obstacle} />}
       <View className="gap-2">
-        <PosterContext value={{ palette: POSTER_PALETTES[paletteName], salonName, onPhotoDrawn }}>
+        <PosterContext value={{ palette: POSTER_PALETTES[paletteName], salonName, trackPhotoLoad }}>
           <PosterPreview
-            ref={view}
+            ref={viewRef}
             pixels={pixels}
             label={[t('posters.preview'), salonName, ...words].filter(Boolean).join('. ')}
           >
@@ -115,7 +115,7 @@ export function PosterStudio(props: PosterStudioProps) {
             maxLength={TEXT_LIMITS.name}
             enterKeyHint="done"
             onChangeText={setTypedName}
-            onBlur={keepName}
+            onBlur={saveSalonName}
           />
         </Labelled>
       )}

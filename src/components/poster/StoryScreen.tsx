@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '@/hooks/useClock';
 import { useFormats } from '@/hooks/useFormats';
 import { useSalonParts } from '@/hooks/useSalon';
-import { isNotForPosting, latestPhotos } from '@/rules/portfolio/queries';
+import { isNotForPosting, getLatestItems } from '@/rules/portfolio/queries';
 import { storyOpenings } from '@/rules/portfolio/storyOpenings';
 import type { Day } from '@/types/primitives';
 import { addDays, dayOf, rangeAround } from '@/utils/days';
@@ -34,7 +34,7 @@ export function StoryScreen({ day = '' }: { day?: Day }) {
   const days = useMemo(() => storyOpenings(salon, firstDay, now), [salon, firstDay, now]);
 
   const work = useMemo(
-    () => latestPhotos(salon, BACKDROPS_OFFERED).filter(({ afterUri }) => afterUri),
+    () => getLatestItems(salon, BACKDROPS_OFFERED).filter(({ afterUri }) => afterUri),
     [salon],
   );
   const [item, setItem] = useState(() => work.find((each) => !isNotForPosting(salon, each)));

@@ -4,8 +4,8 @@ import type { PosterPalette } from '@/theme/posterColors';
 interface Poster {
   palette: PosterPalette;
   salonName: string;
-  /** A capture waits until each photo has said this. */
-  onPhotoDrawn: (name: string) => void;
+  /** Delays any capture until `load` resolves. */
+  trackPhotoLoad: (load: Promise<void>) => void;
 }
 
 export const [PosterContext, usePoster] = requiredContext<Poster>('usePoster');

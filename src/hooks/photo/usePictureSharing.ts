@@ -4,6 +4,7 @@ import { photoPath } from '@/rules/photoFiles';
 import { isNotForPosting } from '@/rules/portfolio/queries';
 import { findRow } from '@/rules/salon/queries';
 import type { FilePath } from '@/services/files';
+import { exportPath } from '@/store/shareThunks';
 import type { PortfolioItem } from '@/types/portfolio';
 
 import { useFeedback } from '../useFeedback';
@@ -19,14 +20,14 @@ interface OutgoingPicture {
   writeTo: (path: FilePath) => Promise<void>;
 }
 
-/** The one way out for a picture, so that none leaves against a client's wish unasked. */
+/** Every picture is shared through this hook, so that none skips the do-not-post warning. */
 export function usePictureSharing() {
   const { t } = useTranslation();
   const { confirm, showError } = useFeedback();
   const { files, sharing } = useServices();
   const store = useAppStore();
 
-  function mayShare(item: PortfolioItem | undefined) {
+  function confirmSharing(item: PortfolioItem | undefined) {
     const { salon } = store.getState();
     if (!item || !isNotForPosting(salon, item)) return true;
     const name = findRow(salon, 'clients', item.clientId)?.name ?? t('common.deletedClient');
@@ -41,8 +42,8 @@ export function usePictureSharing() {
   return async ({ item, photoNames, fileName, writeTo }: OutgoingPicture) => {
     const sizes = await Promise.all(photoNames.map((name) => files.sizeOf(photoPath(name))));
     if (sizes.includes(undefined)) return showError(t('photos.missing'));
-    if (!(await mayShare(item))) return;
-    const path: FilePath = `cache/shared/${fileName}.jpg`;
+    if (!(await confirmSharing(item))) return;
+    const path = exportPath(`${fileName}.jpg`);
     await writeTo(path);
     await sharing.shareFile(path, 'image/jpeg');
   };

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef } from 'react';
 import type { View } from 'react-native';
 
 import type { FilePath } from '@/services/files';
@@ -6,34 +6,22 @@ import type { PixelSize } from '@/types/portfolio';
 
 import { useServices } from '../useServices';
 
-const QUALITY = 0.94;
+const JPEG_QUALITY = 0.94;
 
-/** Tracks photos by name, so that a capture can wait for those that are still being decoded. */
-function createPhotoWatch() {
-  const drawn = new Set<string>();
-  let wake: (() => void) | undefined;
-  return {
-    report(name: string) {
-      drawn.add(name);
-      wake?.();
-    },
-    async until(names: readonly string[]) {
-      while (!names.every((name) => drawn.has(name)))
-        await new Promise<void>((resolve) => (wake = resolve));
-    },
-  };
-}
-
-export function usePosterCapture(pixels: PixelSize, photoNames: readonly string[]) {
+export function usePosterCapture(size: PixelSize) {
   const { viewCapture } = useServices();
-  const view = useRef<View>(null);
-  const [photos] = useState(createPhotoWatch);
-  return {
-    view,
-    onPhotoDrawn: photos.report,
-    async writeTo(path: FilePath) {
-      await photos.until(photoNames);
-      await viewCapture.saveJpeg(view.current as View, path, pixels, QUALITY);
-    },
-  };
+  const viewRef = useRef<View>(null);
+  const photoLoads = useRef<Promise<void>[]>([]);
+
+  const trackPhotoLoad = useCallback((load: Promise<void>) => {
+    photoLoads.current.push(load);
+  }, []);
+
+  /** Waits for every tracked load, because a photo that is still decoding is captured blank. */
+  async function writeTo(path: FilePath) {
+    await Promise.all(photoLoads.current);
+    await viewCapture.saveJpeg(viewRef.current as View, path, size, JPEG_QUALITY);
+  }
+
+  return { viewRef, trackPhotoLoad, writeTo };
 }

@@ -1,8 +1,8 @@
 import { NAILS } from '@/constants/nails';
 import type { Nail, NailSet, Polish } from '@/types/nailChart';
 import type { Tables } from '@/types/salon';
+import { newestFirst } from '@/utils/dated';
 
-import { newestFirst } from '../portfolio/queries';
 import { pageKeysOf } from '../salon/queries';
 
 const RECENT_POLISHES = 12;

@@ -3,5 +3,5 @@ import { useLocalSearchParams } from 'expo-router';
 import { EditPhotosScreen } from '@/components/portfolio/PortfolioFormScreen';
 
 export default function EditPhotosRoute() {
-  return <EditPhotosScreen {...useLocalSearchParams<{ id: string }>()} />;
+  return <EditPhotosScreen {...useLocalSearchParams<{ id: string; pick?: string }>()} />;
 }

@@ -10,7 +10,13 @@ import { Text } from '../../common/Text';
 import { goBack } from '../../layout/goBack';
 import { ViewerButton } from './ViewerButton';
 
-export function ViewerHeader({ item, onDelete }: { item: PortfolioItem; onDelete: () => unknown }) {
+interface ViewerHeaderProps {
+  item: PortfolioItem;
+  counter: string;
+  onDelete: () => unknown;
+}
+
+export function ViewerHeader({ item, counter, onDelete }: ViewerHeaderProps) {
   const { t } = useTranslation();
   const { date } = useFormats();
   const client = useRow('clients', item.clientId);
@@ -29,7 +35,7 @@ export function ViewerHeader({ item, onDelete }: { item: PortfolioItem; onDelete
           {client?.name ?? t('portfolio.title')}
         </Text>
         <Text size="caption" color="neutralFill" maxFontSizeMultiplier={1.4}>
-          {date(item.date)}
+          {`${date(item.date)} · ${counter}`}
         </Text>
       </View>
       <ViewerButton

@@ -6,19 +6,19 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { GalleryRefType } from 'react-native-zoom-toolkit';
 
-import { useReel } from '@/hooks/photo/useReel';
+import { useViewerPhotos } from '@/hooks/photo/useViewerPhotos';
 import { useFeedback } from '@/hooks/useFeedback';
 import { usePerform } from '@/hooks/usePerform';
 import { deletePortfolioItem, restorePortfolioItem } from '@/rules/portfolio/items';
 
 import { goBack } from '../../layout/goBack';
 import { MissingScreen } from '../../layout/MissingScreen';
-import { ReelControls } from './ReelControls';
+import { PagerControls } from './PagerControls';
 import { ViewerActions } from './ViewerActions';
 import { ViewerHeader } from './ViewerHeader';
 import { ZoomPager } from './ZoomPager';
 
-/** With a client, swiping stays among her photos. */
+/** With `clientId`, paging is limited to that client's photos. */
 export function ViewerScreen({ id, clientId }: { id: string; clientId?: string }) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
@@ -27,20 +27,23 @@ export function ViewerScreen({ id, clientId }: { id: string; clientId?: string }
   const isFocused = useIsFocused();
   const pager = useRef<GalleryRefType>(null);
   const [isLeaving, setIsLeaving] = useState(false);
-  const { photos, index, edition, turnTo } = useReel(id, clientId);
+  const { photos, index, revision, itemNumber, itemCount, setIndex } = useViewerPhotos(
+    id,
+    clientId,
+  );
   const photo = photos[index];
   if (!photo) return isLeaving ? <View className="flex-1 bg-black" /> : <MissingScreen />;
   const { item } = photo;
 
-  async function remove() {
-    const isSure = await confirm({
+  async function deleteItem() {
+    const isConfirmed = await confirm({
       title: t(
         item.beforeUri && item.afterUri ? 'portfolio.delete.pair' : 'portfolio.delete.single',
       ),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (!isSure) return;
+    if (!isConfirmed) return;
     setIsLeaving(true);
     await perform(deletePortfolioItem, item.id);
     const undo = { label: t('common.undo'), onPress: () => perform(restorePortfolioItem, item) };
@@ -48,24 +51,24 @@ export function ViewerScreen({ id, clientId }: { id: string; clientId?: string }
     goBack();
   }
 
-  function show(position: number) {
-    pager.current?.setIndex(position);
-    turnTo(position);
+  function showPhoto(photoIndex: number) {
+    pager.current?.setIndex(photoIndex);
+    setIndex(photoIndex);
   }
 
   return (
     <View className="flex-1 bg-black" style={{ paddingTop: top, paddingBottom: bottom }}>
       {isFocused && <StatusBar style="light" />}
-      <ViewerHeader item={item} onDelete={remove} />
+      <ViewerHeader item={item} counter={`${itemNumber} / ${itemCount}`} onDelete={deleteItem} />
       <ZoomPager
-        key={edition}
+        key={revision}
         ref={pager}
         photos={photos}
         initialIndex={index}
-        onIndexChange={turnTo}
+        onIndexChange={setIndex}
       />
       <View className="gap-3 px-4 py-3">
-        <ReelControls photos={photos} index={index} onShow={show} />
+        <PagerControls photos={photos} index={index} onShow={showPhoto} />
         <ViewerActions photo={photo} />
       </View>
     </View>

@@ -9,14 +9,14 @@ import { Touchable } from '../../common/Touchable';
 import { Photo } from '../../photo/Photo';
 import { ViewerButton } from './ViewerButton';
 
-interface ReelControlsProps {
+interface PagerControlsProps {
   photos: readonly SidePhoto[];
   index: number;
   onShow: (index: number) => void;
 }
 
 /** The item's before and after, between arrows that do what a swipe does. */
-export function ReelControls({ photos, index, onShow }: ReelControlsProps) {
+export function PagerControls({ photos, index, onShow }: PagerControlsProps) {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center justify-between">
@@ -28,19 +28,19 @@ export function ReelControls({ photos, index, onShow }: ReelControlsProps) {
       />
       <View role="radiogroup" aria-label={t('portfolio.pair')} className="flex-row gap-2.5">
         {photos.map(
-          ({ item, side, name }, at) =>
+          ({ item, side, name }, photoIndex) =>
             item === photos[index]?.item && (
               <Touchable
                 key={side}
                 role="radio"
-                aria-checked={at === index}
+                aria-checked={photoIndex === index}
                 className="items-center gap-0.5"
-                onPress={() => onShow(at)}
+                onPress={() => onShow(photoIndex)}
               >
                 <View
                   className={clsx(
                     'h-15 w-15 rounded-button border-2 p-0.5',
-                    at === index ? 'border-gold-fill' : 'border-transparent',
+                    photoIndex === index ? 'border-gold-fill' : 'border-transparent',
                   )}
                 >
                   <View className="flex-1 overflow-hidden rounded-small">
@@ -49,8 +49,8 @@ export function ReelControls({ photos, index, onShow }: ReelControlsProps) {
                 </View>
                 <Text
                   size="caption"
-                  bold={at === index}
-                  color={at === index ? 'goldFill' : 'white'}
+                  bold={photoIndex === index}
+                  color={photoIndex === index ? 'goldFill' : 'white'}
                   maxFontSizeMultiplier={1.4}
                 >
                   {t(`portfolio.sides.${side}`)}
