@@ -29,6 +29,8 @@ spawnNode(
   [require.resolve('expo/bin/cli'), 'start', 'dev', '--dev-client', ...process.argv.slice(2)],
   {
     EXPO_PUBLIC_DEV_SERVER_URL: serverUrl,
+    // Without a terminal the debugger cannot be opened, so Expo need not download it.
+    EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
     ...expoEnvironment,
   },
 );

@@ -22,3 +22,7 @@ const { warn } = console;
 console.warn = (message, ...rest) => {
   if (!String(message).startsWith('SafeAreaView has been deprecated')) warn(message, ...rest);
 };
+
+// React Native's runtime has these globals; its Jest preset does not.
+globalThis.requestIdleCallback = (callback) => setTimeout(callback, 1);
+globalThis.cancelIdleCallback = (callbackId) => clearTimeout(callbackId);

@@ -3,6 +3,7 @@ import { useDailyCopy } from '@/hooks/backup/useDailyCopy';
 import { useRepeatingExpenses } from '@/hooks/expense/useRepeatingExpenses';
 import { useDailyReminder } from '@/hooks/followUp/useDailyReminder';
 import { useInterruptedPhoto } from '@/hooks/photo/useInterruptedPhoto';
+import { useIndexWarmUp } from '@/hooks/useIndexWarmUp';
 
 /** The work that goes on behind every screen while a salon is open. */
 export function Housekeeping() {
@@ -11,5 +12,6 @@ export function Housekeeping() {
   useDailyCopy();
   useInterruptedPhoto();
   useAnalytics();
+  useIndexWarmUp();
   return null;
 }
