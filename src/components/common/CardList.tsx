@@ -32,8 +32,7 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
       estimatedItemSize={ROW_HEIGHT}
       onEndReached={() => rows.length > limit && setLimit(limit + PAGE)}
       contentContainerStyle={{
-        paddingHorizontal: GUTTER,
-        paddingTop: GUTTER,
+        padding: GUTTER,
         paddingBottom: bottom + GUTTER,
       }}
       ListHeaderComponent={header ? <View className="gap-4 pb-4">{header}</View> : undefined}

@@ -16,6 +16,11 @@ const LOOKS = {
     off: 'border-earnings-line bg-card',
     text: 'card',
   },
+  danger: {
+    on: 'border-danger-line bg-danger-wash',
+    off: 'border-danger-line bg-card',
+    text: 'danger',
+  },
 } as const;
 
 interface ChipProps {
