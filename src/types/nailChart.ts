@@ -18,6 +18,7 @@ export type Polish = z.infer<typeof polishSchema>;
 
 const nailSchema = polishSchema.extend({ trouble: z.enum(NAIL_TROUBLES).optional() });
 export type Nail = z.infer<typeof nailSchema>;
+export type NailName = (typeof NAILS)[number];
 export type NailTrouble = (typeof NAIL_TROUBLES)[number];
 
 export const nailSetSchema = z.object({

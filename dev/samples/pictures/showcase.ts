@@ -5,7 +5,7 @@ import { byStart, visitsOf } from '@/rules/visits';
 import { SWATCHES } from '@/theme/nailColors';
 import type { Booking } from '@/types/booking';
 import type { Client } from '@/types/client';
-import type { NailChart, NailTrouble } from '@/types/nailChart';
+import type { NailChart, NailName, NailTrouble } from '@/types/nailChart';
 import type { PortfolioItem } from '@/types/portfolio';
 import type { LocalTime } from '@/types/primitives';
 import type { Salon } from '@/types/salon';
@@ -14,7 +14,7 @@ import { addDays, dayOf } from '@/utils/days';
 import { type Look, LOOKS } from './looks';
 import type { SamplePicture } from './storePictures';
 
-type Troubles = Partial<Record<(typeof NAILS)[number], NailTrouble>>;
+type Troubles = Partial<Record<NailName, NailTrouble>>;
 
 const FEATURED_CLIENT_COUNT = 24;
 const UPCOMING_CLIENT_COUNT = 5;

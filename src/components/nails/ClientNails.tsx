@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { useScheduleText } from '@/hooks/booking/useScheduleText';
 import { useNailHistory } from '@/hooks/nails/useNailHistory';
-import { useFormats } from '@/hooks/useFormats';
 import { useSalon } from '@/hooks/useSalon';
 import { chartOf } from '@/rules/nails/history';
 import { lastVisitOf } from '@/rules/visits';
@@ -18,7 +18,7 @@ import { TipSizesCard } from './TipSizesCard';
 
 export function ClientNails({ client }: { client: Client }) {
   const { t } = useTranslation();
-  const { date } = useFormats();
+  const { day } = useScheduleText();
   const { lastSet, recurring } = useNailHistory(client.id);
   const lastVisit = useSalon((salon) => lastVisitOf(salon, client.id));
   const isUncharted = useSalon((salon) => lastVisit && !chartOf(salon, lastVisit));
@@ -26,7 +26,7 @@ export function ClientNails({ client }: { client: Client }) {
     <Section title={t('nails.section')}>
       {lastSet?.chart ? (
         <SetCard
-          caption={t('nails.lastSet', { date: date(lastSet.date) })}
+          caption={t('nails.lastSet', { date: day(lastSet.date) })}
           chart={lastSet.chart}
           photos={lastSet.photos}
         />
@@ -39,7 +39,7 @@ export function ClientNails({ client }: { client: Client }) {
           <ListRow
             icon="hand-back-right-outline"
             title={t('nails.chartLastVisit')}
-            detail={date(dayOf(lastVisit.start))}
+            detail={day(dayOf(lastVisit.start))}
             onPress={() => router.push(`/nail-chart/${lastVisit.id}`)}
           />
         </RowGroup>

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormats } from '@/hooks/useFormats';
+import { useScheduleText } from '@/hooks/booking/useScheduleText';
 import type { LastSet } from '@/rules/nails/history';
 import { polishesOn } from '@/rules/nails/sets';
 
@@ -15,11 +15,11 @@ import { describeCut, describePolish } from './nailWords';
 
 export function LastSetRow({ lastSet: { date, chart, photos } }: { lastSet: LastSet }) {
   const { t } = useTranslation();
-  const formats = useFormats();
+  const { day } = useScheduleText();
   const polishes = polishesOn(chart?.nails ?? []).map(
     (each) => each.code ?? describePolish(t, each),
   );
-  const detail = chart ? [describeCut(t, chart), ...polishes].join(' · ') : photos?.caption;
+  const detail = chart ? describeCut(t, chart) : photos?.caption;
   const href = chart
     ? `/nail-chart/${chart.bookingId}`
     : `/portfolio/${photos?.id}?clientId=${photos?.clientId}`;
@@ -29,16 +29,27 @@ export function LastSetRow({ lastSet: { date, chart, photos } }: { lastSet: Last
       onPress={() => router.push(href)}
     >
       {photos?.afterUri && (
-        <View className="h-19 w-16 overflow-hidden rounded-small bg-deep">
+        <View className="h-22 w-18 overflow-hidden rounded-small bg-deep">
           <Photo name={photos.afterUri} />
         </View>
       )}
       <View className="flex-1 gap-1">
         <Text size="caption" color="muted">
-          {t('nails.lastSet', { date: formats.date(date) })}
+          {t('nails.lastSet', { date: day(date) })}
         </Text>
         {chart && <NailStrip set={chart} />}
-        {!!detail && <Text size="caption">{detail}</Text>}
+        <View>
+          {!!detail && (
+            <Text bold size="caption">
+              {detail}
+            </Text>
+          )}
+          {polishes.length > 0 && (
+            <Text size="caption" numberOfLines={2}>
+              {polishes.join(' · ')}
+            </Text>
+          )}
+        </View>
       </View>
       <Icon name="chevron-right" />
     </Touchable>

@@ -6,6 +6,7 @@ import { useNailHistory } from '@/hooks/nails/useNailHistory';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormats } from '@/hooks/useFormats';
+import { useColumnWidth } from '@/hooks/useLayout';
 import { usePerform } from '@/hooks/usePerform';
 import { useSalon } from '@/hooks/useSalon';
 import { deleteNailChart, saveNailChart } from '@/rules/nails/chart';
@@ -25,10 +26,14 @@ import { NailTools } from './NailTools';
 import { RecurringTroubleNotes } from './RecurringTroubleNotes';
 import { TipSizesCard } from './TipSizesCard';
 
+/** Crops the drawing at the wrists, which leaves room for the whole colour panel. */
+const HANDS_ASPECT_RATIO = 1.5;
+
 export function NailChartEditor({ booking, client }: { booking: Booking; client: Client }) {
   const { t } = useTranslation();
   const { date } = useFormats();
   const { showSuccess, showError } = useFeedback();
+  const handsHeight = useColumnWidth() / HANDS_ASPECT_RATIO;
   const perform = usePerform();
   const saved = useSalon((salon) => chartOf(salon, booking));
   const { lastChart, recurring } = useNailHistory(client.id, booking);
@@ -85,8 +90,11 @@ export function NailChartEditor({ booking, client }: { booking: Booking; client:
         </View>
       }
     >
-      {/* The hands stay in view as she works. A short screen or the keyboard crops the wrists. */}
-      <View className="max-h-[42%] overflow-hidden border-b border-line bg-card">
+      {/* Outside the ScrollView, so that every change is visible. The keyboard crops it further. */}
+      <View
+        className="max-h-[42%] overflow-hidden border-b border-line bg-card"
+        style={{ height: handsHeight }}
+      >
         <NailPicker set={editor.set} selected={editor.selected} onTap={editor.tap} />
       </View>
       <ScrollView keyboardShouldPersistTaps="handled">

@@ -9,6 +9,7 @@ import { Chip } from '../common/Chip';
 import { Segments } from '../common/Segments';
 import { Text } from '../common/Text';
 import { ColorPanel } from './ColorPanel';
+import { formatNailNames } from './nailWords';
 import { ShapePanel } from './ShapePanel';
 import { TroublePanel } from './TroublePanel';
 
@@ -37,9 +38,7 @@ export function NailTools({ editor }: { editor: NailEditor }) {
             className="flex-1"
             numberOfLines={2}
           >
-            {hasTapped
-              ? tapped.map((name) => t(`nails.names.${name}`)).join(', ')
-              : t('nails.tapHint')}
+            {hasTapped ? formatNailNames(t, tapped) : t('nails.tapHint')}
           </Text>
         </View>
         <Segments

@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
+import { NAILS } from '@/constants/nails';
 import type { RecurringTrouble } from '@/rules/nails/history';
 
 import { Banner } from '../common/Banner';
+import { formatNailNames } from './nailWords';
 
 export function RecurringTroubleNotes({ troubles }: { troubles: readonly RecurringTrouble[] }) {
   const { t } = useTranslation();
   if (troubles.length === 0) return null;
-  const lines = troubles.map(({ nail, trouble, times, visits }) =>
-    t(`nails.recurring.${trouble}`, { nail: t(`nails.names.${nail}`), times, visits }),
-  );
+  const lines = troubles.map(({ nails, trouble, times, visits }) => {
+    const nail = nails.length === NAILS.length ? t('nails.allTen') : formatNailNames(t, nails);
+    return t(`nails.recurring.${trouble}`, { nail, times, visits });
+  });
   return <Banner tone="warning" icon="repeat" message={lines.join('\n')} />;
 }

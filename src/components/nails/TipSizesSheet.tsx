@@ -1,12 +1,13 @@
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { FINGERS, HANDS, NAILS, TIP_SIZE_LENGTH } from '@/constants/nails';
 import { useFeedback } from '@/hooks/useFeedback';
 import { usePerform } from '@/hooks/usePerform';
 import { saveTipSizes } from '@/rules/nails/chart';
 import type { Client } from '@/types/client';
+import type { NailName } from '@/types/nailChart';
 
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
@@ -18,7 +19,7 @@ export function TipSizesSheet({ client, onClose }: { client: Client; onClose: ()
   const { t } = useTranslation();
   const { showSuccess, showError } = useFeedback();
   const perform = usePerform();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, setFocus, formState } = useForm({
     defaultValues: { sizes: client.tipSizes ?? NAILS.map(() => '') },
   });
 
@@ -28,6 +29,12 @@ export function TipSizesSheet({ client, onClose }: { client: Client; onClose: ()
     showSuccess(t('common.saved'));
     onClose();
   });
+
+  function focusNextNail(current: NailName) {
+    const nextIndex = NAILS.indexOf(current) + 1;
+    if (nextIndex < NAILS.length) setFocus(`sizes.${nextIndex}`);
+    else Keyboard.dismiss();
+  }
 
   return (
     <Sheet
@@ -47,7 +54,12 @@ export function TipSizesSheet({ client, onClose }: { client: Client; onClose: ()
                   render={({ field }) => (
                     <Input
                       aria-label={t(`nails.names.${hand}.${finger}`)}
+                      ref={field.ref}
                       inputMode="decimal"
+                      enterKeyHint="next"
+                      submitBehavior="submit"
+                      onSubmitEditing={() => focusNextNail(`${hand}.${finger}`)}
+                      textAlign="center"
                       maxLength={TIP_SIZE_LENGTH}
                       selectTextOnFocus
                       value={field.value}

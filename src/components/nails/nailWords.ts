@@ -2,12 +2,16 @@ import type { TFunction } from 'i18next';
 
 import { NAILS } from '@/constants/nails';
 import { SWATCH_NAMES, SWATCHES } from '@/theme/nailColors';
-import type { NailSet, Polish } from '@/types/nailChart';
+import type { NailName, NailSet, Polish } from '@/types/nailChart';
 
 function colorName(t: TFunction, color: string | undefined): string | undefined {
   const swatch = SWATCH_NAMES.find((name) => SWATCHES[name] === color);
   return swatch && t(`nails.colors.${swatch}`);
 }
+
+/** "Left ring, Right ring" */
+export const formatNailNames = (t: TFunction, names: readonly NailName[]): string =>
+  names.map((name) => t(`nails.names.${name}`)).join(', ');
 
 /** "Red · OPI N25" */
 export const describePolish = (t: TFunction, { color, code }: Polish): string =>

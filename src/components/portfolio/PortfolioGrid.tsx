@@ -3,8 +3,8 @@ import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useScheduleText } from '@/hooks/booking/useScheduleText';
 import { useToday } from '@/hooks/useClock';
-import { useFormats } from '@/hooks/useFormats';
 import { useColumnWidth } from '@/hooks/useLayout';
 import { type DayGroup, getGridRows, GRID_COLUMNS, type GridRow } from '@/rules/portfolio/grid';
 import { GUTTER } from '@/theme/tokens';
@@ -19,9 +19,8 @@ const HEADING_HEIGHT = 36;
 /** Spans the columns of the group's items. */
 function DayHeading({ group }: { group: DayGroup }) {
   const { t } = useTranslation();
-  const { date, weekdayDate } = useFormats();
+  const { day: formatDay } = useScheduleText();
   const today = useToday();
-  const formatDay = group.date.slice(0, 4) === today.slice(0, 4) ? weekdayDate : date;
   return (
     <Text
       bold

@@ -37,15 +37,14 @@ export function PortfolioScreen({ clientId: initialClientId }: { clientId?: stri
           <Button
             compact
             variant="tinted"
-            icon="calendar-heart"
-            className="flex-1"
+            className="shrink grow"
             label={t('posters.story.title')}
             onPress={() => router.push('/poster/openings')}
           />
           <Button
             compact
             icon="camera-plus-outline"
-            className="flex-1 py-3.5"
+            className="shrink grow py-3.5"
             label={t('portfolio.add')}
             onPress={() => router.push(`/portfolio/new${client ? `?clientId=${client.id}` : ''}`)}
           />

@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
 
 import { NAILS } from '@/constants/nails';
 import { useFormats } from '@/hooks/useFormats';
@@ -8,14 +9,20 @@ import { HandsDrawing } from '../nails/HandsDrawing';
 import { usePoster } from './posterContext';
 import { PosterPhoto } from './PosterPhoto';
 import { Headline, PosterText, sizeToFit } from './PosterText';
-import { placed, units } from './posterUnits';
+import { units } from './posterUnits';
 import { Sparkles } from './Sparkles';
 
 const TEXT_WIDTH = 288;
 const TIMES_WIDTH = 236;
 
-/** Opacities, as the last two digits of a colour. */
-const [FROSTED, FAINT] = ['EB', '55'];
+/** Story viewers draw their controls over this many units at the top and the bottom. */
+const SAFE_MARGIN = 64;
+
+/** How far the photo extends behind the panel. */
+const PHOTO_OVERLAP = 130;
+
+/** Alpha channels to append to a hex colour. */
+const ALPHA = { panel: 'F0', divider: '55', transparent: '00' };
 
 function OpeningsTable({ days }: { days: readonly StoryDay[] }) {
   const { palette } = usePoster();
@@ -28,7 +35,7 @@ function OpeningsTable({ days }: { days: readonly StoryDay[] }) {
   const size = Math.min(
     ...rows.flatMap(({ lines }) => lines.map((line) => sizeToFit(line, TIMES_WIDTH, 12))),
   );
-  const rule = { borderTopWidth: units(2 / 3), borderColor: palette.accent + FAINT };
+  const rule = { borderTopWidth: units(2 / 3), borderColor: palette.accent + ALPHA.divider };
   return rows.map(({ day, lines }) => (
     <View key={day} className="flex-row items-center" style={[rule, { paddingVertical: units(4) }]}>
       <PosterText bold size={11.5}>
@@ -46,9 +53,27 @@ function DrawnHands() {
   const { palette } = usePoster();
   const nails = NAILS.map(() => ({ color: palette.accent }));
   return (
-    <View className="shrink overflow-hidden" style={{ paddingHorizontal: units(16) }}>
-      <Sparkles left={144} top={24} size={32} />
+    <View
+      className="shrink overflow-hidden"
+      style={{ marginTop: units(SAFE_MARGIN), paddingHorizontal: units(36) }}
+    >
+      <Sparkles left={164} top={24} size={32} />
       <HandsDrawing set={{ shape: 'almond', length: 'long', nails }} />
+    </View>
+  );
+}
+
+/** Fills the space above the panel, so that a long week does not cover the middle of the photo. */
+function Backdrop({ photoName }: { photoName: string }) {
+  const { tint } = usePoster().palette;
+  return (
+    <View className="flex-1 justify-end" style={{ marginBottom: -units(PHOTO_OVERLAP) }}>
+      <PosterPhoto key={photoName} name={photoName} style={StyleSheet.absoluteFill} />
+      <LinearGradient
+        colors={[tint + ALPHA.transparent, tint]}
+        locations={[0, 0.95]}
+        style={{ height: units(PHOTO_OVERLAP) }}
+      />
     </View>
   );
 }
@@ -60,14 +85,15 @@ interface StoryArtProps {
   line: string;
 }
 
-/** 360 by 640 units. The words keep clear of the top and bottom, where stories have their controls. */
+/** 360 by 640 units. */
 export function StoryArt({ photoName, title, days, line }: StoryArtProps) {
   const { palette, salonName } = usePoster();
   const panel = {
+    marginHorizontal: units(20),
     padding: units(16),
     paddingTop: units(10),
     borderRadius: units(20),
-    backgroundColor: palette.ground + FROSTED,
+    backgroundColor: palette.ground + ALPHA.panel,
   };
   const pill = {
     marginTop: units(8),
@@ -77,38 +103,35 @@ export function StoryArt({ photoName, title, days, line }: StoryArtProps) {
     backgroundColor: palette.ink,
   };
   return (
-    <View className="flex-1" style={{ backgroundColor: palette.tint }}>
-      {photoName && <PosterPhoto key={photoName} name={photoName} style={placed(0, 0, 360, 640)} />}
-      <View
-        className={photoName ? 'justify-end' : 'justify-center'}
-        style={placed(20, 64, 320, 512)}
-      >
-        {!photoName && <DrawnHands />}
-        <View style={panel}>
-          <View style={{ paddingBottom: units(8) }}>
-            <Headline size={30} width={TEXT_WIDTH}>
-              {salonName || title}
-            </Headline>
-            {!!salonName && (
-              <PosterText bold size={13}>
-                {title}
-              </PosterText>
-            )}
-          </View>
-          <OpeningsTable days={days} />
-          {!!line && (
-            <View className="self-center" style={pill}>
-              <PosterText
-                bold
-                size={sizeToFit(line, TEXT_WIDTH * 1.6, 11)}
-                color="ground"
-                numberOfLines={2}
-              >
-                {line}
-              </PosterText>
-            </View>
+    <View
+      className="flex-1 justify-center"
+      style={{ paddingBottom: units(SAFE_MARGIN), backgroundColor: palette.tint }}
+    >
+      {photoName ? <Backdrop photoName={photoName} /> : <DrawnHands />}
+      <View style={panel}>
+        <View style={{ paddingBottom: units(8) }}>
+          <Headline size={30} width={TEXT_WIDTH}>
+            {salonName || title}
+          </Headline>
+          {!!salonName && (
+            <PosterText bold size={13}>
+              {title}
+            </PosterText>
           )}
         </View>
+        <OpeningsTable days={days} />
+        {!!line && (
+          <View className="self-center" style={pill}>
+            <PosterText
+              bold
+              size={sizeToFit(line, TEXT_WIDTH * 1.6, 11)}
+              color="ground"
+              numberOfLines={2}
+            >
+              {line}
+            </PosterText>
+          </View>
+        )}
       </View>
     </View>
   );

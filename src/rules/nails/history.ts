@@ -1,6 +1,6 @@
 import { NAIL_TROUBLES, NAILS } from '@/constants/nails';
 import type { Booking } from '@/types/booking';
-import type { NailChart, NailTrouble } from '@/types/nailChart';
+import type { NailChart, NailName, NailTrouble } from '@/types/nailChart';
 import type { PortfolioItem } from '@/types/portfolio';
 import type { Day } from '@/types/primitives';
 import type { Tables } from '@/types/salon';
@@ -10,11 +10,12 @@ import { photosOfBooking } from '../portfolio/queries';
 import { rowsOfClient } from '../salon/clientRows';
 import { byStart } from '../visits';
 
-const VISITS_WATCHED = 3;
-const TIMES_TO_RECUR = 2;
+const RECENT_VISIT_COUNT = 3;
+const MIN_OCCURRENCES = 2;
 
 export interface RecurringTrouble {
-  nail: (typeof NAILS)[number];
+  /** The nails that had this trouble this many times. */
+  nails: NailName[];
   /** `mixed` when it was something different each time. */
   trouble: NailTrouble | 'mixed';
   times: number;
@@ -70,16 +71,21 @@ export function lastSetOf(
   return undefined;
 }
 
-/** A visit with no chart counts as one with no trouble, so that old trouble is let go. */
+/** A visit with no chart counts as one with no trouble, so that old warnings expire. */
 export function recurringTroubleOf(
   salon: Tables<'bookings' | 'nailCharts'>,
   query: HistoryQuery,
 ): RecurringTrouble[] {
-  const recent = visitsWithCharts(salon, query).slice(0, VISITS_WATCHED);
-  return NAILS.flatMap((nail, position) => {
-    const seen = recent.flatMap(({ chart }) => chart?.nails[position]?.trouble ?? []);
-    if (seen.length < TIMES_TO_RECUR) return [];
-    const trouble = NAIL_TROUBLES.find((kind) => seen.every((each) => each === kind)) ?? 'mixed';
-    return { nail, trouble, times: seen.length, visits: recent.length } as const;
-  });
+  const recent = visitsWithCharts(salon, query).slice(0, RECENT_VISIT_COUNT);
+  const groups: RecurringTrouble[] = [];
+  for (const [index, nail] of NAILS.entries()) {
+    const marks = recent.flatMap(({ chart }) => chart?.nails[index]?.trouble ?? []);
+    const times = marks.length;
+    if (times < MIN_OCCURRENCES) continue;
+    const trouble = NAIL_TROUBLES.find((kind) => marks.every((mark) => mark === kind)) ?? 'mixed';
+    const group = groups.find((other) => other.trouble === trouble && other.times === times);
+    if (group) group.nails.push(nail);
+    else groups.push({ nails: [nail], trouble, times, visits: recent.length });
+  }
+  return groups;
 }

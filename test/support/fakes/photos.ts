@@ -2,15 +2,15 @@ let picks = 0;
 
 /** Here an image is a text file that starts with its size, such as `3000x4000`. */
 export function createFakePhotos({ files }) {
-  async function cached(content = '3000x4000') {
+  async function writePickedFile(content = '3000x4000') {
     const path = `cache/picked/${++picks}`;
     await files.write(path, content);
     return path;
   }
 
   return {
-    cached,
-    pick: jest.fn(async () => ({ status: 'picked', path: await cached() })),
+    writePickedFile,
+    pick: jest.fn(async () => ({ status: 'picked', path: await writePickedFile() })),
     takeInterruptedPick: jest.fn(async () => undefined),
     open: jest.fn(async (path) => {
       const [, width, height] = /^(\d+)x(\d+)/.exec(await files.readText(path)) ?? [];

@@ -32,7 +32,7 @@ export default {
   recurring: {
     lifting: '{{nail}} lifted {{times}} of the last {{visits}} visits',
     broken: '{{nail}} broke {{times}} of the last {{visits}} visits',
-    repaired: '{{nail}} was repaired {{times}} of the last {{visits}} visits',
+    repaired: '{{nail}} needed repair {{times}} of the last {{visits}} visits',
     mixed: '{{nail}} had trouble {{times}} of the last {{visits}} visits',
   },
   shapes: {

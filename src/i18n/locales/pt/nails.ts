@@ -33,8 +33,8 @@ export default {
     repaired: 'Reparada',
   },
   recurring: {
-    lifting: '{{nail}}: descolou em {{times}} das últimas {{visits}} visitas',
-    broken: '{{nail}}: a unha quebrou em {{times}} das últimas {{visits}} visitas',
+    lifting: '{{nail}}: descolamento em {{times}} das últimas {{visits}} visitas',
+    broken: '{{nail}}: quebra em {{times}} das últimas {{visits}} visitas',
     repaired: '{{nail}}: reparo em {{times}} das últimas {{visits}} visitas',
     mixed: '{{nail}}: problema em {{times}} das últimas {{visits}} visitas',
   },
