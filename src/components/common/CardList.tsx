@@ -28,6 +28,7 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
     <LegendList
       data={useMemo(() => rows.slice(0, limit), [rows, limit])}
       recycleItems={false}
+      keyboardShouldPersistTaps="handled"
       keyExtractor={({ id }) => id}
       estimatedItemSize={ROW_HEIGHT}
       onEndReached={() => rows.length > limit && setLimit(limit + PAGE)}

@@ -38,7 +38,7 @@ export function Input({ leading, trailing, isInvalid, onFocus, onBlur, ...rest }
           styles.text,
           rest.multiline && styles.tall,
           typeface.regular,
-          { color: colors.main },
+          { color: colors.main, textAlign: rest.textAlign },
         ]}
         onFocus={(event) => {
           setHasFocus(true);

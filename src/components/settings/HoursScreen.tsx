@@ -65,7 +65,7 @@ export function HoursScreen() {
         <Sheet title={outsideTitle} onClose={() => setIsListingOutside(false)}>
           <Text color="muted">{t('settings.hours.outsideKept')}</Text>
           {outside.map((booking) => (
-            <AppointmentCard key={booking.id} booking={booking} compact showDate />
+            <AppointmentCard key={booking.id} booking={booking} showDate />
           ))}
         </Sheet>
       )}

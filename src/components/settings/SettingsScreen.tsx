@@ -22,14 +22,14 @@ const THEMES = ['system', 'light', 'dark'] as const;
 
 const LINKS = {
   hours: { href: '/hours', icon: 'clock-outline', tone: 'warning' },
-  timeOff: { href: '/time-off', icon: 'palm-tree', tone: 'success' },
+  timeOff: { href: '/time-off', icon: 'coffee-outline', tone: 'success' },
   presets: { href: '/presets', icon: 'bottle-tonic-outline', tone: 'gold' },
-  supplies: { href: '/supplies', icon: 'basket-outline', tone: 'info' },
+  supplies: { href: '/supplies', icon: 'toolbox-outline', tone: 'info' },
   coupons: { href: '/coupons', icon: 'ticket-percent-outline', tone: 'danger' },
   stampRule: { href: '/stamp-rule', icon: 'stamper', tone: 'gold' },
-  templates: { href: '/templates', icon: 'message-text-outline', tone: 'info' },
+  templates: { href: '/templates', icon: 'text-box-edit-outline', tone: 'info' },
   reminder: { href: '/reminder', icon: 'bell-outline', tone: 'warning' },
-  backup: { href: '/backup', icon: 'cloud-upload-outline', tone: 'success' },
+  backup: { href: '/backup', icon: 'shield-check-outline', tone: 'success' },
   restore: { href: '/restore', icon: 'backup-restore', tone: 'warning' },
   import: { href: '/import', icon: 'account-multiple-plus-outline', tone: 'info' },
   about: { href: '/about', icon: 'information-outline', tone: 'neutral' },

@@ -15,6 +15,8 @@ export const ROUTE_PATTERNS = readdirSync('app', { recursive: true })
 
 /** Replaces the parameter in `pattern` with the id of a row of the demo `salon`. */
 export function resolveRoute(pattern, salon) {
+  if (pattern === '/report-entries')
+    return `${pattern}?figure=income&from=2027-03-01&to=2027-03-31`;
   const portfolioItem = allRows(salon.portfolio).at(-1);
   const idsBySegment = {
     booking: stillBooked(salon)[0].id,
