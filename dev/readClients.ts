@@ -16,12 +16,13 @@ const { positionals, values } = parseArgs({
 const region = values.region?.toUpperCase();
 const today = dayOf(wallClockOf(new Date()));
 
-function read(path?: string) {
+function readFile(path?: string) {
   if (!path) throw new Error('Usage: npm run -s read-clients -- FILE [--region KR]');
   const bytes = readFileSync(resolve(process.env.INIT_CWD ?? '', path));
   const list = finish(openList({ bytes }, today));
   if (!list.ok) {
     const cause = list.refusal.code;
+    console.error(strings.refusals[cause]);
     process.exitCode = 1;
     return { clients: [], problems: [{ cause, message: strings.refusals[cause] }] };
   }
@@ -36,7 +37,7 @@ function read(path?: string) {
 }
 
 try {
-  console.log(JSON.stringify(read(positionals[0]), null, 2));
+  console.log(JSON.stringify(readFile(positionals[0]), null, 2));
 } catch (error) {
   console.error((error as Error).message);
   process.exitCode = 1;

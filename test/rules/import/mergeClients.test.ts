@@ -5,7 +5,7 @@ import { owedBy } from '@/rules/ledger/debts';
 import { checkOut } from '@/rules/ledger/sale';
 import { topUp } from '@/rules/ledger/topUp';
 import { createCoupon } from '@/rules/loyalty/coupons';
-import { mergeClients } from '@/rules/merge/mergeClients';
+import { getMergeTotals, mergeClients } from '@/rules/merge/mergeClients';
 import { saveNailChart } from '@/rules/nails/chart';
 import { BARE_SET } from '@/rules/nails/sets';
 import { savePortfolioItem } from '@/rules/portfolio/items';
@@ -119,4 +119,32 @@ test('undoing an import spares a client who was merged with an earlier one', () 
   const imported = desk.rows('clients').find(({ name }) => name === 'Ann');
   desk.run(mergeClients, { keptId: imported.id, otherId: earlier.id });
   expect(desk.run(undoImport, { importNumber: 1 })).toBe(0);
+});
+
+test('primaryId chooses whose name and phone the kept record gets', () => {
+  const fixture = createSalon();
+  const kept = fixture.addClient({ name: 'Minji', phone: '010-2000-0001' });
+  const other = fixture.addClient({ name: 'Minji Kim', phone: '010-2000-0002' });
+  const merge = { keptId: kept.id, otherId: other.id, primaryId: other.id };
+  fixture.run(mergeClients, { ...merge, labels: strings.fields });
+  expect(fixture.rows('clients')).toMatchObject([
+    { id: kept.id, name: 'Minji Kim', phone: '010-2000-0002', notes: 'Name: Minji\nPhone: 010-2000-0001' },
+  ]);
+});
+
+test('getMergeTotals predicts the visits, balance, stamps and new rewards', () => {
+  const fixture = createSalon();
+  const [kept, other] = [fixture.addClient(), fixture.addClient()];
+  fixture.run(topUp, { clientId: kept.id, amount: 10_000, method: 'cash' });
+  fixture.run(topUp, { clientId: other.id, amount: 20_000, method: 'cash' });
+  fixture.addBooking(other, '2027-03-09T10:00', { status: 'completed' });
+  fixture.add('stampCards', { clientId: kept.id, stamps: 7, rewardsEarned: 1 });
+  fixture.add('stampCards', { clientId: other.id, stamps: 6, rewardsEarned: 2 });
+  expect(getMergeTotals(fixture.salon, { keptId: kept.id, otherId: other.id }, fixture.now)).toEqual({
+    visitCount: 1,
+    balance: 30_000,
+    stampCount: 3,
+    stampTarget: 10,
+    newRewardCount: 1,
+  });
 });

@@ -15,6 +15,8 @@ const SCIENTIFIC = /^(\d)[.,](\d+)e\+?(\d\d?)$/i;
 const EXTENSION = /(?:;?ext|\bx|(?<=\d)x|ramal|내선|内線|ต่อ|#)[.=: ]*\d{1,6}\b/gi;
 /** A slash after an area code, as in 011/96123-4567, is part of the number. */
 const NUMBER = /\(?\+?[ (]*(?:\d{2,4}\/)?\d[\d ().‐-―−ー_-]*/g;
+/** The `(0)` in `+44 (0)7400…` is dialled only without the country code. */
+const TRUNK_PREFIX = /(\+\d{1,3}) ?\(0\) ?/g;
 const LONGEST_PHONE_CELL = 200;
 
 /** A spreadsheet that shows 8.21E+11 also saves it so, and the other digits are gone for good. */
@@ -64,7 +66,7 @@ export function createPhoneReader(region = '') {
     /** Every usable number in a cell, each spelt as it was typed. */
     numbersIn(typed: string): string[] {
       if (typed.length > LONGEST_PHONE_CELL || isRounded(typed)) return [];
-      const text = withoutNumberFormat(normalizeDigits(typed)).replace(EXTENSION, ',');
+      const text = withoutNumberFormat(normalizeDigits(typed)).replace(EXTENSION, ',').replace(TRUNK_PREFIX, '$1 ');
       return (text.match(NUMBER) ?? []).flatMap(numbersInRun).map(withLeadingZero);
     },
     isMobile: (phone: string) => parse(phone)?.getType() === 'MOBILE',

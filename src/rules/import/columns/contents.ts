@@ -5,7 +5,7 @@ import { normalizeDigits } from '@/utils/digits';
 import { digitsOf, MIN_PHONE_DIGITS } from '../../phone';
 import { LETTER, meansNothing, meansYes } from '../cells/text';
 import { readingsOf } from '../cells/writtenDate';
-import { hasRole, isAboutSomethingElse, NAME_ROLES, PHONE_ROLES } from './headings';
+import { hasRole, isAboutSomethingElse, isExtraPhoneHeading, NAME_ROLES, PHONE_ROLES } from './headings';
 
 type Kind = 'phone' | 'date' | 'words' | 'number' | 'other';
 
@@ -71,7 +71,10 @@ export function fillInRoles(sampled: readonly SampledColumn[], today: Day): Colu
         !role && own === kind && !IDENTIFIER.test(heading) && !isAboutSomethingElse(heading),
     );
 
-  if (!hasRole(columns, ...PHONE_ROLES)) for (const column of free('phone')) column.role = 'phone';
+  const hasPhoneColumn = hasRole(columns, ...PHONE_ROLES);
+  for (const column of free('phone')) {
+    if (!hasPhoneColumn || isExtraPhoneHeading(column.heading)) column.role = 'phone';
+  }
 
   const varied = free('words').find(({ cells }) => new Set(cells).size * 2 > cells.length);
   const names = hasRole(columns, ...NAME_ROLES) ? undefined : (varied ?? free('words')[0]);

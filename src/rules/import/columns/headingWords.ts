@@ -42,7 +42,7 @@ export const HEADINGS: Record<ColumnRole, string> = {
   preferences:
     'preferences, preference, likes, 취향, 선호, 선호사항, 好み, お好み, sở thích, ความชอบ, preferências',
   tags: `tags, tag, labels, groups, group, group membership, categories, category, styles, style,
-    favourite styles, favorite styles, tier, 태그, 그룹, 등급, 분류, 스타일, 선호 스타일, タグ, グループ, 分類,
+    favourite styles, favorite styles, tier, 태그, 그룹, 그룹명, 등급, 분류, 스타일, 선호 스타일, タグ, グループ, 分類,
     ランク, 好きなデザイン, nhãn, thẻ, nhóm, hạng, phân loại, แท็ก, กลุ่ม, ระดับ, สไตล์,
     etiquetas, marcadores, grupo, categoria, categorias, estilos`,
   cautions: `cautions, caution, allergies, allergy, alerts, alert, staff alert, warnings, medical notes,
@@ -58,7 +58,7 @@ export const HEADINGS: Record<ColumnRole, string> = {
     tem, số tem, dấu, tem tích điểm, แสตมป์, จำนวนแสตมป์, selos, carimbos`,
   lastVisit: `last visit, last visited, last visit date, last appointment, last appt, last booking,
     last seen, 최근 방문, 최근 방문일, 마지막 방문, 마지막 방문일, 최종 방문일, 최근 시술일, 最終来店, 最終来店日,
-    前回来店日, lần cuối, lần đến cuối, lần ghé cuối, lần đến gần nhất, ngày giao dịch cuối,
+    前回来店日, 最終利用日, lần cuối, lần đến cuối, lần ghé cuối, lần đến gần nhất, ngày giao dịch cuối,
     มาล่าสุด, มาครั้งล่าสุด, ใช้บริการล่าสุด, última visita, último atendimento, último agendamento`,
   revisitDays: `revisit days, revisit interval, 재방문 주기, 来店周期, chu kỳ quay lại, รอบกลับมา,
     intervalo de retorno`,
@@ -87,6 +87,10 @@ export const HEADING_PARTS: Partial<Record<ColumnRole, string>> = {
   notes: 'note, memo, comment, 메모, メモ, 備考, ghi chú, หมายเหตุ, observaç',
   name: 'name, 이름, 성명, 고객명, 氏名, 名前, họ tên, tên khách, ชื่อ, nome',
 };
+
+/** Whole headings that name a further phone column, provided that its values are phone numbers. */
+export const PHONE_LOCATIONS = `home, work, day, night, evening, other, 집, 자택, 회사, 직장, 自宅, 勤務先,
+  会社電話, nhà, cơ quan, บ้าน, ที่ทำงาน, casa, residencial, comercial, fixo`;
 
 /** A heading with one of these is about someone or something else, or counts in thousands. */
 export const OTHER_SUBJECTS = `fax, emergency, staff, employee, company, organization, business,

@@ -24,6 +24,8 @@ const CLIENT = new RegExp(`^(?:${anyOf(words.CLIENT)})s?$`);
 const OTHER_SUBJECT = new RegExp(anyOf(words.OTHER_SUBJECTS));
 const PLAIN_NAMES = keysOf(words.PLAIN_NAME);
 const VIETNAMESE_FAMILY_NAMES = keysOf(words.VIETNAMESE_FAMILY_NAME);
+const PHONE_LOCATIONS = keysOf(words.PHONE_LOCATIONS);
+const PHONE_WORD = new RegExp(anyOf(`${words.HEADING_PARTS.phone}, ${words.HEADING_PARTS.mobile}`));
 const HINTS: [ColumnRole, RegExp][] = [
   ['name', CLIENT],
   ...Object.entries(words.HEADING_PARTS).map(([role, parts]): [ColumnRole, RegExp] => [
@@ -37,6 +39,13 @@ const roleOfKey = (key: string) =>
 
 export const isAboutSomethingElse = (heading: string): boolean =>
   OTHER_SUBJECT.test(keyOf(heading));
+
+/** True of headings such as "Telefone residencial", or Vagaro's "Day" and "Night". */
+export function isExtraPhoneHeading(heading: string): boolean {
+  const key = keyOf(heading);
+  if (PHONE_LOCATIONS.includes(key.replace(FILLER, ''))) return true;
+  return PHONE_WORD.test(key) && !OTHER_SUBJECT.test(key);
+}
 
 /** Also knows a heading in two languages or with a remark: "이름 / Name", "DOB (dd/mm)". */
 export function roleOfHeading(heading: string): ColumnRole | undefined {
@@ -69,6 +78,10 @@ export function recogniseColumns(headings: readonly string[]): Column[] {
   if (hasRole(columns, 'familyName') && !hasRole(columns, 'givenName')) {
     const plain = columns[keys.findIndex((key) => PLAIN_NAMES.includes(key.replace(FILLER, '')))];
     if (plain) plain.role = 'givenName';
+  }
+  if (hasRole(columns, 'familyReading') && !hasRole(columns, 'givenReading')) {
+    const reading = columns.find(({ role }) => role === 'reading');
+    if (reading) reading.role = 'givenReading';
   }
   return columns;
 }

@@ -13,6 +13,9 @@ const TITLE =
   /\b(?:lists?|lista|clients|clientes|customers|contacts|contatos|export|exported|report)\b|명단|목록|리스트|名簿|一覧|リスト|danh sách|รายชื่อ/i;
 const TOTAL =
   /^\s*(?:(?:grand |sub)?totals?(?: geral| (?:of |de )?(?:client|customer|record|row|registro)\w*)?|합 ?계|총계|총 ?인원|총|合計|総計|計|tổng(?: cộng| số)?|รวม(?:ทั้งหมด|ทั้งสิ้น)?)\s*(?:$|[:：(\d])/i;
+/** A comment, count, page number or export stamp. It applies only to a row's sole value. */
+const FOOTNOTE =
+  /^(?:※|# |[\d,.]+ ?(?:(?:client|customer|contact|record|row|registro)e?s?|명|名|件|khách|คน|รายการ)$|(?:page|página|trang|หน้า) \d|(?:exported|generated|printed|gerado|exportado|emitido) |(?:출력일|出力日))/i;
 
 const cellsOf = (line?: Line) => line?.cells.map((cell) => cleanCell(cell)) ?? [];
 const filledIn = (line?: Line) => cellsOf(line).filter(Boolean);
@@ -82,7 +85,9 @@ function headingsAt(lines: readonly Line[], at: number): string[] {
 
 function isClientLine({ cells }: Line, headingLine?: Line): boolean {
   const isRepeat = headingLine?.cells.every((heading, at) => heading === cells[at]);
-  return !isRepeat && !TOTAL.test(cells.find(Boolean) ?? '');
+  const [first = '', ...others] = cells.map((cell) => cell.trim()).filter(Boolean);
+  const isFootnote = others.length === 0 && FOOTNOTE.test(first);
+  return !isRepeat && !isFootnote && !TOTAL.test(first);
 }
 
 /** `hasHeadings` is her own answer, for when the guess was wrong. */
@@ -100,8 +105,7 @@ export function tableOf({ lines, roles }: Sheet, today: Day, hasHeadings?: boole
   const width = body.reduce((widest, { cells }) => Math.max(widest, cells.length), named.length);
   const sampled = Array.from({ length: width }, (_, at) => {
     const { heading = '', role } = named[at] ?? {};
-    const cells = samplesOf(heading ? body.slice(0, SAMPLE_LINES) : body, at);
-    return { heading: oneLine(heading), role, cells };
+    return { heading: oneLine(heading), role, cells: samplesOf(body, at) };
   });
   return { hasHeadings, columns: fillInRoles(sampled, today), lines: body };
 }

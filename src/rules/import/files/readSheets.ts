@@ -16,7 +16,7 @@ import { readWorkbook } from './xlsx';
 export type ListSource =
   { bytes: Uint8Array; encoding?: Encoding } | { text: string } | { cards: readonly ContactCard[] };
 
-const PIECE = 16_384;
+const CHUNK_SIZE = 16_384;
 const ZIP = 'PK\x03\x04';
 /** Also the wrapper around a workbook that has a password. */
 const OLD_OFFICE = '\xd0\xcf\x11\xe0';
@@ -28,21 +28,19 @@ const startOf = (bytes: Uint8Array) => String.fromCharCode(...bytes.subarray(0, 
 export const isSavedAsText = (source: ListSource): boolean =>
   'bytes' in source && !startOf(source.bytes).startsWith(ZIP);
 
-/** chardet needs seconds for a megabyte, so it is shown the first stretch that is not plain ASCII. */
-function* tellingStretchOf(bytes: Uint8Array): Work<Uint8Array> {
-  let at = 0;
-  while ((bytes[at] ?? 0x80) < 0x80) if (++at % PIECE === 0) yield at / bytes.length;
-  const start = at === bytes.length ? 0 : at - (at % 1024);
-  return bytes.subarray(start, start + PIECE);
+/** chardet takes seconds per megabyte, so it gets one chunk, starting near the first non-ASCII byte. */
+function getSample(bytes: Uint8Array): Uint8Array {
+  const index = Math.max(bytes.findIndex((byte) => byte > 0x7f), 0);
+  const start = index - (index % 1024);
+  return bytes.subarray(start, start + CHUNK_SIZE);
 }
 
-function* decode(bytes: Uint8Array, encoding?: Encoding): Work<string> {
-  const sample = yield* stage(tellingStretchOf(bytes), 0, 0.3);
-  const decoder = iconv.getDecoder(encoding ?? String(detect(sample)));
-  const pieces: string[] = [];
-  const decodePiece = (piece: Uint8Array) => pieces.push(decoder.write(Buffer.from(piece)));
-  yield* stage(visitPieces(bytes, PIECE, decodePiece), 0.3, 1);
-  return pieces.join('') + (decoder.end() ?? '');
+/** Decodes in chunks, because a vCard file with photos can be tens of megabytes. */
+function* decodeBytes(bytes: Uint8Array, encoding?: Encoding): Work<string> {
+  const decoder = iconv.getDecoder(encoding ?? String(detect(getSample(bytes))));
+  const chunks: string[] = [];
+  yield* visitPieces(bytes, CHUNK_SIZE, (chunk) => chunks.push(decoder.write(Buffer.from(chunk))));
+  return chunks.join('') + (decoder.end() ?? '');
 }
 
 function* readText(saved: string): Work<Sheet[] | ListRefusal> {
@@ -63,6 +61,6 @@ export function* readSheets(source: ListSource): Work<Sheet[] | ListRefusal> {
   if (start.startsWith(ZIP)) return yield* readWorkbook(source.bytes);
   if (start.startsWith(OLD_OFFICE)) return { code: 'oldExcel' };
   if (OTHER_FILE.test(start)) return { code: 'notAList' };
-  const text = yield* stage(decode(source.bytes, source.encoding), 0, 0.5);
+  const text = yield* stage(decodeBytes(source.bytes, source.encoding), 0, 0.5);
   return yield* stage(readText(text), 0.5, 1);
 }

@@ -37,8 +37,9 @@ export function* propertiesIn(text: string): Generator<[Property, number]> {
     const parts: string[] = [];
     let part = line.slice(head.length);
     for (;;) {
-      const hasSoftBreak = part.endsWith('=') && QUOTED_PRINTABLE.test(parameters);
-      parts.push(hasSoftBreak ? part.slice(0, -1) : part);
+      // Quoted-printable allows whitespace after the `=` of a soft line break.
+      const hasSoftBreak = QUOTED_PRINTABLE.test(parameters) && part.trimEnd().endsWith('=');
+      parts.push(hasSoftBreak ? part.trimEnd().slice(0, -1) : part);
       if (hasSoftBreak && !text.startsWith('END:VCARD', at))
         part = nextLine().replace(/^[ \t](?==)/, '');
       else if (isFolded()) part = nextLine().slice(1);
