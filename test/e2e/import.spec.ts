@@ -39,7 +39,10 @@ const getExportedFields = (salon) =>
     }))
     .sort((a, b) => a.name.localeCompare(b.name));
 
-test('5,000 rows are imported with progress, once only, and can be undone', async ({ app, page }) => {
+test('5,000 rows are imported with progress, once only, and can be undone', async ({
+  app,
+  page,
+}) => {
   const csv = numberedList(5000);
   await app.open({ salon: createSalon().salon, url: '/clients' });
 
@@ -80,7 +83,10 @@ test('5,000 rows are imported with progress, once only, and can be undone', asyn
   });
 });
 
-test('Undo import also removes the balances, stamps and visits that came in', async ({ app, page }) => {
+test('Undo import also removes the balances, stamps and visits that came in', async ({
+  app,
+  page,
+}) => {
   await app.open({ salon: createSalon().salon, url: '/import' });
   await previewFile(app, page, 'Name,Balance,Stamps,Last visit\nAnna Lee,30000,12,2027-02-01');
   await app.tap('Import 1 client');
@@ -92,7 +98,10 @@ test('Undo import also removes the balances, stamps and visits that came in', as
   expect(tables.flatMap((table) => allRows(salon[table]))).toEqual([]);
 });
 
-test('merging moves the history, and 7 and 6 stamps make one reward and 3', async ({ app, page }) => {
+test('merging moves the history, and 7 and 6 stamps make one reward and 3', async ({
+  app,
+  page,
+}) => {
   const fixture = createSalon();
   const kept = fixture.addClient({ name: 'Minji Kim' });
   const other = fixture.addClient({ name: 'Kim Minji', phone: '010-2000-0001' });

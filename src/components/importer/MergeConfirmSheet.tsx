@@ -21,7 +21,6 @@ import { Labelled } from '../form/Labelled';
 interface MergeConfirmSheetProps {
   kept: Client;
   other: Client;
-  onMerged: () => void;
   onClose: () => void;
 }
 
@@ -29,7 +28,7 @@ const TotalRow = ({ title, value }: { title: string; value: string }) => (
   <ListRow title={title} trailing={<Text bold>{value}</Text>} />
 );
 
-export function MergeConfirmSheet({ kept, other, onMerged, onClose }: MergeConfirmSheetProps) {
+export function MergeConfirmSheet({ kept, other, onClose }: MergeConfirmSheetProps) {
   const { t } = useTranslation();
   const { money, number } = useFormats();
   const { showError, showSuccess } = useFeedback();
@@ -48,7 +47,7 @@ export function MergeConfirmSheet({ kept, other, onMerged, onClose }: MergeConfi
     const outcome = await perform(mergeClients, { ...ids, primaryId, labels });
     if (outcome.ok) {
       showSuccess(t('importer.merge.done'));
-      onMerged();
+      onClose();
     } else if (outcome.refusal.code === 'tooLong') showError(t('importer.merge.tooLong'));
     else showError(t('common.errors.missing'));
   }

@@ -128,7 +128,12 @@ test('primaryId chooses whose name and phone the kept record gets', () => {
   const merge = { keptId: kept.id, otherId: other.id, primaryId: other.id };
   fixture.run(mergeClients, { ...merge, labels: strings.fields });
   expect(fixture.rows('clients')).toMatchObject([
-    { id: kept.id, name: 'Minji Kim', phone: '010-2000-0002', notes: 'Name: Minji\nPhone: 010-2000-0001' },
+    {
+      id: kept.id,
+      name: 'Minji Kim',
+      phone: '010-2000-0002',
+      notes: 'Name: Minji\nPhone: 010-2000-0001',
+    },
   ]);
 });
 
@@ -140,7 +145,9 @@ test('getMergeTotals predicts the visits, balance, stamps and new rewards', () =
   fixture.addBooking(other, '2027-03-09T10:00', { status: 'completed' });
   fixture.add('stampCards', { clientId: kept.id, stamps: 7, rewardsEarned: 1 });
   fixture.add('stampCards', { clientId: other.id, stamps: 6, rewardsEarned: 2 });
-  expect(getMergeTotals(fixture.salon, { keptId: kept.id, otherId: other.id }, fixture.now)).toEqual({
+  expect(
+    getMergeTotals(fixture.salon, { keptId: kept.id, otherId: other.id }, fixture.now),
+  ).toEqual({
     visitCount: 1,
     balance: 30_000,
     stampCount: 3,

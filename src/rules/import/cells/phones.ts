@@ -66,7 +66,9 @@ export function createPhoneReader(region = '') {
     /** Every usable number in a cell, each spelt as it was typed. */
     numbersIn(typed: string): string[] {
       if (typed.length > LONGEST_PHONE_CELL || isRounded(typed)) return [];
-      const text = withoutNumberFormat(normalizeDigits(typed)).replace(EXTENSION, ',').replace(TRUNK_PREFIX, '$1 ');
+      const text = withoutNumberFormat(normalizeDigits(typed))
+        .replace(EXTENSION, ',')
+        .replace(TRUNK_PREFIX, '$1 ');
       return (text.match(NUMBER) ?? []).flatMap(numbersInRun).map(withLeadingZero);
     },
     isMobile: (phone: string) => parse(phone)?.getType() === 'MOBILE',

@@ -5,7 +5,13 @@ import { normalizeDigits } from '@/utils/digits';
 import { digitsOf, MIN_PHONE_DIGITS } from '../../phone';
 import { LETTER, meansNothing, meansYes } from '../cells/text';
 import { readingsOf } from '../cells/writtenDate';
-import { hasRole, isAboutSomethingElse, isExtraPhoneHeading, NAME_ROLES, PHONE_ROLES } from './headings';
+import {
+  hasRole,
+  isAboutSomethingElse,
+  isExtraPhoneHeading,
+  NAME_ROLES,
+  PHONE_ROLES,
+} from './headings';
 
 type Kind = 'phone' | 'date' | 'words' | 'number' | 'other';
 

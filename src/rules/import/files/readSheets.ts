@@ -30,7 +30,10 @@ export const isSavedAsText = (source: ListSource): boolean =>
 
 /** chardet takes seconds per megabyte, so it gets one chunk, starting near the first non-ASCII byte. */
 function getSample(bytes: Uint8Array): Uint8Array {
-  const index = Math.max(bytes.findIndex((byte) => byte > 0x7f), 0);
+  const index = Math.max(
+    bytes.findIndex((byte) => byte > 0x7f),
+    0,
+  );
   const start = index - (index % 1024);
   return bytes.subarray(start, start + CHUNK_SIZE);
 }

@@ -13,7 +13,8 @@ const FIELD_LABEL = /^([^:\d]{1,24}):/;
 const NUMERIC_DATE =
   /(?<![\d.‐-―−ー-])(?:(?:\d{2,4} ?[년年] ?)?\d\d? ?[월月] ?\d\d? ?[일日]|\d{4}[./-]\d\d?[./-]\d\d?|\d\d?[./-]\d\d?(?:[./-](?:\d{4}|\d\d))?)(?![./‐-―−ー-]?\d)/;
 /** `March 4th`, `14 de março` or `950314`. Only a whole remark is tested, since May is also a name. */
-const DATE_REMARK = /^(?:(?:\d\d?\D{0,2} (?:de )?[^\d ]+|[^\d ]+ \d\d?\D{0,2})(?:,? \d{2,4})?|\d{4,8})$/;
+const DATE_REMARK =
+  /^(?:(?:\d\d?\D{0,2} (?:de )?[^\d ]+|[^\d ]+ \d\d?\D{0,2})(?:,? \d{2,4})?|\d{4,8})$/;
 /** Ten digits with no space are a complete number, so digits after them are not part of it. */
 const PHONE = /\(?\+?\d(?:(?:[().‐-―−ー-]{0,2}\d){9,}|(?:[ ().‐-―−ー-]{0,2}\d){6,})/;
 const EDGES = /^[\s,;:|/、–—-]+|(?<![\s,;:|/、–—-])[\s,;:|/、–—-]+$/g;
@@ -56,7 +57,8 @@ export function isTypedList(lines: readonly Line[]): boolean {
 /** True when blank lines separate the clients: paragraphs have one phone each, on its own line. */
 function hasParagraphRecords(textLines: readonly string[]): boolean {
   const sample = textLines.slice(0, SAMPLE_LINE_COUNT).map(normalizeLine).join('\n');
-  const isPhoneLine = (line: string) => !LETTER.test(line) && PHONE.test(line.replace(NUMERIC_DATE, ''));
+  const isPhoneLine = (line: string) =>
+    !LETTER.test(line) && PHONE.test(line.replace(NUMERIC_DATE, ''));
   const phoneCounts = sample
     .split('\n\n')
     .map((paragraph) => paragraph.split('\n').filter(isPhoneLine).length)
@@ -81,7 +83,8 @@ function* groupRecords(textLines: readonly string[]): Work<{ number: number; tex
     const role = roleOfHeading(FIELD_LABEL.exec(line)?.[1] ?? '');
     const text = role ? line.replace(FIELD_LABEL, '') : line;
     // In a list that starts with a number, a bare number may belong to the name below it.
-    const isBareNumber = !LETTER.test(text.replace(NUMERIC_DATE, '')) && LETTER.test(records[0]?.text ?? '');
+    const isBareNumber =
+      !LETTER.test(text.replace(NUMERIC_DATE, '')) && LETTER.test(records[0]?.text ?? '');
     const isContinuation = isByParagraph || (role ? role !== 'name' : isBareNumber);
     if (openRecord && isContinuation) openRecord.text += `\n${text}`;
     else {
