@@ -50,7 +50,16 @@ export interface ListedClient extends ImportedClient {
 }
 
 export type ProblemCause =
-  'noName' | 'unreadable' | 'rounded' | 'lunar' | 'future' | 'tooLong' | 'cut';
+  | 'noName'
+  | 'invalidPhone'
+  | 'invalidDate'
+  | 'invalidAmount'
+  | 'unreadable'
+  | 'rounded'
+  | 'lunar'
+  | 'future'
+  | 'tooLong'
+  | 'cut';
 
 /** Only a row with no name is left out. Any other problem costs one field, whose text is kept. */
 export interface Problem {

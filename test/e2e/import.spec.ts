@@ -83,6 +83,20 @@ test('5,000 rows are imported with progress, once only, and can be undone', asyn
   });
 });
 
+// The bundle decodes with a polyfill of Buffer, which the Node tests do not exercise.
+for (const [fileName, expectedName] of [
+  ['korean-excel.csv', '김민지'],
+  ['japanese-excel.csv', '山田 花子'],
+  ['brazilian-excel.csv', 'Maria Conceição'],
+  ['thai-unicode-text.txt', 'สมหญิง ใจดี'],
+]) {
+  test(`the preview decodes ${fileName}`, async ({ app, page }) => {
+    await app.open({ salon: createSalon().salon, url: '/import' });
+    await previewFile(app, page, await readFile(`test/fixtures/clients/${fileName}`));
+    await expect(app.text(new RegExp(`^${expectedName}$`))).toBeVisible();
+  });
+}
+
 test('Undo import also removes the balances, stamps and visits that came in', async ({
   app,
   page,

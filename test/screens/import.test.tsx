@@ -87,7 +87,7 @@ describe('the preview', () => {
     await tap('Problems: 1', 'radio');
     expect(screen.getByText('Row 3')).toBeOnTheScreen();
     expect(screen.getByText('Phone: 555')).toBeOnTheScreen();
-    expect(screen.getByText('This couldn’t be read.')).toBeOnTheScreen();
+    expect(screen.getByText('Not a phone number of 7 to 15 digits.')).toBeOnTheScreen();
   });
 
   test('imports a duplicate that is marked Add anyway', async () => {

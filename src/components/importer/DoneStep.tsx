@@ -12,7 +12,6 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { Text } from '../common/Text';
-import { SeeClientsButton } from './SeeClientsButton';
 import { StepHeader, StepScreen } from './StepScreen';
 
 /** The save is a single transaction, so it has no fraction to report. */
@@ -45,7 +44,10 @@ export function DoneStep({ flow, importedCount }: { flow: ImportFlow; importedCo
   }
 
   return (
-    <StepScreen flow={flow} footer={<SeeClientsButton />}>
+    <StepScreen
+      flow={flow}
+      footer={<Button label={t('importer.seeClients')} onPress={flow.showClients} />}
+    >
       <StepHeader flow={flow} />
       <EmptyState
         icon="check-bold"

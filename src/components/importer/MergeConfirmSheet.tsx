@@ -12,7 +12,7 @@ import type { Client } from '@/types/client';
 
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
-import { ListRow, RowGroup } from '../common/Rows';
+import { Card } from '../common/Card';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { OptionTile } from '../common/Tile';
@@ -25,7 +25,14 @@ interface MergeConfirmSheetProps {
 }
 
 const TotalRow = ({ title, value }: { title: string; value: string }) => (
-  <ListRow title={title} trailing={<Text bold>{value}</Text>} />
+  <View accessible className="flex-row flex-wrap justify-between gap-x-3">
+    <Text size="label" color="muted">
+      {title}
+    </Text>
+    <Text bold size="label">
+      {value}
+    </Text>
+  </View>
 );
 
 export function MergeConfirmSheet({ kept, other, onClose }: MergeConfirmSheetProps) {
@@ -55,7 +62,6 @@ export function MergeConfirmSheet({ kept, other, onClose }: MergeConfirmSheetPro
   return (
     <Sheet
       title={t('importer.merge.title')}
-      layout="tall"
       onClose={onClose}
       footer={
         <Button icon="call-merge" label={t('importer.merge.confirm')} onPress={confirmMerge} />
@@ -74,17 +80,17 @@ export function MergeConfirmSheet({ kept, other, onClose }: MergeConfirmSheetPro
           ))}
         </View>
       </Labelled>
-      <Banner tone="warning" icon="alert-outline" message={t('importer.merge.resultHint')} />
       <Labelled label={t('importer.merge.result')}>
-        <RowGroup>
+        <Card className="gap-2">
           <TotalRow title={t('clients.page.visits')} value={number(totals.visitCount)} />
           <TotalRow title={labels.balance} value={money(totals.balance)} />
           <TotalRow title={labels.stamps} value={`${totals.stampCount}/${totals.stampTarget}`} />
           {totals.newRewardCount > 0 && (
             <TotalRow title={t('importer.merge.rewards')} value={number(totals.newRewardCount)} />
           )}
-        </RowGroup>
+        </Card>
       </Labelled>
+      <Banner tone="warning" icon="alert-outline" message={t('importer.merge.resultHint')} />
     </Sheet>
   );
 }

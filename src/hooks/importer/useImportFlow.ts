@@ -1,6 +1,6 @@
-import { useNavigation } from 'expo-router';
+import { router } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { ImportDraft, Revision } from '@/rules/import/draft';
 import type { ListSource } from '@/rules/import/files/readSheets';
@@ -39,11 +39,11 @@ function isInputDirty(input?: SourceInput): boolean {
 export function useImportFlow() {
   const { files } = useServices();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const { readDraft, ...reader } = useDraftReader();
   const [state, setState] = useState<FlowState>({ step: 'source' });
   const [input, setInput] = useState<SourceInput>();
+  const [isLeaving, setIsLeaving] = useState(false);
 
   function showDraft(draft?: ImportDraft) {
     if (draft) setState({ step: hasColumns(draft) ? 'columns' : 'preview', draft });
@@ -95,11 +95,13 @@ export function useImportFlow() {
   }
 
   const isEditingInput = state.step === 'source' && input !== undefined && input.kind !== 'file';
-  usePreventRemove('draft' in state || isEditingInput, ({ data: { action } }) => {
-    // Back moves one step; only "See clients", which dispatches POP_TO, leaves at once.
-    if (action.type === 'POP_TO') navigation.dispatch(action);
-    else void goToPreviousStep();
-  });
+  const hasPreviousStep = 'draft' in state || isEditingInput;
+  usePreventRemove(hasPreviousStep && !isLeaving, () => void goToPreviousStep());
+
+  // An effect, so that the guard above is off before the screen is removed.
+  useEffect(() => {
+    if (isLeaving) router.dismissTo('/clients');
+  }, [isLeaving]);
 
   return {
     ...reader,
@@ -112,6 +114,7 @@ export function useImportFlow() {
     showPreview: (draft: ImportDraft) => setState({ step: 'preview', draft }),
     saveDraft,
     restartFlow,
+    showClients: () => setIsLeaving(true),
   };
 }
 

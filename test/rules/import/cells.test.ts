@@ -48,7 +48,7 @@ describe('birthdays', () => {
     (typed) => {
       const { people, problems } = column('Birthday', [typed]);
       expect(people).toMatchObject([{ birthday: undefined, notes: `Birthday: ${typed}` }]);
-      expect(problems).toMatchObject([{ row: 2, field: 'birthday', cause: 'unreadable', typed }]);
+      expect(problems).toMatchObject([{ row: 2, field: 'birthday', cause: 'invalidDate', typed }]);
     },
   );
 
@@ -66,7 +66,7 @@ test('a last visit is in the past, whichever way its year is written', () => {
     undefined,
     undefined,
   ]);
-  expect(problems.map(({ cause }) => cause)).toEqual(['future', 'unreadable']);
+  expect(problems.map(({ cause }) => cause)).toEqual(['future', 'invalidDate']);
 });
 
 describe('phones', () => {
@@ -107,7 +107,7 @@ describe('phones', () => {
       { phone: undefined, notes: 'Phone: 555-01' },
       { phone: undefined, notes: 'Phone: 8.21020E+11' },
     ]);
-    expect(problems.map(({ cause }) => cause)).toEqual(['unreadable', 'rounded']);
+    expect(problems.map(({ cause }) => cause)).toEqual(['invalidPhone', 'rounded']);
   });
 });
 

@@ -85,7 +85,10 @@ describe('lists typed in a notes app', () => {
 
   test('digits after a complete phone number are a date', () => {
     const rows = ['김민지 010-2000-0001 950314', '박서연 01020000002 1201'];
-    expect(readRows('KR', rows)).toEqual(['김민지 | 010-2000-0001 | 03-14', '박서연 | 01020000002 | 12-01']);
+    expect(readRows('KR', rows)).toEqual([
+      '김민지 | 010-2000-0001 | 03-14',
+      '박서연 | 01020000002 | 12-01',
+    ]);
   });
 
   test('a name that starts like a month is not a date', () => {

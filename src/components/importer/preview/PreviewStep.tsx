@@ -9,9 +9,8 @@ import { toggled } from '@/utils/toggled';
 
 import { Button } from '../../common/Button';
 import { CardList } from '../../common/CardList';
-import { Text } from '../../common/Text';
+import { EmptyListText } from '../EmptyListText';
 import { FormatOptions } from '../format/FormatOptions';
-import { SeeClientsButton } from '../SeeClientsButton';
 import { StepHeader, StepScreen } from '../StepScreen';
 import { GroupTiles } from './GroupTiles';
 import { DuplicateClientRow, NewClientRow, ProblemRow } from './PreviewRows';
@@ -42,7 +41,7 @@ export function PreviewStep({ flow, draft }: { flow: ImportFlow; draft: ImportDr
       scrolls={false}
       footer={
         newCount === 0 ? (
-          <SeeClientsButton />
+          <Button label={t('importer.seeClients')} onPress={flow.showClients} />
         ) : (
           <Button
             icon="tray-arrow-down"
@@ -62,11 +61,7 @@ export function PreviewStep({ flow, draft }: { flow: ImportFlow; draft: ImportDr
             <GroupTiles groups={groups} value={group} onChange={setGroup} />
           </>
         }
-        empty={
-          <Text color="muted" className="p-6 text-center">
-            {t(`importer.preview.empty.${group}`)}
-          </Text>
-        }
+        empty={<EmptyListText message={t(`importer.preview.empty.${group}`)} />}
       />
     </StepScreen>
   );

@@ -18,6 +18,7 @@ import { SearchField } from '../../common/SearchField';
 import { Text } from '../../common/Text';
 import { Touchable } from '../../common/Touchable';
 import { ContactsAccessBanner } from '../ContactsAccessBanner';
+import { EmptyListText } from '../EmptyListText';
 import { StepHeader, StepScreen } from '../StepScreen';
 
 interface ContactRowProps {
@@ -126,9 +127,9 @@ export function ContactsStep({ flow, input }: { flow: ImportFlow; input: Contact
         rows={rows}
         header={header}
         empty={
-          <Text color="muted" className="p-6 text-center">
-            {t(`importer.contacts.${choices.length > 0 ? 'noMatch' : 'empty'}`)}
-          </Text>
+          <EmptyListText
+            message={t(`importer.contacts.${choices.length > 0 ? 'noMatch' : 'empty'}`)}
+          />
         }
         renderRow={({ id, ...row }) => (
           <ContactRow {...row} onToggle={() => setSelectedIds(toggled(selectedIds, id))} />

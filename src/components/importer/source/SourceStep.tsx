@@ -63,13 +63,13 @@ export function SourceStep({ flow }: { flow: ImportFlow }) {
         <SourceTile source="contacts" onPress={openContacts} />
         <SourceTile source="paste" onPress={() => flow.changeInput({ kind: 'paste', text: '' })} />
       </Section>
+      <LatestImport />
       <Banner
         tone="info"
         icon="swap-horizontal"
         title={t('importer.source.otherApp.title')}
         message={t('importer.source.otherApp.message')}
       />
-      <LatestImport />
     </StepScreen>
   );
 }

@@ -141,6 +141,9 @@ export default {
     future: 'This date is in the future.',
     tooLong: 'Too long, so it is shortened.',
     cut: 'Too long, so the end is cut off.',
+    invalidPhone: 'Not a phone number of 7 to 15 digits.',
+    invalidDate: 'Not a real day and month.',
+    invalidAmount: 'Not a clear amount, so no balance is added.',
   },
   done: {
     title_one: '{{total}} client imported',

@@ -26,7 +26,7 @@ export default {
     preferences: 'お好み',
     revisitDays: '来店周期',
     noShows: '無断キャンセル',
-    doNotPost: '掲載不可',
+    doNotPost: '写真掲載NG',
     tipSizes: 'チップサイズ',
   },
   refusals: {
@@ -140,6 +140,9 @@ export default {
     future: '未来の日付です。',
     tooLong: '長すぎるため短くします。',
     cut: '長すぎるため末尾が切れます。',
+    invalidPhone: '7〜15桁の電話番号ではありません。',
+    invalidDate: '正しい日付ではありません。',
+    invalidAmount: '金額を読み取れないため、残高は追加しません。',
   },
   done: {
     title_other: '{{total}}名を取り込みました',

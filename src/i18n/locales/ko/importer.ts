@@ -26,7 +26,7 @@ export default {
     preferences: '취향',
     revisitDays: '재방문 주기',
     noShows: '노쇼 횟수',
-    doNotPost: '게시 금지',
+    doNotPost: '사진 게시 금지',
     tipSizes: '팁 사이즈',
   },
   refusals: {
@@ -140,6 +140,9 @@ export default {
     future: '아직 오지 않은 날짜예요.',
     tooLong: '너무 길어서 줄였어요.',
     cut: '너무 길어서 뒷부분이 잘려요.',
+    invalidPhone: '7~15자리 전화번호가 아니에요.',
+    invalidDate: '올바른 날짜가 아니에요.',
+    invalidAmount: '금액을 알 수 없어서 잔액은 추가하지 않아요.',
   },
   done: {
     title_other: '고객 {{total}}명을 가져왔어요',

@@ -7,7 +7,7 @@ export default {
     mobile: 'Celular',
     phone: 'Telefone',
     birthday: 'Aniversário',
-    notes: 'Observações',
+    notes: 'Anotações',
     tags: 'Tags',
     cautions: 'Cuidados',
     vip: 'VIP',
@@ -26,7 +26,7 @@ export default {
     preferences: 'Preferências',
     revisitDays: 'Intervalo de retorno',
     noShows: 'Faltas',
-    doNotPost: 'Não publicar',
+    doNotPost: 'Não postar',
     tipSizes: 'Tamanhos das tips',
   },
   refusals: {
@@ -82,7 +82,8 @@ export default {
     deselectAll: 'Desmarcar todos',
     noMatch: 'Nenhum contato encontrado.',
     empty: 'Não há contatos para escolher. Volte para escolher um arquivo ou colar uma lista.',
-    denied: 'Permita o acesso do Topcoat aos contatos nos ajustes do celular e tente de novo.',
+    denied:
+      'Permita o acesso do Topcoat aos contatos nas configurações do celular e tente de novo.',
     limited: 'Só aparecem os contatos que você liberou para o Topcoat.',
     noName: 'Esse contato não tem nome. Escolha outro ou digite os dados.',
   },
@@ -94,7 +95,7 @@ export default {
     included: 'Colunas a importar',
     includedCaption: 'Toque em uma para mudar o destino.',
     skipped: 'Ficam de fora',
-    skippedCaption: 'Para guardar uma, toque nela e escolha Observações.',
+    skippedCaption: 'Para guardar uma, toque nela e escolha Anotações.',
     untitled: 'Coluna {{number}}',
     skip: 'Deixar esta coluna de fora',
     noNames: 'Nenhum nome encontrado. Toque na coluna dos nomes e escolha Nome.',
@@ -102,7 +103,7 @@ export default {
   },
   encoding: {
     title: 'Codificação do texto',
-    hint: 'Mude se os nomes estiverem estranhos',
+    hint: 'Mude se os acentos falharem',
     automatic: 'Automática',
   },
   dateOrder: {
@@ -125,7 +126,7 @@ export default {
     },
     duplicateCaption: 'Elas não entram de novo, e suas clientes atuais ficam como estão.',
     problemCaption:
-      'Só ficam de fora as linhas sem nome. O que não deu para ler vai para as observações da cliente.',
+      'Só ficam de fora as linhas sem nome. O que não deu para ler vai para as anotações da cliente.',
     balanceCaption: 'Os saldos pré-pagos somam {{amount}} e não contam como receita.',
     row: 'Linha {{row}}',
     existingClient: 'Já é cliente: {{name}}',
@@ -144,6 +145,9 @@ export default {
     future: 'Esta data está no futuro.',
     tooLong: 'Longo demais, por isso foi encurtado.',
     cut: 'Longo demais, por isso o final foi cortado.',
+    invalidPhone: 'Não é um telefone de 7 a 15 dígitos.',
+    invalidDate: 'Não é um dia e mês válidos.',
+    invalidAmount: 'O valor não está claro, então o saldo não entra.',
   },
   done: {
     title_one: '{{total}} cliente importada',
@@ -173,12 +177,12 @@ export default {
   merge: {
     title: 'Unir em uma só cliente',
     primary: 'Qual nome e telefone devem ficar?',
-    primaryHint: 'Os dados diferentes ficam nas observações.',
+    primaryHint: 'Os dados diferentes ficam nas anotações.',
     result: 'Depois de unir',
     resultHint: 'Agendamentos, pagamentos, cupons e fotos vão junto. Não dá para desfazer.',
     rewards: 'Novos prêmios por selos',
     confirm: 'Unir clientes',
     done: 'Clientes unidas',
-    tooLong: 'Juntas, as observações ou tags ficam longas demais. Encurte-as e tente unir de novo.',
+    tooLong: 'Juntas, as anotações ou tags ficam longas demais. Encurte-as e tente unir de novo.',
   },
 } satisfies Translation<typeof english>;

@@ -141,6 +141,9 @@ export default {
     future: 'Ngày này ở tương lai.',
     tooLong: 'Quá dài nên được rút gọn.',
     cut: 'Quá dài nên phần cuối bị cắt.',
+    invalidPhone: 'Không phải số điện thoại có 7 đến 15 chữ số.',
+    invalidDate: 'Không phải ngày tháng hợp lệ.',
+    invalidAmount: 'Số tiền không rõ nên không thêm số dư.',
   },
   done: {
     title_other: 'Đã nhập {{total}} khách',

@@ -64,7 +64,8 @@ export const HEADINGS: Record<ColumnRole, string> = {
     intervalo de retorno`,
   noShows:
     'no-shows, no-show count, 노쇼, 노쇼 횟수, 無断キャンセル, số lần không đến, ไม่มาตามนัด, faltas',
-  doNotPost: 'do not post, 게시 금지, 掲載不可, không đăng ảnh, ห้ามโพสต์, não publicar',
+  doNotPost: `do not post, 게시 금지, 사진 게시 금지, 掲載不可, 写真掲載NG, không đăng ảnh, ห้ามโพสต์,
+    ห้ามโพสต์รูป, não publicar, não postar`,
 };
 
 /** A name only when no other column is, since it may as well head a number or a title. */

@@ -42,7 +42,7 @@ export function readPhone(row: RowReader, phones: PhoneReader): string | undefin
       const numbers = phones.numbersIn(lacksAreaCode ? `${areaCode} ${typed}` : typed);
       found.push(...numbers.map((number) => ({ number, typed, isLabelledMobile })));
       if (numbers.length > 0 || meansNothing(typed) || isCross(typed)) continue;
-      row.reject('phone', isRounded(typed) ? 'rounded' : 'unreadable', typed);
+      row.reject('phone', isRounded(typed) ? 'rounded' : 'invalidPhone', typed);
     }
   }
 

@@ -38,7 +38,7 @@ export function readBirthday(row: RowReader, column: DateColumn): string | undef
   if (typed === '') return undefined;
   if (LUNAR.test(typed)) return row.reject('birthday', 'lunar', typed);
   const date = column.read(typed);
-  return date ? monthDayOf(date) : row.reject('birthday', 'unreadable', row.text('birthday'));
+  return date ? monthDayOf(date) : row.reject('birthday', 'invalidDate', row.text('birthday'));
 }
 
 export function readLastVisit(row: RowReader, column: DateColumn, today: Day): Day | undefined {
@@ -46,7 +46,7 @@ export function readLastVisit(row: RowReader, column: DateColumn, today: Day): D
   if (typed === '') return undefined;
   const date = column.read(typed);
   const day = date && recentDayOf(date, today);
-  if (!day) return row.reject('lastVisit', 'unreadable', typed);
+  if (!day) return row.reject('lastVisit', 'invalidDate', typed);
   return day <= today ? day : row.reject('lastVisit', 'future', typed);
 }
 
@@ -54,7 +54,7 @@ export function readBalance(row: RowReader, currency: Currency): number | undefi
   const typed = valueOf(row, 'balance');
   // An accounting format writes zero as "R$ -".
   if (typed === undefined || /^\D{1,4}\s*-$/.test(typed)) return undefined;
-  return parseMoney(oneLine(typed), currency) ?? row.reject('balance', 'unreadable', typed);
+  return parseMoney(oneLine(typed), currency) ?? row.reject('balance', 'invalidAmount', typed);
 }
 
 /** Also reads `7/10` and `7개`. */
