@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import type { SaleValues } from '@/hooks/checkout/saleValues';
 import { useSaleForm } from '@/hooks/checkout/useSaleForm';
 import { useLedger } from '@/hooks/ledger/useLedger';
 import { useClientName } from '@/hooks/useClientName';
@@ -10,6 +11,7 @@ import type { Booking } from '@/types/booking';
 
 import { Disclosure } from '../common/Disclosure';
 import { Sheet } from '../common/Sheet';
+import { MoneyField } from '../form/TextField';
 import { BillCard } from './BillCard';
 import { PaymentFields } from './PaymentFields';
 import { ProductFields } from './ProductFields';
@@ -23,12 +25,12 @@ export function CheckoutSheet({ booking, onClose }: { booking: Booking; onClose:
   const sale = useSaleForm(payerOf(booking, useToday()), booking);
   const { isDirty, errors } = sale.form.formState;
 
-  const pay = sale.form.handleSubmit(async (values) => {
+  async function saveCheckout(values: SaleValues) {
     const input = { bookingId: booking.id, ...sale.termsFrom(values) };
     if (await record(checkOut, input, sale.successMessage, undoPayment)) onClose();
-  });
+  }
 
-  // Once it is paid the coupon and balance are spent, and the sums here would no longer be its own.
+  // After checkout the coupon and balance are spent, so the bill would be recalculated wrongly.
   if (booking.status !== 'booked') return null;
   return (
     <Sheet
@@ -36,10 +38,11 @@ export function CheckoutSheet({ booking, onClose }: { booking: Booking; onClose:
       title={t('checkout.title', { name })}
       isDirty={isDirty}
       onClose={onClose}
-      footer={<SaleFooter sale={sale} onPay={pay} />}
+      footer={<SaleFooter sale={sale} onSubmit={saveCheckout} />}
     >
       <BillCard sale={sale}>
         <Disclosure title={t('checkout.change')} mustShow={!!(errors.price ?? errors.products)}>
+          <MoneyField control={sale.form.control} name="price" label={t('checkout.price')} />
           <ServiceFields sale={sale} booking={booking} />
           <ProductFields sale={sale} />
         </Disclosure>

@@ -95,27 +95,34 @@ function LaterField({ sale }: { sale: SaleForm }) {
   );
 }
 
-/** Folded away, so that a plain checkout is one tap. */
+/** Collapsed by default, and expanded when one of its fields has an error. */
 export function ExtraFields({ sale, method, canOwe }: FieldsProps & { canOwe: boolean }) {
   const { t } = useTranslation();
   const { control } = sale.form;
   const { errors } = useFormState({ control });
   const hasError = !!(errors.tip ?? errors.split ?? errors.later ?? errors.receivedOn);
   return (
-    <Disclosure title={t(canOwe ? 'checkout.extras' : 'checkout.walkInExtras')} mustShow={hasError}>
-      <TipFields sale={sale} method={method} />
-      <View className="flex-row gap-2">
-        {methodsBesides(method).map((other) => (
-          <SplitFields key={other} sale={sale} method={other} />
-        ))}
-      </View>
-      {canOwe && <LaterField sale={sale} />}
-      <DateTimeField
-        control={control}
-        name="receivedOn"
-        mode="date"
-        label={t('ledger.receivedOn')}
-      />
-    </Disclosure>
+    <View className="rounded-card border border-line bg-card px-3.5">
+      <Disclosure
+        title={t(canOwe ? 'checkout.extras' : 'checkout.walkInExtras')}
+        mustShow={hasError}
+      >
+        <View className="gap-3 pb-3.5">
+          <TipFields sale={sale} method={method} />
+          <View className="flex-row gap-2">
+            {methodsBesides(method).map((other) => (
+              <SplitFields key={other} sale={sale} method={other} />
+            ))}
+          </View>
+          {canOwe && <LaterField sale={sale} />}
+          <DateTimeField
+            control={control}
+            name="receivedOn"
+            mode="date"
+            label={t('ledger.receivedOn')}
+          />
+        </View>
+      </Disclosure>
+    </View>
   );
 }

@@ -1,6 +1,8 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { SaleValues } from '@/hooks/checkout/saleValues';
 import { useSaleForm } from '@/hooks/checkout/useSaleForm';
 import { useEntryId, useLedger } from '@/hooks/ledger/useLedger';
 import { useToday } from '@/hooks/useClock';
@@ -16,6 +18,7 @@ import { PersonRow } from '../client/PersonRow';
 import { IconButton } from '../common/IconButton';
 import { ListRow, RowGroup } from '../common/Rows';
 import { Section } from '../common/Section';
+import { MoneyField } from '../form/TextField';
 import { goBack } from '../layout/goBack';
 import { Screen } from '../layout/Screen';
 import { PaymentList } from '../ledger/PaymentRow';
@@ -35,36 +38,37 @@ export function QuickSaleScreen() {
   const client = useRow('clients', clientId);
   const earlier = useSalon((salon) => quickSalesOn(salon, today));
   const sale = useSaleForm({ clientId, date: today });
-  const { formState, handleSubmit, resetField, setValue } = sale.form;
+  const { control, formState, resetField, setValue } = sale.form;
+  const hasServices = useWatch({ control, name: 'services' }).length > 0;
   const markSaved = useDiscardGuard(formState.isDirty);
   const hasChosenMethod = formState.dirtyFields.method;
 
   function chooseClient(chosenId: string | undefined) {
     setClientId(chosenId);
     setIsPicking(false);
-    for (const hers of ['couponId', 'balance', 'later'] as const) resetField(hers);
+    for (const fieldName of ['couponId', 'balance', 'later'] as const) resetField(fieldName);
     if (!hasChosenMethod) setValue('method', lastMethodOf(store.getState().salon, chosenId));
   }
 
-  const pay = handleSubmit(async (values) => {
+  async function saveSale(values: SaleValues) {
     const input = { id, clientId, date: values.receivedOn, ...sale.termsFrom(values) };
     if (!(await record(quickSale, input, sale.successMessage, undoPayment))) return;
     markSaved();
     goBack();
-  });
+  }
 
-  const pick = () => setIsPicking(true);
+  const openPicker = () => setIsPicking(true);
   return (
     <Screen
       title={t('common.dial.sale')}
       icon="shopping-outline"
-      footer={<SaleFooter sale={sale} onPay={pay} />}
+      footer={<SaleFooter sale={sale} onSubmit={saveSale} />}
     >
       <RowGroup>
         {client ? (
           <PersonRow
             client={client}
-            onPress={pick}
+            onPress={openPicker}
             trailing={
               <IconButton
                 icon="close"
@@ -78,7 +82,7 @@ export function QuickSaleScreen() {
             leading={<Avatar />}
             title={t('common.walkIn')}
             detail={t('checkout.chooseClient')}
-            onPress={pick}
+            onPress={openPicker}
           />
         )}
       </RowGroup>
@@ -86,6 +90,7 @@ export function QuickSaleScreen() {
       <Section title={t('checkout.services')}>
         <ServiceFields sale={sale} />
       </Section>
+      {hasServices && <MoneyField control={control} name="price" label={t('checkout.price')} />}
       <PaymentFields sale={sale} />
       <PaymentList title={t('checkout.earlierToday')} payments={earlier} showsClient />
       {isPicking && (

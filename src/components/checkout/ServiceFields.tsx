@@ -1,5 +1,4 @@
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { SaleForm } from '@/hooks/checkout/useSaleForm';
 import { useFormats } from '@/hooks/useFormats';
@@ -10,28 +9,19 @@ import type { ServiceLine } from '@/types/preset';
 import { parseMoney } from '@/utils/money';
 
 import { ServiceTiles } from '../booking/ServiceTiles';
-import { MoneyField } from '../form/TextField';
 
 export function ServiceFields({ sale, booking }: { sale: SaleForm; booking?: Booking }) {
-  const { t } = useTranslation();
   const { editableMoney } = useFormats();
   const currency = useSetting('currency');
   const { control, getValues, setValue } = sale.form;
   const { field } = useController({ control, name: 'services' });
 
-  function choose(services: ServiceLine[]) {
+  function selectServices(services: ServiceLine[]) {
     const before = { services: field.value, price: parseMoney(getValues('price'), currency) };
     const price = priceAfterChange(before, services, booking);
     field.onChange(services);
     setValue('price', editableMoney(price), { shouldDirty: true, shouldValidate: true });
   }
 
-  return (
-    <>
-      <ServiceTiles value={field.value} booked={booking?.services} onChange={choose} />
-      {(!!booking || field.value.length > 0) && (
-        <MoneyField control={control} name="price" label={t('checkout.price')} />
-      )}
-    </>
-  );
+  return <ServiceTiles value={field.value} booked={booking?.services} onChange={selectServices} />;
 }

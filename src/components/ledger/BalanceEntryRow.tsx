@@ -38,17 +38,16 @@ export const BalanceEntryRow = memo(function BalanceEntryRow({
   const bonus = t(unfunded > 0 ? 'ledger.balance.withBonus' : 'ledger.balance.bonusLapsed', {
     amount: money(Math.abs(unfunded)),
   });
-  const details = [
-    date(entry.date),
-    method && t(`common.methods.${method}`),
-    unfunded !== 0 && kind !== 'opening' && bonus,
-  ];
+  const summary = [date(entry.date), method && t(`common.methods.${method}`)]
+    .filter(Boolean)
+    .join(' · ');
+  const hasBonus = unfunded !== 0 && kind !== 'opening';
   return (
     <ListRow
       icon={ICONS[kind]}
       tone={amount > 0 ? 'success' : 'neutral'}
       title={t(`ledger.entries.${kind}`)}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={hasBonus ? `${summary}\n${bonus}` : summary}
       trailing={
         amount !== 0 && (
           <RowAmount text={signedMoney(amount)} color={amount > 0 ? 'success' : 'main'} />

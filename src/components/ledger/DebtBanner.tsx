@@ -24,14 +24,14 @@ export function DebtBanner(debt: Debt) {
   if (!owed) return null;
   const amount = money(owed.amount);
 
-  async function forgive() {
-    const isSure = await confirm({
+  async function confirmWriteOff() {
+    const isConfirmed = await confirm({
       title: t('ledger.debt.writeOffTitle', { amount }),
       message: t('ledger.debt.writeOffMessage'),
       confirmLabel: t('ledger.debt.writeOff'),
       isDestructive: true,
     });
-    if (isSure) await record(writeOff, debt, t('ledger.debt.writtenOff', { amount }));
+    if (isConfirmed) await record(writeOff, debt, t('ledger.debt.writtenOff', { amount }));
   }
 
   return (
@@ -44,14 +44,16 @@ export function DebtBanner(debt: Debt) {
       <View className="flex-row gap-2">
         <Button
           compact
-          variant="tinted"
+          variant="quiet"
           tone="warning"
           className="flex-1"
           label={t('ledger.debt.writeOff')}
-          onPress={forgive}
+          onPress={confirmWriteOff}
         />
         <Button
           compact
+          variant="tinted"
+          tone="warning"
           className="flex-1"
           label={t('ledger.debt.settle')}
           onPress={() => setIsSettling(true)}

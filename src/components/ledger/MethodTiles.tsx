@@ -18,37 +18,38 @@ export const METHOD_ICONS: Record<PaymentMethod, IconName> = {
 };
 
 interface MethodTilesProps {
-  /** "Paid by" unless given. */
-  label?: string;
+  label: string;
   value: PaymentMethod;
   onChange: (method: PaymentMethod) => void;
 }
 
-export function MethodTiles({ label, value, onChange }: MethodTilesProps) {
+/** `label` is only the accessible name here; `MethodTiles` also renders it. */
+export function MethodRadioGroup({ label, value, onChange }: MethodTilesProps) {
   const { t } = useTranslation();
-  const heading = label ?? t('ledger.paidBy');
   return (
-    <Labelled label={heading}>
-      <View role="radiogroup" aria-label={heading} className="flex-row gap-2">
-        {PAYMENT_METHODS.map((method) => (
-          <Tile
-            key={method}
-            aria-label={t(`common.methods.${method}`)}
-            selected={method === value}
-            className="flex-1 items-center gap-0.5 px-1 py-2"
-            onPress={() => onChange(method)}
-          >
-            <Icon
-              name={METHOD_ICONS[method]}
-              size={22}
-              color={method === value ? 'gold' : 'muted'}
-            />
-            <Text bold={method === value} size="caption" className="text-center">
-              {t(`common.methods.${method}`)}
-            </Text>
-          </Tile>
-        ))}
-      </View>
+    <View role="radiogroup" aria-label={label} className="flex-row gap-2">
+      {PAYMENT_METHODS.map((method) => (
+        <Tile
+          key={method}
+          aria-label={t(`common.methods.${method}`)}
+          selected={method === value}
+          className="flex-1 items-center px-1 py-1.5"
+          onPress={() => onChange(method)}
+        >
+          <Icon name={METHOD_ICONS[method]} color={method === value ? 'gold' : 'muted'} />
+          <Text bold={method === value} size="caption" className="text-center">
+            {t(`common.methods.${method}`)}
+          </Text>
+        </Tile>
+      ))}
+    </View>
+  );
+}
+
+export function MethodTiles(props: MethodTilesProps) {
+  return (
+    <Labelled label={props.label}>
+      <MethodRadioGroup {...props} />
     </Labelled>
   );
 }

@@ -13,7 +13,7 @@ import { RowAmount } from './RowAmount';
 
 interface PaymentRowProps {
   payment: Payment;
-  /** For a list of several clients' payments. */
+  /** For a list of one day's payments: shows the client and omits the date. */
   showsClient?: boolean;
   /** Shown in place of the whole, such as its share of one category. */
   amount?: number;
@@ -34,7 +34,7 @@ export const PaymentRow = memo(function PaymentRow({
   const details = [
     voidedAt && t('ledger.voided'),
     showsClient && (sold || name),
-    date(payment.date),
+    !showsClient && date(payment.date),
     paid !== deferred && t(`common.methods.${payment.method}`),
   ];
   return (

@@ -40,7 +40,7 @@ export function TopUpSheet({ client, corrects, onClose }: TopUpSheetProps) {
   const receipt = useSalon((salon) => corrects && receiptOfEntry(salon, corrects));
   const method = useSalon((salon) => receipt?.method ?? lastMethodOf(salon, client.id));
   const asText = (amount = 0) => (amount > 0 ? editableMoney(amount) : '');
-  const { control, formState, handleSubmit, setValue } = useZodForm(
+  const { control, formState, handleSubmit, setFocus, setValue } = useZodForm(
     (fields) =>
       z.object({
         amount: fields.positiveMoney(),
@@ -61,26 +61,25 @@ export function TopUpSheet({ client, corrects, onClose }: TopUpSheetProps) {
   function renderSums(typed: readonly string[]) {
     const [amount = 0, bonus = 0] = typed.map((text) => parseMoney(text, currency) ?? 0);
     const balance = client.balance - (corrects?.amount ?? 0) + amount + bonus;
-    const setBonus = (worth: number) =>
-      setValue('bonus', asText(worth === bonus ? 0 : worth), {
-        shouldDirty: true,
-        shouldValidate: true,
-      });
+    function toggleBonus(rate: number) {
+      if (amount === 0) return setFocus('amount');
+      const rateBonus = percentOf(amount, rate);
+      const text = asText(rateBonus === bonus ? 0 : rateBonus);
+      setValue('bonus', text, { shouldDirty: true, shouldValidate: true });
+    }
     return (
       <>
-        {amount > 0 && (
-          <ChipWrap>
-            {BONUS_PERCENTS.map((rate) => (
-              <Chip
-                key={rate}
-                role="checkbox"
-                label={`+${percent(rate)}`}
-                selected={bonus > 0 && bonus === percentOf(amount, rate)}
-                onPress={() => setBonus(percentOf(amount, rate))}
-              />
-            ))}
-          </ChipWrap>
-        )}
+        <ChipWrap>
+          {BONUS_PERCENTS.map((rate) => (
+            <Chip
+              key={rate}
+              role="checkbox"
+              label={`+${percent(rate)}`}
+              selected={bonus > 0 && bonus === percentOf(amount, rate)}
+              onPress={() => toggleBonus(rate)}
+            />
+          ))}
+        </ChipWrap>
         <AmountRow
           tone={balance < 0 ? 'danger' : 'success'}
           label={t('ledger.topUp.after')}

@@ -22,7 +22,13 @@ export function UndecidedDeposit({ booking }: { booking: Booking }) {
       title={t('ledger.deposit.stillHeld', { amount: money(booking.deposit) })}
       message={t('ledger.deposit.undecided', { date: date(dayOf(booking.start)) })}
     >
-      <Button compact label={t('ledger.deposit.decide')} onPress={() => setIsDeciding(true)} />
+      <Button
+        compact
+        variant="tinted"
+        tone="warning"
+        label={t('ledger.deposit.decide')}
+        onPress={() => setIsDeciding(true)}
+      />
       {isDeciding && <DepositFateSheet booking={booking} onClose={() => setIsDeciding(false)} />}
     </Banner>
   );

@@ -8,8 +8,8 @@ import type { Client } from '@/types/client';
 import type { BalanceTx, Payment } from '@/types/ledger';
 
 import { Button } from '../common/Button';
-import { CardList } from '../common/CardList';
 import { EmptyState } from '../common/EmptyState';
+import { JoinedList } from '../common/JoinedList';
 import { RowGroup } from '../common/Rows';
 import { Segments } from '../common/Segments';
 import { Screen } from '../layout/Screen';
@@ -45,8 +45,8 @@ export function WalletScreen({ client }: { client: Client }) {
         />
       }
     >
-      <CardList<BalanceTx | Payment>
-        rows={{ balance, payments }[list]}
+      <JoinedList<BalanceTx | Payment>
+        items={{ balance, payments }[list]}
         renderRow={(row) =>
           'lines' in row ? (
             <PaymentRow payment={row} />

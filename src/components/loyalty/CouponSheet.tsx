@@ -57,8 +57,13 @@ export function CouponSheet({ client, onCreated, onClose }: CouponSheetProps) {
   const id = useEntryId();
   const [owner, setOwner] = useState(client);
   const [isPicking, setIsPicking] = useState(false);
-  const { control, formState, handleSubmit, setValue, watch } = useCouponForm();
+  const { clearErrors, control, formState, handleSubmit, setValue, watch } = useCouponForm();
   const [kind, expires] = watch(['kind', 'expires']);
+
+  function selectKind(selectedKind: typeof kind) {
+    setValue('kind', selectedKind);
+    clearErrors('value');
+  }
 
   const save = handleSubmit(async ({ expires: hasExpiry, lastDay, ...terms }) => {
     const input = { id, clientId: owner?.id, ...terms, expiresAt: hasExpiry ? lastDay : undefined };
@@ -82,7 +87,7 @@ export function CouponSheet({ client, onCreated, onClose }: CouponSheetProps) {
             { value: 'fixed', label: t('loyalty.kinds.fixed') },
           ]}
           value={kind}
-          onChange={(chosen) => setValue('kind', chosen)}
+          onChange={selectKind}
         />
         {kind === 'percent' ? (
           <TextField

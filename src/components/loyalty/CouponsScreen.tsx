@@ -7,8 +7,8 @@ import { COUPON_STATUSES, type CouponStatus, couponsThatAre } from '@/rules/loya
 import type { Coupon } from '@/types/loyalty';
 
 import { Button } from '../common/Button';
-import { CardList } from '../common/CardList';
 import { EmptyState } from '../common/EmptyState';
+import { JoinedList } from '../common/JoinedList';
 import { Segments } from '../common/Segments';
 import { Screen } from '../layout/Screen';
 import { CouponRow } from './CouponRow';
@@ -32,8 +32,8 @@ export function CouponsScreen() {
         <Button icon="plus" label={t('loyalty.newCoupon')} onPress={() => setIsCreating(true)} />
       }
     >
-      <CardList
-        rows={coupons}
+      <JoinedList
+        items={coupons}
         renderRow={renderCoupon}
         header={
           <Segments

@@ -3,11 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLedger } from '@/hooks/ledger/useLedger';
-import { useFeedback } from '@/hooks/useFeedback';
 import { useFormats } from '@/hooks/useFormats';
-import { useSalon } from '@/hooks/useSalon';
 import { addTip } from '@/rules/ledger/receipts';
-import { refundableOf } from '@/rules/ledger/refund';
 import type { Payment } from '@/types/ledger';
 
 import { Button } from '../common/Button';
@@ -36,55 +33,33 @@ function TipSheet({ payment, onClose }: { payment: Payment; onClose: () => void 
   );
 }
 
-const SHARED = { compact: true, variant: 'tinted', className: 'grow' } as const;
-
-export function PaymentActions({ payment }: { payment: Payment }) {
+export function PaymentActions({ payment, canRefund }: { payment: Payment; canRefund: boolean }) {
   const { t } = useTranslation();
-  const { confirm } = useFeedback();
-  const { undoPayment } = useLedger();
   const [sheet, setSheet] = useState<'tip' | 'refund'>();
-  const canRefund = useSalon((salon) => refundableOf(salon, payment) > 0);
-  const { kind } = payment;
-  const close = () => setSheet(undefined);
-
-  async function undo() {
-    const isSure = await confirm({
-      title: t(`ledger.undo.${kind}.title`),
-      message: t(`ledger.undo.${kind}.message`),
-      confirmLabel: t('common.undo'),
-      isDestructive: true,
-    });
-    if (isSure) await undoPayment(payment);
-  }
-
+  const closeSheet = () => setSheet(undefined);
   return (
-    <View className="flex-row flex-wrap gap-2">
-      {kind === 'sale' && (
-        <Button
-          {...SHARED}
-          icon="hand-coin-outline"
-          label={t('ledger.tip.add')}
-          onPress={() => setSheet('tip')}
-        />
-      )}
+    <View className="flex-row gap-2">
       {canRefund && (
         <Button
-          {...SHARED}
+          variant="tinted"
           tone="neutral"
+          className="flex-1"
           icon="cash-refund"
           label={t('ledger.refund.action')}
           onPress={() => setSheet('refund')}
         />
       )}
-      <Button
-        {...SHARED}
-        tone="danger"
-        icon="undo-variant"
-        label={t('common.undo')}
-        onPress={undo}
-      />
-      {sheet === 'tip' && <TipSheet payment={payment} onClose={close} />}
-      {sheet === 'refund' && <RefundSheet payment={payment} onClose={close} />}
+      {payment.kind === 'sale' && (
+        <Button
+          variant="tinted"
+          className="flex-1"
+          icon="hand-coin-outline"
+          label={t('ledger.tip.add')}
+          onPress={() => setSheet('tip')}
+        />
+      )}
+      {sheet === 'tip' && <TipSheet payment={payment} onClose={closeSheet} />}
+      {sheet === 'refund' && <RefundSheet payment={payment} onClose={closeSheet} />}
     </View>
   );
 }

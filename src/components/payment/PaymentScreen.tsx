@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useClientName } from '@/hooks/useClientName';
 import { useFormats } from '@/hooks/useFormats';
 import { useRow, useSalon } from '@/hooks/useSalon';
-import { refundsOf } from '@/rules/ledger/payments';
+import { isStandingSale, refundsOf } from '@/rules/ledger/payments';
+import { refundableOf } from '@/rules/ledger/refund';
 import type { Payment } from '@/types/ledger';
 
 import { Avatar } from '../client/Avatar';
@@ -17,6 +18,7 @@ import { PaymentList } from '../ledger/PaymentRow';
 import { PaymentActions } from './PaymentActions';
 import { PaymentSummary } from './PaymentSummary';
 import { ReceiptList } from './ReceiptList';
+import { UndoPaymentRow } from './UndoPaymentRow';
 
 /** A sale, a fee or a refund, with all that has happened to it since. */
 export function PaymentScreen({ payment }: { payment: Payment }) {
@@ -28,13 +30,18 @@ export function PaymentScreen({ payment }: { payment: Payment }) {
   const booking = useRow('bookings', payment.bookingId);
   const original = useRow('payments', payment.refundOf);
   const refunds = useSalon((salon) => refundsOf(salon, payment));
+  const canRefund = useSalon((salon) => refundableOf(salon, payment) > 0);
   const { name, ...look } = paymentLook(payment, t);
   return (
     <Screen
       {...look}
       title={name}
       subtitle={date(payment.date)}
-      footer={!voidedAt && <PaymentActions payment={payment} />}
+      footer={
+        (canRefund || isStandingSale(payment)) && (
+          <PaymentActions payment={payment} canRefund={canRefund} />
+        )
+      }
     >
       {!!voidedAt && (
         <Banner
@@ -50,23 +57,26 @@ export function PaymentScreen({ payment }: { payment: Payment }) {
           title={clientName}
           onPress={client && (() => router.push(`/client/${client.id}`))}
         />
-        {booking && (
-          <ListRow
-            icon="calendar-outline"
-            tone="info"
-            title={t('ledger.openBooking')}
-            detail={dateTime(booking.start)}
-            onPress={() => router.push(`/booking/${booking.id}`)}
-          />
-        )}
-      </RowGroup>
-      {client && <DebtBanner clientId={client.id} paymentId={payment.id} />}
-      <RowGroup>
         <PaymentSummary payment={payment} />
       </RowGroup>
+      {client && <DebtBanner clientId={client.id} paymentId={payment.id} />}
       <ReceiptList payment={payment} />
       <PaymentList title={t('ledger.refund.list')} payments={refunds} />
       {original && <PaymentList title={t('ledger.refund.original')} payments={[original]} />}
+      {(booking || !voidedAt) && (
+        <RowGroup>
+          {booking && (
+            <ListRow
+              icon="calendar-outline"
+              tone="info"
+              title={t('ledger.openBooking')}
+              detail={dateTime(booking.start)}
+              onPress={() => router.push(`/booking/${booking.id}`)}
+            />
+          )}
+          {!voidedAt && <UndoPaymentRow payment={payment} />}
+        </RowGroup>
+      )}
     </Screen>
   );
 }

@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useRow, useSalon } from '@/hooks/useSalon';
+import { owedOn } from '@/rules/ledger/debts';
 import { totalOf } from '@/rules/ledger/entries';
 import { receiptsOf } from '@/rules/ledger/payments';
-import type { Payment } from '@/types/ledger';
+import type { Payment, Receipt } from '@/types/ledger';
 
 import { AmountRow } from '../common/AmountRow';
 import { Badge } from '../common/Badge';
@@ -19,14 +20,18 @@ function SaleSums({ payment }: { payment: Payment }) {
   const coupon = useRow('coupons', payment.couponId);
   const receipts = useSalon((salon) => receiptsOf(salon, payment));
   const { paid, balanceUsed, depositHeld = 0, deferred = 0, stamp, voidedAt } = payment;
-  const totalOfKind = (wanted: string) => totalOf(receipts.filter(({ kind }) => kind === wanted));
-  const [tips, settled] = [totalOfKind('tip'), totalOfKind('settlement')];
+  const owed = useSalon((salon) => owedOn(salon, payment));
+  const sumReceipts = (kind: Receipt['kind']) =>
+    totalOf(receipts.filter((row) => row.kind === kind));
+  const [tips, settled] = [sumReceipts('tip'), sumReceipts('settlement')];
+  const unpaid = voidedAt ? deferred : owed;
   return (
     <>
       <BillLines {...payment} coupon={coupon} depositUsed={Math.min(depositHeld, balanceUsed)} />
       <AmountRows
         rows={[
-          [t('ledger.unpaid'), settled - deferred],
+          [t('ledger.refund.debtCancelled'), -(deferred - settled - unpaid)],
+          [t('ledger.unpaid'), -unpaid],
           [t('ledger.receipts.tip'), tips],
         ]}
       />

@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { PAYMENT_METHODS } from '@/constants/money';
 import { freeCreditOf } from '@/rules/ledger/balance';
 import { billFor, type Payer } from '@/rules/ledger/bill';
 import { incomeOf, lastMethodOf } from '@/rules/ledger/payments';
@@ -15,6 +16,9 @@ import { useSalonParts, useSetting } from '../useSalon';
 import { useAppStore } from '../useStore';
 import { useZodForm } from '../useZodForm';
 import { methodsBesides, type SaleValues, termsOf } from './saleValues';
+import { useLinkedDates } from './useLinkedDates';
+
+const SPLIT_DATE_FIELDS = PAYMENT_METHODS.map((method) => `split.${method}.date` as const);
 
 /** The form behind both the checkout sheet and a quick sale. */
 export function useSaleForm(payer: Payer, booking?: Booking) {
@@ -43,7 +47,7 @@ export function useSaleForm(payer: Payer, booking?: Booking) {
       if (values.split[method].amount !== '') flag(message, 'split', method, 'amount');
   }
 
-  const part = { amount: '', date: payer.date };
+  const emptyPart = { amount: '', date: payer.date };
   const form = useZodForm<SaleValues, SaleValues>(
     (fields) => {
       // The text itself is kept, so that what is saved is worked out just as what was shown.
@@ -59,6 +63,13 @@ export function useSaleForm(payer: Payer, booking?: Booking) {
           path: ['price'],
           message: t('common.errors.required'),
         });
+      // The date field is hidden while `amount` is blank, so it must not block submission.
+      const splitPart = z
+        .object({ amount, date: z.string() })
+        .refine((part) => part.amount === '' || pastDay().safeParse(part.date).success, {
+          path: ['date'],
+          message: t('ledger.refusals.badDay'),
+        });
       return z
         .object({
           services: z.custom<ServiceLine[]>(),
@@ -69,7 +80,7 @@ export function useSaleForm(payer: Payer, booking?: Booking) {
           balance: amount,
           method: paymentMethodSchema,
           receivedOn: pastDay(),
-          split: z.record(paymentMethodSchema, z.object({ amount, date: pastDay() })),
+          split: z.record(paymentMethodSchema, splitPart),
           later: amount,
           tip: amount,
           tipMethod: paymentMethodSchema.or(z.literal('')),
@@ -85,12 +96,17 @@ export function useSaleForm(payer: Payer, booking?: Booking) {
       balance: '',
       method: lastMethodOf(store.getState().salon, payer.clientId),
       receivedOn: payer.date,
-      split: { cash: part, card: part, transfer: part },
+      split: { cash: emptyPart, card: emptyPart, transfer: emptyPart },
       later: '',
       tip: '',
       tipMethod: '',
     },
   );
+
+  // `payer.date` changes at midnight. A quick sale has no booking and is dated by `receivedOn`.
+  const receivedOn = useWatch({ control: form.control, name: 'receivedOn' });
+  useLinkedDates(form, ['receivedOn'], payer.date);
+  useLinkedDates(form, SPLIT_DATE_FIELDS, booking ? payer.date : receivedOn);
 
   const successMessage = (payment: Payment) =>
     t(payment.stamp?.rewardCouponId ? 'checkout.doneWithReward' : 'checkout.done', {

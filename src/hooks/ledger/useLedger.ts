@@ -26,17 +26,17 @@ export function useLedger() {
   const { showSuccess, showError } = useFeedback();
   const perform = usePerform();
 
-  function explain(refusal: LedgerRefusal) {
+  function showRefusal(refusal: LedgerRefusal) {
     if (refusal.code === 'alreadyDone') return;
     if (refusal.code === 'missing') return showError(t('common.errors.missing'));
-    const inTheWay = 'undoFirst' in refusal ? refusal.undoFirst : undefined;
-    const day = 'date' in refusal ? refusal.date : inTheWay?.date;
+    const blockingPayment = 'undoFirst' in refusal ? refusal.undoFirst : undefined;
+    const day = 'date' in refusal ? refusal.date : blockingPayment?.date;
     const message = t(`ledger.refusals.${refusal.code}`, {
       amount: 'limit' in refusal ? money(refusal.limit) : '',
       date: day ? date(day) : '',
     });
-    const open = () => router.push(`/payment/${inTheWay?.id}`);
-    showError(message, inTheWay && { label: t('ledger.open'), onPress: open });
+    const openPayment = () => router.push(`/payment/${blockingPayment?.id}`);
+    showError(message, blockingPayment && { label: t('ledger.open'), onPress: openPayment });
   }
 
   async function record<Input, Value>(
@@ -50,13 +50,14 @@ export function useLedger() {
       const { value } = outcome;
       const action = undo && { label: t('common.undo'), onPress: () => undo(value) };
       showSuccess(typeof message === 'string' ? message : message(value), action);
-    } else explain(outcome.refusal);
+    } else showRefusal(outcome.refusal);
     return outcome.ok;
   }
 
   const undone = t('ledger.undone');
   return {
     record,
+    showRefusal,
     undoPayment: ({ id }: Payment) => record(undoCheckout, { paymentId: id }, undone),
     undoEntry: ({ id }: BalanceTx) => record(undoBalanceEntry, { entryId: id }, undone),
     undoReceipts: (receipts: readonly Receipt[]) =>

@@ -71,6 +71,7 @@ export function billFor(
     deferrable: Math.max(0, rest + later),
     later,
     tip,
+    tipMethod: terms.tipMethod ?? method,
     /** What she takes from the client now. */
     dueNow: Math.max(0, price.paid - later) + tip,
   };

@@ -70,10 +70,8 @@ function sell(salon: Salon, { deposit, ...sale }: Sale, terms: SaleTerms, contex
     return { id: context.newId(), kind, date, method, amount, clientId, paymentId };
   };
   const receipts = parts.map((part) => receipt('payment', part));
-  if (tip > 0) {
-    const method = terms.tipMethod ?? terms.method;
-    receipts.push(receipt('tip', { method, amount: tip, date: terms.receivedOn }));
-  }
+  if (tip > 0)
+    receipts.push(receipt('tip', { method: bill.tipMethod, amount: tip, date: terms.receivedOn }));
   const changes = [
     ...post(salon, paymentEntries(payment, context), { receipts }),
     ...(coupon ? [updateRow('coupons', coupon, { usedAt: context.now })] : []),

@@ -2,7 +2,7 @@ import type { Payment } from '@/types/ledger';
 import type { LocalTime } from '@/types/primitives';
 import type { Salon } from '@/types/salon';
 
-import { withdrawStamp } from '../loyalty/stamps';
+import { findStampRefusal, withdrawStamp } from '../loyalty/stamps';
 import { type Change, updateRow } from '../salon/changes';
 import { rowsOfClient } from '../salon/clientRows';
 import { findRow } from '../salon/queries';
@@ -14,7 +14,8 @@ import { receiptsOf, refundsOf } from './payments';
 import type { LedgerRefusal, LedgerRule } from './refusal';
 import { bookedAs } from './sale';
 
-function findUndoRefusal(salon: Salon, payment: Payment): LedgerRefusal | undefined {
+/** Returns the reason why `payment` cannot be undone, or undefined if it can. */
+export function findUndoRefusal(salon: Salon, payment: Payment): LedgerRefusal | undefined {
   const { clientId, balanceUsed, deferred } = payment;
   if (payment.voidedAt) return { code: 'alreadyDone' };
 
@@ -26,7 +27,8 @@ function findUndoRefusal(salon: Salon, payment: Payment): LedgerRefusal | undefi
   const refund = refundsOf(salon, payment).at(-1);
   if (refund) return { code: 'refunded', undoFirst: refund };
   const settlement = receiptsOf(salon, payment).find((row) => row.kind === 'settlement');
-  return settlement && { code: 'settled', date: settlement.date };
+  if (settlement) return { code: 'settled', date: settlement.date };
+  return findStampRefusal(salon, payment);
 }
 
 function voidPayment(salon: Salon, payment: Payment, now: LocalTime): Change[] {
@@ -57,14 +59,12 @@ function restoreBooking(salon: Salon, payment: Payment): Change[] {
 export const undoCheckout: LedgerRule<{ paymentId: string }> = (salon, { paymentId }, { now }) => {
   const payment = findRow(salon, 'payments', paymentId);
   if (!payment) return refuse({ code: 'missing' });
-  const obstacle = findUndoRefusal(salon, payment);
-  if (obstacle) return refuse(obstacle);
-  const withdrawal = withdrawStamp(salon, payment);
-  if (!withdrawal.ok) return withdrawal;
+  const refusal = findUndoRefusal(salon, payment);
+  if (refusal) return refuse(refusal);
 
   return accept('paymentVoided', [
     ...voidPayment(salon, payment, now),
     ...restoreBooking(salon, payment),
-    ...withdrawal.changes,
+    ...withdrawStamp(salon, payment),
   ]);
 };

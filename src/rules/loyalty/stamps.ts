@@ -2,7 +2,7 @@ import type { Payment, Stamp } from '@/types/ledger';
 import type { Coupon, StampCard, StampRule } from '@/types/loyalty';
 import type { Salon, SalonParts, Tables } from '@/types/salon';
 
-import { isPositiveAmount, type LedgerRule } from '../ledger/refusal';
+import { isPositiveAmount, type LedgerRefusal, type LedgerRule } from '../ledger/refusal';
 import { addRow, type Change, removeRow, updateRow, updateSettings } from '../salon/changes';
 import { rowsOfClient } from '../salon/clientRows';
 import { findRow } from '../salon/queries';
@@ -74,36 +74,52 @@ export function earnStamp(salon: Salon, clientId: string, context: RuleContext) 
   return { changes, stamp };
 }
 
-/** Leaves the card as it would be had the payment never been made. */
-export function withdrawStamp(salon: Salon, { id, clientId, stamp }: Payment) {
+function getLaterStampedPayments(salon: Tables<'payments'>, { id, clientId }: Payment) {
+  const payments = clientId ? stampedPaymentsOf(salon, clientId) : [];
+  return payments.slice(payments.findIndex((payment) => payment.id === id) + 1);
+}
+
+/** Returns a refusal naming the payment that depends on the stamp or the reward of `payment`. */
+export function findStampRefusal(salon: Salon, payment: Payment): LedgerRefusal | undefined {
+  const card = findRow(salon, 'stampCards', payment.clientId);
+  if (!card || !payment.stamp) return undefined;
+
+  const rewardPayment = getLaterStampedPayments(salon, payment).findLast(
+    ({ stamp }) => stamp.rewardCouponId,
+  );
+  if (rewardPayment) return { code: 'rewardEarned', undoFirst: rewardPayment };
+
+  const { rewardCouponId } = payment.stamp;
+  if (!rewardCouponId) return undefined;
+  const redemption = stampedPaymentsOf(salon, card.clientId).find(
+    ({ couponId }) => couponId === rewardCouponId,
+  );
+  return redemption && { code: 'rewardSpent', undoFirst: redemption };
+}
+
+/** Removes the stamp of `payment` from its card. Requires that `findStampRefusal` found nothing. */
+export function withdrawStamp(salon: Salon, payment: Payment): Change[] {
+  const { clientId, stamp } = payment;
   const card = findRow(salon, 'stampCards', clientId);
-  const withdraw = (...changes: Change[]) => accept('stampWithdrawn', changes);
-  if (!card || !stamp) return withdraw();
+  if (!card || !stamp) return [];
 
-  const stamped = stampedPaymentsOf(salon, card.clientId);
-  const later = stamped.slice(stamped.findIndex((payment) => payment.id === id) + 1);
-  const filler = later.filter((payment) => payment.stamp.rewardCouponId).at(-1);
-  if (filler) return refuse({ code: 'rewardEarned', undoFirst: filler });
-  const oneFewer = updateRow('stampCards', card, { stamps: Math.max(0, card.stamps - 1) });
-  if (!stamp.rewardCouponId) return withdraw(oneFewer);
+  const decrement = updateRow('stampCards', card, { stamps: Math.max(0, card.stamps - 1) });
+  if (!stamp.rewardCouponId) return [decrement];
 
-  const spender = stamped.find(({ couponId }) => couponId === stamp.rewardCouponId);
-  if (spender) return refuse({ code: 'rewardSpent', undoFirst: spender });
-
-  // Her next visit would have filled the card instead, so the reward passes to that one.
-  const [heir] = later;
-  if (heir) {
-    const inherited = { ...stamp, serial: heir.stamp.serial };
-    return withdraw(oneFewer, updateRow('payments', heir, { stamp: inherited }));
+  // Without `payment`, the next payment would have filled the card, so it takes over the reward.
+  const [nextPayment] = getLaterStampedPayments(salon, payment);
+  if (nextPayment) {
+    const rewardStamp = { ...stamp, serial: nextPayment.stamp.serial };
+    return [decrement, updateRow('payments', nextPayment, { stamp: rewardStamp })];
   }
   const reward = findRow(salon, 'coupons', stamp.rewardCouponId);
-  return withdraw(
+  return [
     updateRow('stampCards', card, {
       stamps: card.stamps + stamp.before,
       rewardsEarned: Math.max(0, card.rewardsEarned - 1),
     }),
     ...(reward ? [removeRow('coupons', reward)] : []),
-  );
+  ];
 }
 
 export const isStampTarget = (target: number): boolean =>

@@ -31,4 +31,5 @@ export default {
   chooseClient: 'Choose a client to give her a stamp',
   removeClient: 'Sell to a walk-in',
   earlierToday: 'Today’s quick sales',
+  invalid: 'Check the field marked in red.',
 };

@@ -162,14 +162,17 @@ export default {
       title: 'Undo this payment?',
       message:
         'Use this for a mistake. The payment and its tips leave your figures, and the booking, balance, coupon and stamp go back to how they were.',
+      action: 'Undo this payment',
     },
     fee: {
       title: 'Undo this fee?',
       message: 'It leaves your income, and the deposit is held again.',
+      action: 'Undo this fee',
     },
     refund: {
       title: 'Undo this refund?',
       message: 'Your income, her balance and anything she owed go back to how they were before it.',
+      action: 'Undo this refund',
     },
   },
 };

@@ -34,4 +34,5 @@ export default {
   chooseClient: 'お客様を選ぶとスタンプが付きます',
   removeClient: 'お客様の指定を外す',
   earlierToday: '本日のクイック会計',
+  invalid: '赤く表示された項目を確認してください。',
 } satisfies TranslationWithoutPlurals<typeof english>;

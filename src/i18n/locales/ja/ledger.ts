@@ -163,14 +163,17 @@ export default {
       title: 'このお会計を取り消しますか？',
       message:
         '入力ミスの場合に使います。お会計とチップが集計から除かれ、予約・残高・クーポン・スタンプが元に戻ります。',
+      action: 'このお会計を取り消す',
     },
     fee: {
       title: 'このキャンセル料を取り消しますか？',
       message: '売上から除かれ、予約金のお預かりに戻ります。',
+      action: 'このキャンセル料を取り消す',
     },
     refund: {
       title: 'この返金を取り消しますか？',
       message: '売上・残高・未収金が返金前の状態に戻ります。',
+      action: 'この返金を取り消す',
     },
   },
 } satisfies TranslationWithoutPlurals<typeof english>;

@@ -34,4 +34,5 @@ export default {
   chooseClient: '고객을 선택하면 스탬프가 적립돼요',
   removeClient: '비회원으로 결제',
   earlierToday: '오늘 바로 결제 내역',
+  invalid: '빨간색으로 표시된 항목을 확인해 주세요.',
 } satisfies TranslationWithoutPlurals<typeof english>;

@@ -161,14 +161,17 @@ export default {
       title: '이 결제를 되돌릴까요?',
       message:
         '잘못 입력했을 때 사용해요. 결제와 팁이 집계에서 빠지고 예약, 잔액, 쿠폰, 스탬프가 원래대로 돌아가요.',
+      action: '이 결제 되돌리기',
     },
     fee: {
       title: '이 위약금을 되돌릴까요?',
       message: '매출에서 빠지고 다시 예약금으로 보관돼요.',
+      action: '이 위약금 되돌리기',
     },
     refund: {
       title: '이 환불을 되돌릴까요?',
       message: '매출, 잔액, 미수금이 환불 전으로 돌아가요.',
+      action: '이 환불 되돌리기',
     },
   },
 } satisfies TranslationWithoutPlurals<typeof english>;

@@ -34,4 +34,5 @@ export default {
   chooseClient: 'Escolha uma cliente para dar um selo',
   removeClient: 'Vender sem cadastro',
   earlierToday: 'Vendas rápidas de hoje',
+  invalid: 'Confira o campo marcado em vermelho.',
 } satisfies Translation<typeof english>;

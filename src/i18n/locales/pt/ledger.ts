@@ -167,14 +167,17 @@ export default {
       title: 'Desfazer este pagamento?',
       message:
         'Use em caso de engano. O pagamento e as gorjetas saem dos números, e agendamento, saldo, cupom e selo voltam a ser como eram.',
+      action: 'Desfazer este pagamento',
     },
     fee: {
       title: 'Desfazer esta taxa?',
       message: 'Ela sai da receita, e o sinal volta a ficar reservado.',
+      action: 'Desfazer esta taxa',
     },
     refund: {
       title: 'Desfazer este reembolso?',
       message: 'A receita, o saldo e o que ela devia voltam a ser como antes.',
+      action: 'Desfazer este reembolso',
     },
   },
 } satisfies Translation<typeof english>;

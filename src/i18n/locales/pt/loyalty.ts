@@ -8,7 +8,7 @@ export default {
   off: '{{amount}} de desconto',
   usedOn: 'Usado em {{date}}',
   until: 'Até {{date}}',
-  noExpiry: 'Sem validade',
+  noExpiry: 'Não expira',
   anyone: 'Qualquer pessoa',
   anyoneHint: 'Qualquer cliente pode usar, uma única vez no total.',
   oneClient: 'Uma cliente',

@@ -34,4 +34,5 @@ export default {
   chooseClient: 'เลือกลูกค้าเพื่อสะสมแสตมป์',
   removeClient: 'ขายให้ลูกค้าขาจร',
   earlierToday: 'ขายด่วนวันนี้',
+  invalid: 'โปรดตรวจสอบช่องที่เป็นสีแดง',
 } satisfies TranslationWithoutPlurals<typeof english>;

@@ -34,4 +34,5 @@ export default {
   chooseClient: 'Chọn khách để tích dấu',
   removeClient: 'Bán cho khách vãng lai',
   earlierToday: 'Bán nhanh hôm nay',
+  invalid: 'Hãy kiểm tra ô được đánh dấu đỏ.',
 } satisfies TranslationWithoutPlurals<typeof english>;

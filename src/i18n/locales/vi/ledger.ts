@@ -163,14 +163,17 @@ export default {
       title: 'Hoàn tác thanh toán này?',
       message:
         'Dùng khi nhập nhầm. Thanh toán và tiền tip bị loại khỏi số liệu; lịch hẹn, số dư, phiếu và dấu trở lại như cũ.',
+      action: 'Hoàn tác thanh toán này',
     },
     fee: {
       title: 'Hoàn tác khoản phí này?',
       message: 'Khoản này bị loại khỏi doanh thu và trở lại thành tiền cọc.',
+      action: 'Hoàn tác khoản phí này',
     },
     refund: {
       title: 'Hoàn tác lần hoàn tiền này?',
       message: 'Doanh thu, số dư và khoản nợ trở lại như trước.',
+      action: 'Hoàn tác lần hoàn tiền này',
     },
   },
 } satisfies TranslationWithoutPlurals<typeof english>;
