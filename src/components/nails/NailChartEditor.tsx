@@ -86,7 +86,7 @@ export function NailChartEditor({ booking, client }: { booking: Booking; client:
               onPress={() => editor.repeat(lastChart)}
             />
           )}
-          <Button className="flex-1" icon="check" label={t('common.save')} onPress={save} />
+          <Button className="flex-1" label={t('common.save')} onPress={save} />
         </View>
       }
     >

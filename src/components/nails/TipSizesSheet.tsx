@@ -41,7 +41,7 @@ export function TipSizesSheet({ client, onClose }: { client: Client; onClose: ()
       title={t('nails.tips.title')}
       isDirty={formState.isDirty}
       onClose={onClose}
-      footer={<Button icon="check" label={t('common.save')} onPress={save} />}
+      footer={<Button label={t('common.save')} onPress={save} />}
     >
       {HANDS.map((hand) => (
         <Labelled key={hand} label={t(`nails.hands.${hand}`)}>

@@ -91,7 +91,7 @@ export function PortfolioForm({ draft, initialSide }: PortfolioFormProps) {
     <Screen
       title={t(draft.id ? 'portfolio.form.edit' : 'portfolio.add')}
       icon="camera-outline"
-      footer={<Button icon="check" label={t('common.save')} onPress={save} />}
+      footer={<Button label={t('common.save')} onPress={save} />}
     >
       <View>
         <View className="flex-row gap-3">
