@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { CURRENCIES, type Currency } from '@/constants/currencies';
 import type { Language } from '@/constants/languages';
+import { A_LEAP_YEAR } from '@/types/client';
 import type { Day, DayRange, LocalTime } from '@/types/primitives';
 import { addDays, dayOf } from '@/utils/days';
 import { minuteOf } from '@/utils/minutes';
@@ -15,7 +16,6 @@ interface FormatOptions {
 }
 
 const A_MONDAY = '2024-01-01';
-const A_LEAP_YEAR = 2024;
 const MS_PER_MINUTE = 60_000;
 const MINUS = '−';
 const YEAR_FIRST_LANGUAGES: Language[] = ['ko', 'ja'];

@@ -1,5 +1,3 @@
-import { loadLanguage } from '@/i18n';
-
 import { expect, test } from './support/app';
 import {
   findHorizontalOverflow,
@@ -40,11 +38,13 @@ for (const locale of LOCALES) {
       await app.open({ url: '/?sample=demo' });
       const salon = await app.stored();
       expect(salon.settings.language).toBe(locale.slice(0, 2));
-      const t = await loadLanguage(salon.settings.language);
+      const { missing } = require(
+        `../../src/i18n/locales/${salon.settings.language}/common`,
+      ).default;
       for (const pattern of ROUTE_PATTERNS) {
         await page.goto(resolveRoute(pattern, salon));
         await auditBothThemes(page, pattern);
-        const isNotFound = await page.getByText(t('common.missing.title')).isVisible();
+        const isNotFound = await page.getByText(missing.title).isVisible();
         expect.soft(isNotFound, pattern).toBe(pattern === '/+not-found');
       }
     });

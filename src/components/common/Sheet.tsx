@@ -92,7 +92,7 @@ export function Sheet({ title, onClose, layout = 'fit', isDirty, footer, childre
   const paddingBottom = insets.bottom + GUTTER;
   const heading = (
     <View className="flex-row items-center pb-1 pl-4 pr-1.5">
-      <Text bold size="subtitle" role="heading" className="flex-1" numberOfLines={2}>
+      <Text bold size="subtitle" role="heading" className="flex-1 py-2" numberOfLines={2}>
         {title}
       </Text>
       <IconButton icon="close" label={t('common.close')} onPress={askToClose} />

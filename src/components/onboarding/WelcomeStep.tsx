@@ -34,7 +34,7 @@ export function WelcomeStep({ steps, currency, onCurrencyChange }: WelcomeStepPr
         </Labelled>
         <Labelled label={t('settings.currency.title')}>
           <Touchable
-            aria-label={`${t('settings.currency.title')}, ${currencyName}`}
+            aria-label={`${t('settings.currency.title')}, ${currencyName} ${currency}`}
             className={inputBox()}
             onPress={() => setIsChoosingCurrency(true)}
           >
