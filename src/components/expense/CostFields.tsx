@@ -6,9 +6,8 @@ import { EXPENSE_CATEGORIES } from '@/constants/money';
 import type { FieldSchemas } from '@/hooks/useZodForm';
 import type { Cost } from '@/types/expense';
 
-import { ChoiceField } from '../form/ChoiceField';
 import { MoneyField, TextField } from '../form/TextField';
-import { EXPENSE_ICONS } from './categoryIcons';
+import { CategoryField } from './CategoryField';
 
 export const costFormSchema = (fields: FieldSchemas) =>
   z.object({
@@ -31,15 +30,7 @@ export function CostFields<Values extends Record<keyof Cost, string>, Output>({
   return (
     <>
       <MoneyField {...field('amount')} label={t('common.amount')} autoFocus={autoFocus} />
-      <ChoiceField
-        {...field('category')}
-        label={t('expenses.category')}
-        options={EXPENSE_CATEGORIES.map((value) => ({
-          value,
-          label: t(`expenses.categories.${value}`),
-          icon: EXPENSE_ICONS[value],
-        }))}
-      />
+      <CategoryField {...field('category')} label={t('expenses.category')} />
       <TextField
         {...field('note')}
         label={t('common.note')}

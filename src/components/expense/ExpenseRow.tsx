@@ -10,20 +10,26 @@ import { EXPENSE_ICONS } from './categoryIcons';
 
 interface ExpenseRowProps {
   expense: Expense;
-  /** Shown in place of its own, as when it is taken off income. */
+  /** Overrides `expense.amount`, as in the profit list, where it is negative. */
   amount?: number;
+  showsDate?: boolean;
 }
 
-export const ExpenseRow = memo(function ExpenseRow({ expense, amount }: ExpenseRowProps) {
+export const ExpenseRow = memo(function ExpenseRow({
+  expense,
+  amount,
+  showsDate,
+}: ExpenseRowProps) {
   const { t } = useTranslation();
-  const day = useFormats().date(expense.date);
+  const { shortDate } = useFormats();
   const category = t(`expenses.categories.${expense.category}`);
+  const details = [expense.note && category, showsDate && shortDate(expense.date)];
   return (
     <MoneyRow
       icon={EXPENSE_ICONS[expense.category]}
       tone="warning"
       title={expense.note || category}
-      detail={expense.note ? `${category} · ${day}` : day}
+      detail={details.filter(Boolean).join(' · ')}
       amount={amount ?? expense.amount}
       onPress={() => router.push(`/expense/${expense.id}`)}
     />

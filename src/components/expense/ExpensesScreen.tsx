@@ -21,7 +21,6 @@ import { EmptyState } from '../common/EmptyState';
 import { JoinedList } from '../common/JoinedList';
 import { ListRow, RowGroup } from '../common/Rows';
 import { Screen } from '../layout/Screen';
-import { CountingMoney } from '../report/CountingMoney';
 import { PeriodStepper } from '../report/PeriodStepper';
 import { ShareRow } from '../report/ShareRow';
 import { TotalStrip } from '../report/TotalStrip';
@@ -40,12 +39,11 @@ function MonthTotals({
   const total = grandTotal(totals);
   return (
     <Card className="gap-1">
-      <TotalStrip count={count}>
-        <CountingMoney amount={total} size="title" color="earnings" />
-      </TotalStrip>
+      <TotalStrip value={money(total)} entryCount={count} tone="warning" />
       {EXPENSE_CATEGORIES.filter((category) => totals[category] > 0).map((category) => (
         <ShareRow
           key={category}
+          tone="warning"
           label={t(`expenses.categories.${category}`)}
           value={money(totals[category])}
           fraction={totals[category] / total}
@@ -55,7 +53,7 @@ function MonthTotals({
   );
 }
 
-const renderRow = (expense: Expense) => <ExpenseRow expense={expense} />;
+const renderRow = (expense: Expense) => <ExpenseRow showsDate expense={expense} />;
 
 export function ExpensesScreen({ day }: { day?: Day }) {
   const { t } = useTranslation();
@@ -80,7 +78,7 @@ export function ExpensesScreen({ day }: { day?: Day }) {
         renderRow={renderRow}
         header={
           <>
-            <PeriodStepper period={month} onChange={setMonth} />
+            <PeriodStepper tone="neutral" period={month} onChange={setMonth} />
             {expenses.length > 0 && (
               <MonthTotals count={expenses.length} totals={expensesByCategory(salon, month)} />
             )}

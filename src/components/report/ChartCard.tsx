@@ -2,31 +2,32 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/report/useIsLargeText';
 import { useFormats } from '@/hooks/useFormats';
 import { sumBy } from '@/utils/sum';
 
+import { Button } from '../common/Button';
 import { RowGroup } from '../common/Rows';
-import { Section } from '../common/Section';
-import { Segments } from '../common/Segments';
+import { Text } from '../common/Text';
 import { type Bar, IncomeChart, type IncomeChartProps } from './IncomeChart';
 import { MoneyRow } from './MoneyRow';
 import { ShareRow } from './ShareRow';
 
 function ShareTable({ bars }: { bars: Bar[] }) {
   const { money, percent } = useFormats();
-  // Refunds can take a bar below zero, and that has no share.
-  const earned = sumBy(bars, ({ amount }) => Math.max(amount, 0));
-  const largest = Math.max(1, ...bars.map(({ amount }) => amount));
+  // Refunds can make an amount negative, and a negative amount has no share.
+  const positiveTotal = sumBy(bars, ({ amount }) => Math.max(amount, 0));
+  const maxAmount = Math.max(1, ...bars.map(({ amount }) => amount));
   return (
-    <View className="px-3.5 py-2">
+    <View className="px-3.5 pb-3 pt-1">
       {bars
         .filter(({ amount }) => amount !== 0)
         .map(({ id, label, amount, onPress }) => (
           <ShareRow
             key={id}
-            label={amount > 0 ? `${label} · ${percent((amount / earned) * 100)}` : label}
+            label={amount > 0 ? `${label} · ${percent((amount / positiveTotal) * 100)}` : label}
             value={money(amount)}
-            fraction={amount / largest}
+            fraction={amount / maxAmount}
             tone={amount > 0 ? 'earnings' : 'danger'}
             onPress={onPress}
           />
@@ -35,37 +36,59 @@ function ShareTable({ bars }: { bars: Bar[] }) {
   );
 }
 
-export function ChartCard(props: Pick<IncomeChartProps, 'title' | 'bars' | 'orientation'>) {
+interface ChartCardProps extends Pick<IncomeChartProps, 'title' | 'bars' | 'orientation'> {
+  onPressTotal: () => unknown;
+}
+
+/** A bar chart or its table, above a row with the total or the selected bar's amount. */
+export function ChartCard({ title, bars, orientation, onPressTotal }: ChartCardProps) {
   const { t } = useTranslation();
-  const [view, setView] = useState<'chart' | 'table'>('chart');
+  // SVG labels ignore the system font scale, so large text starts with the table.
+  const [isTable, setIsTable] = useState(useIsLargeText());
   const [selectedId, setSelectedId] = useState<string>();
-  const selected = props.bars.find(({ id }) => id === selectedId);
+  const selectedBar = isTable ? undefined : bars.find(({ id }) => id === selectedId);
+
+  function handleBarPress(bar: Bar | undefined) {
+    // A horizontal bar already shows its amount, so it opens its list directly.
+    if (orientation === 'horizontal') bar?.onPress();
+    else setSelectedId(bar?.id);
+  }
+
   return (
-    <Section title={props.title}>
-      <RowGroup>
-        <View>
-          <View className="px-3 pt-3">
-            <Segments
-              label={props.title}
-              tone="earnings"
-              value={view}
-              onChange={setView}
-              options={[
-                { value: 'chart', label: t('reports.chart.asChart'), icon: 'chart-bar' },
-                { value: 'table', label: t('reports.chart.asTable'), icon: 'format-list-bulleted' },
-              ]}
-            />
-          </View>
-          {view === 'chart' ? (
-            <IncomeChart {...props} selected={selected} onSelect={setSelectedId} />
-          ) : (
-            <ShareTable bars={props.bars} />
-          )}
+    <RowGroup>
+      <View>
+        <View className="flex-row items-center gap-2 pl-3.5 pr-1.5 pt-1.5">
+          <Text bold size="heading" role="heading" className="flex-1">
+            {title}
+          </Text>
+          <Button
+            compact
+            variant="quiet"
+            tone="earnings"
+            icon={isTable ? 'chart-bar' : 'format-list-bulleted'}
+            label={t(isTable ? 'reports.chart.asChart' : 'reports.chart.asTable')}
+            onPress={() => setIsTable(!isTable)}
+          />
         </View>
-        {view === 'chart' && selected && (
-          <MoneyRow title={selected.label} amount={selected.amount} onPress={selected.onPress} />
+        {isTable ? (
+          <ShareTable bars={bars} />
+        ) : (
+          <IncomeChart
+            title={title}
+            bars={bars}
+            orientation={orientation}
+            selectedBar={selectedBar}
+            onBarPress={handleBarPress}
+          />
         )}
-      </RowGroup>
-    </Section>
+      </View>
+      <View className="bg-earnings-wash">
+        <MoneyRow
+          title={selectedBar?.label ?? t('common.total')}
+          amount={selectedBar?.amount ?? sumBy(bars, ({ amount }) => amount)}
+          onPress={selectedBar?.onPress ?? onPressTotal}
+        />
+      </View>
+    </RowGroup>
   );
 }

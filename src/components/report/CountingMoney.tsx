@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-
 import { useCountUp } from '@/hooks/report/useCountUp';
 import { useFormats } from '@/hooks/useFormats';
 
@@ -7,14 +5,12 @@ import { Text, type TextProps } from '../common/Text';
 
 type CountingMoneyProps = Pick<TextProps, 'size' | 'color'> & { amount: number };
 
-/** Counts to its amount. A screen reader is given the final amount from the start. */
-export function CountingMoney({ amount, ...look }: CountingMoneyProps) {
+/** A separate component, so that each animation frame re-renders only this text. */
+export function CountingMoney({ amount, ...textProps }: CountingMoneyProps) {
   const { money } = useFormats();
   return (
-    <View accessible role="img" aria-label={money(amount)}>
-      <Text bold numberOfLines={1} adjustsFontSizeToFit {...look}>
-        {money(useCountUp(amount))}
-      </Text>
-    </View>
+    <Text bold numberOfLines={1} adjustsFontSizeToFit {...textProps}>
+      {money(useCountUp(amount))}
+    </Text>
   );
 }

@@ -7,6 +7,7 @@ import { useClientName } from '@/hooks/useClientName';
 import { useToday } from '@/hooks/useClock';
 import { useFormats } from '@/hooks/useFormats';
 import { useRow, useSalonParts } from '@/hooks/useSalon';
+import { type DayHeading, insertDayHeadings } from '@/rules/report/dayHeadings';
 import {
   entriesBehind,
   type Entry,
@@ -18,12 +19,14 @@ import { sumBy } from '@/utils/sum';
 
 import { EmptyState } from '../common/EmptyState';
 import { JoinedList } from '../common/JoinedList';
-import { Text } from '../common/Text';
 import { MissingScreen } from '../layout/MissingScreen';
 import { Screen } from '../layout/Screen';
-import { CountingMoney } from './CountingMoney';
 import { EntryRow } from './EntryRow';
+import { getFigureTone } from './figureTone';
 import { TotalStrip } from './TotalStrip';
+
+const isBalance = ({ figure }: FigureQuery) => figure === 'owed' || figure === 'credit';
+const isCount = ({ figure }: FigureQuery) => figure === 'visits' || figure === 'noShows';
 
 function useHeading(query: FigureQuery) {
   const { t } = useTranslation();
@@ -39,18 +42,17 @@ function useHeading(query: FigureQuery) {
     clientId && clientName,
     useRow('presets', presetId)?.name,
   ];
-  const isBalance = figure === 'owed' || figure === 'credit';
   return {
     title: names.filter(Boolean).join(' · '),
-    subtitle: isBalance ? date(lastDaySoFar(query, today)) : rangeName,
+    subtitle: isBalance(query) ? date(lastDaySoFar(query, today)) : rangeName,
   };
 }
 
-const renderRow = (entry: Entry) => <EntryRow entry={entry} />;
+const renderRow = (entry: Entry | DayHeading) => <EntryRow entry={entry} />;
 
 function Entries({ query }: { query: FigureQuery }) {
   const { t } = useTranslation();
-  const { number } = useFormats();
+  const { money, number } = useFormats();
   const { bottom } = useSafeAreaInsets();
   const salon = useSalonParts(
     'payments',
@@ -61,22 +63,21 @@ function Entries({ query }: { query: FigureQuery }) {
     'balanceTxs',
   );
   const entries = useMemo(() => entriesBehind(salon, query), [salon, query]);
+  const rows = useMemo(
+    () => (isBalance(query) ? entries : insertDayHeadings(entries)),
+    [entries, query],
+  );
   const total = sumBy(entries, ({ amount }) => amount);
-  const header = (
-    <TotalStrip count={entries.length}>
-      {entries[0]?.kind === 'booking' ? (
-        <Text bold size="money" color="earnings">
-          {number(total)}
-        </Text>
-      ) : (
-        <CountingMoney amount={total} size="money" color={total < 0 ? 'danger' : 'earnings'} />
-      )}
-    </TotalStrip>
+  const tone = getFigureTone(query.figure, total);
+  const header = isCount(query) ? (
+    <TotalStrip value={number(total)} tone={tone} />
+  ) : (
+    <TotalStrip value={money(total)} entryCount={entries.length} tone={tone} />
   );
   return (
     <Screen scrolls={false} {...useHeading(query)}>
       <JoinedList
-        items={entries}
+        items={rows}
         renderRow={renderRow}
         bottomInset={bottom}
         header={entries.length > 0 ? header : undefined}

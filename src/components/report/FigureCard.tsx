@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { useChangeText } from '@/hooks/report/useChangeText';
 import { useFormats } from '@/hooks/useFormats';
 import type { Headline } from '@/rules/report/comparison';
-import type { Tone } from '@/theme/palette';
 import { type FontSize, shadows } from '@/theme/tokens';
 
 import type { IconName } from '../common/Icon';
@@ -15,6 +14,7 @@ import { FILL } from '../common/tones';
 import { Touchable } from '../common/Touchable';
 import { ChangeBadge } from './ChangeBadge';
 import { CountingMoney } from './CountingMoney';
+import { getFigureTone } from './figureTone';
 
 const ICONS: Record<Headline, IconName> = {
   income: 'cash-multiple',
@@ -37,7 +37,7 @@ export function FigureCard({ figure, amount, previous, size, width, onPress }: F
   const { money } = useFormats();
   const change = useChangeText(previous, amount);
   const label = t(`reports.figures.${figure}`);
-  const tone: Tone = amount < 0 ? 'danger' : figure === 'expenses' ? 'warning' : 'earnings';
+  const tone = getFigureTone(figure, amount);
   return (
     <Touchable
       aria-label={`${label} ${money(amount)}, ${change.spoken}`}
@@ -47,8 +47,8 @@ export function FigureCard({ figure, amount, previous, size, width, onPress }: F
     >
       <View className={clsx('h-[3px]', FILL[tone])} />
       <View className="grow gap-1.5 p-3">
-        <View className="grow flex-row items-center gap-2">
-          <IconWell icon={ICONS[figure]} tone={tone} size={30} />
+        <View className="grow flex-row items-center gap-1.5">
+          <IconWell icon={ICONS[figure]} tone={tone} size={26} />
           <Text bold size="label" className="flex-1">
             {label}
           </Text>

@@ -70,7 +70,7 @@ export function FullnessCard({ period }: { period: Period }) {
 
   const { bookedMin, openMin } = fullness;
   return (
-    <Card>
+    <Card className="py-2">
       <ShareRow
         label={t('reports.hourly.fullness')}
         value={percent((bookedMin / openMin) * 100)}

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { BarChart, type BarChartProps } from 'react-native-chart-kit/v2';
 import { Rect, Text as SvgText } from 'react-native-svg';
 
@@ -5,6 +6,7 @@ import { useShortMoney } from '@/hooks/report/useShortMoney';
 import { useAppearance } from '@/hooks/useAppearance';
 import { useFormats } from '@/hooks/useFormats';
 import { useColumnWidth } from '@/hooks/useLayout';
+import type { ColorName } from '@/theme/palette';
 import { fontSizes, GUTTER } from '@/theme/tokens';
 
 import { paddedToWidth, roughWidthOf } from './textWidth';
@@ -20,51 +22,67 @@ export type Bar = {
 export interface IncomeChartProps {
   title: string;
   bars: Bar[];
-  /** Named bars lie flat, where long names and nine-digit amounts both have room. */
+  /** Horizontal bars have room for long labels and nine-digit amounts. */
   orientation: 'horizontal' | 'vertical';
-  selected: Bar | undefined;
-  onSelect: (id: string | undefined) => void;
+  selectedBar: Bar | undefined;
+  /** Receives undefined for a press outside every bar. */
+  onBarPress: (bar: Bar | undefined) => void;
 }
 
-const CARD_BORDERS = 2;
-const CHART_MARGINS = 32;
-const FLAT_BAR_PITCH = 44;
-const UPRIGHT_HEIGHT = 210;
+/** The card's border and the padding between it and the chart, on each side. */
+const CARD_INSET = 7;
+/** Horizontal padding that chart-kit adds around the labels and the plot. */
+const CHART_PADDING = 32;
+/** Height that chart-kit reserves for the bottom axis, even when it is hidden. */
+const BOTTOM_AXIS_HEIGHT = 22;
+const HORIZONTAL_BAR_PITCH = 44;
+const VERTICAL_CHART_HEIGHT = 220;
+const MIN_BAR_SIZE = 2;
 const VALUE_GAP = 6;
 
-const widestOf = (texts: string[]) =>
-  Math.max(...texts.map((text) => roughWidthOf(text, fontSizes.caption)));
+const getMaxLabelWidth = (labels: string[]) =>
+  Math.max(...labels.map((label) => roughWidthOf(label, fontSizes.caption)));
 
-/** Stretches the scale past the longest bar, to leave room for its amount. */
-function domainWithRoom(bars: Bar[], width: number, values: string[]): [number, number] {
+/** Extends the domain past the longest bar by the width of the widest value label. */
+function getHorizontalDomain(bars: Bar[], width: number, valueLabels: string[]): [number, number] {
   const amounts = bars.map(({ amount }) => amount);
-  const [min, max] = [Math.min(0, ...amounts), Math.max(0, ...amounts)];
-  const plot = width - CHART_MARGINS - widestOf(bars.map(({ axisLabel }) => axisLabel));
-  const forBars = Math.max(plot - widestOf(values) - VALUE_GAP, plot / 4);
-  return [min, min + ((max - min) * plot) / forBars];
+  const min = Math.min(0, ...amounts);
+  const max = Math.max(0, ...amounts);
+  const plotWidth = width - CHART_PADDING - getMaxLabelWidth(bars.map((bar) => bar.axisLabel));
+  const barsWidth = Math.max(plotWidth - getMaxLabelWidth(valueLabels) - VALUE_GAP, plotWidth / 4);
+  return [min, min + ((max - min) * plotWidth) / barsWidth];
 }
 
-export function IncomeChart({ title, bars, orientation, selected, onSelect }: IncomeChartProps) {
+function getBarColor(amount: number): ColorName {
+  if (amount === 0) return 'line';
+  return amount < 0 ? 'dangerFill' : 'earningsFill';
+}
+
+export function IncomeChart(props: IncomeChartProps) {
+  const { title, bars, orientation, selectedBar, onBarPress } = props;
   const { colors, typeface } = useAppearance();
   const { money } = useFormats();
   const shortMoney = useShortMoney();
-  const width = useColumnWidth() - 2 * GUTTER - CARD_BORDERS;
+  const width = useColumnWidth() - 2 * (GUTTER + CARD_INSET);
   const fontFamily = typeface.regular.fontFamily ?? 'system-ui';
-  const isFlat = orientation === 'horizontal';
-  const values = bars.map(({ amount }) => money(amount));
+  const isHorizontal = orientation === 'horizontal';
+  const valueLabels = bars.map(({ amount }) => money(amount));
+  const spokenValues = bars.flatMap(({ label, amount }, index) =>
+    amount === 0 ? [] : `${label} ${valueLabels[index]}`,
+  );
 
   const renderBar: BarChartProps<Bar>['renderBar'] = ({ bar, radius }) => (
     <>
       <Rect
         x={bar.x}
         y={bar.y}
-        width={bar.width}
-        height={bar.height}
+        width={Math.max(bar.width, MIN_BAR_SIZE)}
+        height={Math.max(bar.height, MIN_BAR_SIZE)}
         rx={radius}
-        fill={bar.value < 0 ? colors.dangerFill : colors.earningsFill}
-        opacity={selected && selected.id !== bar.xValue ? 0.35 : 1}
+        fill={colors[getBarColor(bar.value)]}
+        opacity={selectedBar && selectedBar.id !== bar.xValue ? 0.35 : 1}
       />
-      {isFlat && (
+      {isHorizontal && (
         <SvgText
           x={bar.x + bar.width + VALUE_GAP}
           y={bar.y + bar.height / 2 + fontSizes.caption / 3}
@@ -72,44 +90,44 @@ export function IncomeChart({ title, bars, orientation, selected, onSelect }: In
           fontSize={fontSizes.caption}
           fontFamily={fontFamily}
         >
-          {values[bar.dataIndex]}
+          {valueLabels[bar.dataIndex]}
         </SvgText>
       )}
     </>
   );
 
   return (
-    <BarChart
-      data={bars}
-      xKey="id"
-      yKey="amount"
-      accessibilityLabel={`${title}: ${bars.map(({ label }, at) => `${label} ${values[at]}`).join(', ')}`}
-      orientation={orientation}
-      width={width}
-      height={isFlat ? (bars.length + 1) * FLAT_BAR_PITCH : UPRIGHT_HEIGHT}
-      yDomain={isFlat ? domainWithRoom(bars, width, values) : undefined}
-      yTickCount={3}
-      barRadius={6}
-      showHorizontalGridLines={!isFlat}
-      showXAxisLabels={!isFlat}
-      // The library leaves room for a label by its length.
-      formatXLabel={(_, at) => paddedToWidth(bars[at]?.axisLabel ?? '')}
-      formatYLabel={(amount) => paddedToWidth(shortMoney(amount))}
-      renderBar={renderBar}
-      selectionAnimation={false}
-      interaction={{
-        mode: 'tap',
-        deselectOnOutsidePress: true,
-        onSelect: ({ raw }) => onSelect(raw?.id),
-        onDeselect: () => onSelect(undefined),
-      }}
-      theme={{
-        background: colors.card,
-        plotBackground: colors.card,
-        grid: colors.line,
-        mutedText: isFlat ? colors.main : colors.muted,
-        typography: { fontFamily, axisLabelSize: fontSizes.caption },
-      }}
-    />
+    <View className="items-center" style={isHorizontal && { marginBottom: -BOTTOM_AXIS_HEIGHT }}>
+      <BarChart
+        data={bars}
+        xKey="id"
+        yKey="amount"
+        accessibilityLabel={`${title}: ${spokenValues.join(', ')}`}
+        orientation={orientation}
+        width={width}
+        height={isHorizontal ? (bars.length + 1) * HORIZONTAL_BAR_PITCH : VERTICAL_CHART_HEIGHT}
+        yDomain={isHorizontal ? getHorizontalDomain(bars, width, valueLabels) : undefined}
+        yTickCount={4}
+        barRadius={6}
+        showHorizontalGridLines={false}
+        showXAxisLabels={!isHorizontal}
+        // chart-kit estimates a label's width from its character count.
+        formatXLabel={(_, index) => paddedToWidth(bars[index]?.axisLabel ?? '')}
+        formatYLabel={(amount) => paddedToWidth(shortMoney(amount))}
+        renderBar={renderBar}
+        selectionAnimation={false}
+        interaction={{
+          mode: 'tap',
+          onSelect: ({ raw }) => onBarPress(raw),
+          onDeselect: () => onBarPress(undefined),
+        }}
+        theme={{
+          background: 'transparent',
+          plotBackground: colors.card,
+          mutedText: isHorizontal ? colors.main : colors.muted,
+          typography: { fontFamily, axisLabelSize: fontSizes.caption },
+        }}
+      />
+    </View>
   );
 }

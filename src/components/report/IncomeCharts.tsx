@@ -9,6 +9,7 @@ import type { Period } from '@/rules/report/periods';
 import { incomeByCategory } from '@/rules/report/report';
 import { incomeTrend } from '@/rules/report/trend';
 import type { Day } from '@/types/primitives';
+import { weekdayOf } from '@/utils/days';
 
 import { EmptyState } from '../common/EmptyState';
 import { ChartCard } from './ChartCard';
@@ -37,26 +38,40 @@ export function ServiceChart({ period }: { period: Period }) {
       />
     );
   }
-  return <ChartCard title={t('reports.chart.byService')} bars={bars} orientation="horizontal" />;
+  return (
+    <ChartCard
+      title={t('reports.chart.byService')}
+      bars={bars}
+      orientation="horizontal"
+      onPressTotal={() => openFigure(period, { figure: 'income' })}
+    />
+  );
 }
-
-const dayOfMonth = (day: Day) => String(Number(day.slice(8)));
 
 export function TrendChart({ period }: { period: Period }) {
   const { t } = useTranslation();
-  const { shortDate, shortMonth, weekdayDate, year } = useFormats();
-  const nameOf = useRangeName();
+  const { shortDate, shortMonth, shortWeekday, weekdayDate, year } = useFormats();
+  const formatRange = useRangeName();
   const salon = useSalonParts('payments');
   const { step, points } = useMemo(() => incomeTrend(salon, period), [salon, period]);
   if (points.length === 1 || points.every(({ income }) => income === 0)) return null;
 
-  const axisLabelOf = { day: dayOfMonth, week: shortDate, month: shortMonth, year }[step];
+  const formatDay = (day: Day) =>
+    period.unit === 'week' ? shortWeekday(weekdayOf(day)) : String(Number(day.slice(8)));
+  const formatAxisLabel = { day: formatDay, week: shortDate, month: shortMonth, year }[step];
   const bars = points.map((point) => ({
     id: `${point.from}/${point.to}`,
-    label: step === 'day' ? weekdayDate(point.from) : nameOf(point),
-    axisLabel: axisLabelOf(point.from),
+    label: step === 'day' ? weekdayDate(point.from) : formatRange(point),
+    axisLabel: formatAxisLabel(point.from),
     amount: point.income,
     onPress: () => openFigure(point, { figure: 'income' }),
   }));
-  return <ChartCard title={t(`reports.chart.by.${step}`)} bars={bars} orientation="vertical" />;
+  return (
+    <ChartCard
+      title={t(`reports.chart.by.${step}`)}
+      bars={bars}
+      orientation="vertical"
+      onPressTotal={() => openFigure(period, { figure: 'income' })}
+    />
+  );
 }

@@ -3,7 +3,7 @@ import type { ComponentProps } from 'react';
 import { useFormats } from '@/hooks/useFormats';
 
 import { ListRow } from '../common/Rows';
-import { Text } from '../common/Text';
+import { RowAmount } from '../ledger/RowAmount';
 
 type MoneyRowProps = Omit<ComponentProps<typeof ListRow>, 'trailing' | 'value'> & {
   amount: number;
@@ -11,15 +11,6 @@ type MoneyRowProps = Omit<ComponentProps<typeof ListRow>, 'trailing' | 'value'> 
 
 export function MoneyRow({ amount, ...row }: MoneyRowProps) {
   const { money } = useFormats();
-  const figure = (
-    <Text
-      bold
-      size="label"
-      color={amount < 0 ? 'danger' : 'main'}
-      className="max-w-[45%] text-right"
-    >
-      {money(amount)}
-    </Text>
-  );
-  return <ListRow {...row} trailing={figure} />;
+  const trailing = <RowAmount text={money(amount)} color={amount < 0 ? 'danger' : 'main'} />;
+  return <ListRow {...row} trailing={trailing} />;
 }

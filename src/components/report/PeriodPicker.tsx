@@ -44,7 +44,12 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps) {
           onPress={chooseRange}
         />
       </ChipRow>
-      <PeriodStepper period={period} onChange={onChange} onEditRange={chooseRange} />
+      <PeriodStepper
+        tone="earnings"
+        period={period}
+        onChange={onChange}
+        onEditRange={chooseRange}
+      />
       {isChoosingRange && (
         <RangeSheet
           range={period}

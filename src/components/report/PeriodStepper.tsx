@@ -10,7 +10,9 @@ import {
   periodAround,
   shiftPeriod,
 } from '@/rules/report/periods';
+import type { Tone } from '@/theme/palette';
 
+import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -18,31 +20,27 @@ import { DateTimeTrigger } from '../form/DateTimeTrigger';
 
 interface PeriodStepperProps {
   period: Period;
+  tone: Tone;
   onChange: (period: Period) => void;
   onEditRange?: () => void;
 }
 
-/** Previous and next, around the period's name, which jumps to any date. */
-export function PeriodStepper({ period, onChange, onEditRange }: PeriodStepperProps) {
+/** The period's name, which opens a date picker, and the today, previous and next buttons. */
+export function PeriodStepper({ period, tone, onChange, onEditRange }: PeriodStepperProps) {
   const { t } = useTranslation();
   const today = useToday();
   const name = useRangeName()(period);
   const { unit } = period;
   const title = (
-    <View className="min-h-11 justify-center">
-      <Text bold size="heading" aria-live="polite" className="text-center">
-        {name}
+    <View className="min-h-11 flex-row items-center">
+      <Text bold size="heading" aria-live="polite" className="shrink">
+        {name.charAt(0).toUpperCase() + name.slice(1)}
       </Text>
+      <Icon name="menu-down" />
     </View>
   );
   return (
     <View className="flex-row items-center gap-1.5">
-      <IconButton
-        icon="chevron-left"
-        tone="earnings"
-        label={t('reports.previous')}
-        onPress={() => onChange(shiftPeriod(period, -1))}
-      />
       <View className="flex-1">
         {unit === 'range' ? (
           <Touchable onPress={onEditRange}>{title}</Touchable>
@@ -61,14 +59,19 @@ export function PeriodStepper({ period, onChange, onEditRange }: PeriodStepperPr
       {unit !== 'range' && !includesDay(period, today) && (
         <IconButton
           icon="calendar-today"
-          tone="earnings"
           label={t('reports.backToToday')}
           onPress={() => onChange(periodAround(today, unit))}
         />
       )}
       <IconButton
+        icon="chevron-left"
+        tone={tone}
+        label={t('reports.previous')}
+        onPress={() => onChange(shiftPeriod(period, -1))}
+      />
+      <IconButton
         icon="chevron-right"
-        tone="earnings"
+        tone={tone}
         label={t('reports.next')}
         onPress={() => onChange(shiftPeriod(period, 1))}
       />

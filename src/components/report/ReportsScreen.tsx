@@ -21,7 +21,6 @@ import { VisitStats } from './VisitStats';
 const Details = memo(function Details({ period }: { period: Period }) {
   return (
     <>
-      <SameDays period={period} />
       <ServiceChart period={period} />
       <TrendChart period={period} />
       <VisitStats period={period} />
@@ -37,12 +36,13 @@ export function ReportsScreen() {
   const { t } = useTranslation();
   const today = useToday();
   const [period, setPeriod] = usePeriod();
-  // The figures answer her tap at once, and what lies below them follows.
-  const detailedPeriod = useDeferredValue<Period | null>(period, null);
+  // The headline figures render first; the sections below follow in an interruptible render.
+  const deferredPeriod = useDeferredValue<Period | null>(period, null);
   return (
     <TabScreen title={t('common.tabs.reports')} actions={<ExportButtons range={period} />}>
       <PeriodPicker period={period} onChange={setPeriod} />
       <FigureGrid period={period} />
+      <SameDays period={period} />
       <RowGroup>
         <ListRow
           icon="receipt-text-edit-outline"
@@ -51,7 +51,7 @@ export function ReportsScreen() {
           onPress={() => router.push(`/expenses?day=${dayStandingFor(period, today)}`)}
         />
       </RowGroup>
-      {detailedPeriod && <Details period={detailedPeriod} />}
+      {deferredPeriod && <Details period={deferredPeriod} />}
     </TabScreen>
   );
 }

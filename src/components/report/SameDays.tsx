@@ -10,59 +10,64 @@ import { type Period, sameDaysOf } from '@/rules/report/periods';
 import { type Report, reportFor } from '@/rules/report/report';
 import type { DayRange } from '@/types/primitives';
 
-import { ListRow, RowGroup } from '../common/Rows';
 import { Section } from '../common/Section';
+import { Text } from '../common/Text';
 import { ChangeBadge } from './ChangeBadge';
 import { openFigure } from './openFigure';
+import { StatCell, StatStrip } from './StatStrip';
 
 const FIGURES = ['income', 'expenses', 'profit'] as const;
 
-interface ComparisonRowProps {
+interface ComparisonCellProps {
   figure: (typeof FIGURES)[number];
   current: Report;
   previous: Report;
-  earlierDays: DayRange;
+  previousRange: DayRange;
 }
 
-function ComparisonRow({ figure, current, previous, earlierDays }: ComparisonRowProps) {
+function ComparisonCell({ figure, current, previous, previousRange }: ComparisonCellProps) {
   const { t } = useTranslation();
   const { money } = useFormats();
   const change = useChangeText(previous[figure], current[figure]);
   return (
-    <ListRow
-      title={t(`reports.figures.${figure}`)}
-      detail={t('reports.change.was', { amount: money(previous[figure]) })}
-      trailing={<ChangeBadge figure={figure} change={change} />}
-      onPress={() => openFigure(earlierDays, { figure })}
-    />
+    <StatCell
+      label={t(`reports.figures.${figure}`)}
+      onPress={() => openFigure(previousRange, { figure })}
+    >
+      <ChangeBadge figure={figure} change={change} />
+      <Text size="caption" color="muted" className="text-center">
+        {t('reports.change.was', { amount: money(previous[figure]) })}
+      </Text>
+    </StatCell>
   );
 }
 
-/** Part of a period always looks poor beside a whole one, so this compares like with like. */
+/** Compares the elapsed days of an unfinished period with the same days of the previous one. */
 export function SameDays({ period }: { period: Period }) {
   const { t } = useTranslation();
-  const nameOf = useRangeName();
+  const formatRange = useRangeName();
   const today = useToday();
   const salon = useSalonParts('payments', 'expenses');
   const comparison = useMemo(() => {
-    const days = sameDaysOf(period, today);
-    if (!days) return undefined;
-    const [current, previous] = [reportFor(salon, days.current), reportFor(salon, days.previous)];
-    const isBlank = FIGURES.every((figure) => current[figure] === 0 && previous[figure] === 0);
-    return isBlank ? undefined : { current, previous, earlierDays: days.previous };
+    const ranges = sameDaysOf(period, today);
+    if (!ranges) return undefined;
+    const current = reportFor(salon, ranges.current);
+    const previous = reportFor(salon, ranges.previous);
+    const isEmpty = FIGURES.every((figure) => current[figure] === 0 && previous[figure] === 0);
+    return isEmpty ? undefined : { current, previous, previousRange: ranges.previous };
   }, [salon, period, today]);
 
   if (!comparison) return null;
   return (
     <Section
       title={t('reports.change.sameDays')}
-      caption={t('reports.change.against', { period: nameOf(comparison.earlierDays) })}
+      caption={t('reports.change.against', { period: formatRange(comparison.previousRange) })}
     >
-      <RowGroup>
+      <StatStrip>
         {FIGURES.map((figure) => (
-          <ComparisonRow key={figure} figure={figure} {...comparison} />
+          <ComparisonCell key={figure} figure={figure} {...comparison} />
         ))}
-      </RowGroup>
+      </StatStrip>
     </Section>
   );
 }

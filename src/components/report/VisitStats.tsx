@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { NO_FIGURE } from '@/hooks/report/useChangeText';
 import { useFormats } from '@/hooks/useFormats';
@@ -9,8 +8,8 @@ import type { Period } from '@/rules/report/periods';
 import { visitStats } from '@/rules/report/visitStats';
 
 import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
 import { openFigure } from './openFigure';
+import { StatCell, StatStrip } from './StatStrip';
 
 export function VisitStats({ period }: { period: Period }) {
   const { t } = useTranslation();
@@ -19,27 +18,20 @@ export function VisitStats({ period }: { period: Period }) {
   const stats = useMemo(() => visitStats(salon, period), [salon, period]);
   if (stats.averageTicket === undefined && stats.noShowPercent === undefined) return null;
 
-  const tiles = [
+  const cells = [
     ['visits', t('reports.figures.visits'), stats.visits, number],
     ['sales', t('reports.averageTicket'), stats.averageTicket, money],
     ['noShows', t('reports.noShowRate'), stats.noShowPercent, percent],
   ] as const;
   return (
-    <View className="flex-row flex-wrap gap-2">
-      {tiles.map(([figure, label, value, format]) => (
-        <Touchable
-          key={figure}
-          className="max-w-full grow items-center gap-0.5 rounded-row border border-line bg-card px-2 py-2.5"
-          onPress={() => openFigure(period, { figure })}
-        >
-          <Text size="caption" color="muted" className="text-center">
-            {label}
-          </Text>
-          <Text bold size="heading">
+    <StatStrip>
+      {cells.map(([figure, label, value, format]) => (
+        <StatCell key={figure} label={label} onPress={() => openFigure(period, { figure })}>
+          <Text bold size="heading" numberOfLines={1} adjustsFontSizeToFit>
             {value === undefined ? NO_FIGURE : format(value)}
           </Text>
-        </Touchable>
+        </StatCell>
       ))}
-    </View>
+    </StatStrip>
   );
 }

@@ -6,7 +6,7 @@ import { SERVICE_CATEGORIES } from '@/constants/services';
 import { SUPPLIES } from '@/constants/supplies';
 import type { ServiceCategory } from '@/types/preset';
 
-import { Chip, ChipWrap } from '../common/Chip';
+import { Chip, ChipRow } from '../common/Chip';
 import { Icon } from '../common/Icon';
 import { RowGroup } from '../common/Rows';
 import { Text } from '../common/Text';
@@ -39,21 +39,21 @@ function SupplyRow({ item }: { item: (typeof SUPPLIES)[ServiceCategory][number] 
 
 export function SuppliesScreen() {
   const { t } = useTranslation();
-  const [shown, setShown] = useState<ServiceCategory>('gel');
+  const [selectedCategory, setSelectedCategory] = useState<ServiceCategory>('gel');
   return (
     <Screen title={t('supplies.title')} subtitle={t('supplies.subtitle')} icon="toolbox-outline">
-      <ChipWrap>
+      <ChipRow>
         {SERVICE_CATEGORIES.map((category) => (
           <Chip
             key={category}
             label={t(`common.categories.${category}`)}
-            selected={category === shown}
-            onPress={() => setShown(category)}
+            selected={category === selectedCategory}
+            onPress={() => setSelectedCategory(category)}
           />
         ))}
-      </ChipWrap>
+      </ChipRow>
       <RowGroup>
-        {SUPPLIES[shown].map((item) => (
+        {SUPPLIES[selectedCategory].map((item) => (
           <SupplyRow key={item} item={item} />
         ))}
       </RowGroup>

@@ -5,25 +5,24 @@ import { durations } from '@/theme/tokens';
 
 const easeOut = (progress: number) => 1 - (1 - progress) ** 3;
 
-/** A whole number on its way from what was last shown to the target. */
+/** Returns `target` on mount, then animates from the displayed integer to each new `target`. */
 export function useCountUp(target: number): number {
-  const isStill = useReducedMotion();
-  const [shown, setShown] = useState(0);
-  const lastShown = useRef(0);
+  const isMotionReduced = useReducedMotion();
+  const [value, setValue] = useState(target);
+  const latestValue = useRef(target);
 
   useEffect(() => {
-    const origin = lastShown.current;
-    if (isStill || origin === target) return;
-    let startedAt: number | undefined;
-    let frame = requestAnimationFrame(function advance(time) {
-      startedAt ??= time;
-      const progress = Math.min((time - startedAt) / durations.count, 1);
-      lastShown.current = Math.round(origin + (target - origin) * easeOut(progress));
-      setShown(lastShown.current);
-      if (progress < 1) frame = requestAnimationFrame(advance);
+    const startValue = latestValue.current;
+    if (isMotionReduced || startValue === target) return;
+    const startTime = performance.now();
+    let frameId = requestAnimationFrame(function renderFrame() {
+      const progress = Math.min((performance.now() - startTime) / durations.count, 1);
+      latestValue.current = Math.round(startValue + (target - startValue) * easeOut(progress));
+      setValue(latestValue.current);
+      if (progress < 1) frameId = requestAnimationFrame(renderFrame);
     });
-    return () => cancelAnimationFrame(frame);
-  }, [target, isStill]);
+    return () => cancelAnimationFrame(frameId);
+  }, [target, isMotionReduced]);
 
-  return isStill ? target : shown;
+  return isMotionReduced ? target : value;
 }

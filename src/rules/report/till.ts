@@ -5,10 +5,13 @@ import type { Table, Tables } from '@/types/salon';
 import { monthOf } from '@/utils/days';
 import { memoizeByReference } from '@/utils/memoize';
 import { sumBy } from '@/utils/sum';
+import { visitEach, type Work } from '@/utils/work';
 
 import { incomeOf } from '../ledger/payments';
 import { pageKeysOf, rowsBetween } from '../salon/queries';
 import { amountsBy, grandTotal } from './totals';
+
+type TillTables = Tables<'payments' | 'receipts' | 'balanceTxs'>;
 
 /** `received = income + tips + creditChange − unfundedCredit − owedChange`, over any range. */
 export interface Till {
@@ -33,29 +36,36 @@ export const clearedBy = ({ kind, amount }: Receipt) =>
   kind === 'tip' || kind === 'credit' ? 0 : amount;
 const creditedBy = ({ amount }: BalanceTx) => amount;
 
-/** A sum over all history up to a day, which reads the rows of that day's month alone. */
-function runningTotal<Item extends { date: Day }>(amountOf: (row: Item) => number) {
-  const sumOfPage = memoizeByReference((page: readonly Item[]) => sumBy(page, amountOf));
-  return (table: Table<Item>, through: Day): number => {
-    const month = monthOf(through);
-    return (
-      sumBy(pageKeysOf(table), (key) => (key < month ? sumOfPage(table[key] ?? []) : 0)) +
-      sumBy(table[month] ?? [], (row) => (row.date <= through ? amountOf(row) : 0))
-    );
+/** A cumulative sum over a dated table. Each month's sum is cached until its page changes. */
+function createRunningTotal<Item extends { date: Day }>(getAmount: (row: Item) => number) {
+  const sumPage = memoizeByReference((page: readonly Item[]) => sumBy(page, getAmount));
+  return {
+    sumThrough(table: Table<Item>, lastDay: Day): number {
+      const month = monthOf(lastDay);
+      return (
+        sumBy(pageKeysOf(table), (key) => (key < month ? sumPage(table[key] ?? []) : 0)) +
+        sumBy(table[month] ?? [], (row) => (row.date <= lastDay ? getAmount(row) : 0))
+      );
+    },
+    warmCache: (table: Table<Item>) => visitEach(Object.values(table), sumPage),
   };
 }
 
-const chargedThrough = runningTotal(chargedBy);
-const clearedThrough = runningTotal(clearedBy);
-const creditedThrough = runningTotal(creditedBy);
+const charged = createRunningTotal(chargedBy);
+const cleared = createRunningTotal(clearedBy);
+const credited = createRunningTotal(creditedBy);
+
+/** Caches every month's sums, so that the first `tillFor` call does not scan the whole history. */
+export function* warmBalanceTotals(salon: TillTables): Work<void> {
+  yield* charged.warmCache(salon.payments);
+  yield* cleared.warmCache(salon.receipts);
+  yield* credited.warmCache(salon.balanceTxs);
+}
 
 export const receivedByMethod = (salon: Tables<'receipts'>, range: DayRange) =>
   amountsBy(PAYMENT_METHODS, rowsBetween(salon, 'receipts', range), ({ method }) => method);
 
-export function tillFor(
-  salon: Tables<'payments' | 'receipts' | 'balanceTxs'>,
-  range: DayRange,
-): Till {
+export function tillFor(salon: TillTables, range: DayRange): Till {
   const payments = rowsBetween(salon, 'payments', range);
   const receipts = rowsBetween(salon, 'receipts', range);
   const balanceTxs = rowsBetween(salon, 'balanceTxs', range);
@@ -68,7 +78,8 @@ export function tillFor(
     creditChange: sumBy(balanceTxs, creditedBy),
     unfundedCredit: sumBy(balanceTxs, ({ unfunded = 0 }) => unfunded),
     owedChange: sumBy(payments, chargedBy) - sumBy(receipts, clearedBy),
-    owed: chargedThrough(salon.payments, range.to) - clearedThrough(salon.receipts, range.to),
-    credit: creditedThrough(salon.balanceTxs, range.to),
+    owed:
+      charged.sumThrough(salon.payments, range.to) - cleared.sumThrough(salon.receipts, range.to),
+    credit: credited.sumThrough(salon.balanceTxs, range.to),
   };
 }

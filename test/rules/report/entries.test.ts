@@ -1,5 +1,6 @@
 import { settleDebt } from '@/rules/ledger/debts';
 import { undoCheckout } from '@/rules/ledger/undoCheckout';
+import { insertDayHeadings } from '@/rules/report/dayHeadings';
 import { entriesBehind, figureQuerySchema } from '@/rules/report/entries';
 import { tillFor } from '@/rules/report/till';
 
@@ -62,6 +63,21 @@ test('an undone checkout stays in the income list with an amount of zero', () =>
   const sale = addSale(fixture, '2027-03-02', 50_000);
   fixture.run(undoCheckout, { paymentId: sale.id });
   expect(getAmounts(fixture, { figure: 'income' })).toEqual([0]);
+});
+
+test('each day of a list starts with a heading that holds its subtotal', () => {
+  const entries = entriesBehind(createTradingSalon().salon, {
+    figure: 'received',
+    method: 'card',
+    ...MARCH,
+  });
+  expect(insertDayHeadings(entries)).toMatchObject([
+    { kind: 'day', date: '2027-03-10', amount: -2000 },
+    { kind: 'receipt', amount: -2000 },
+    { kind: 'day', date: '2027-03-02', amount: 7700 },
+    { kind: 'receipt', amount: 1200 },
+    { kind: 'receipt', amount: 6500 },
+  ]);
 });
 
 test.each([{ figure: 'unknown' }, { from: '2027-02-30' }, { category: 'hair' }])(

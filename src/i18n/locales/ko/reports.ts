@@ -3,10 +3,10 @@ import type english from '../en/reports';
 
 export default {
   units: {
-    day: '일',
-    week: '주',
-    month: '월',
-    year: '연',
+    day: '일간',
+    week: '주간',
+    month: '월간',
+    year: '연간',
     range: '기간',
   },
   previous: '이전 기간',

@@ -6,7 +6,7 @@ export default {
   add: 'Adicionar despesa',
   edit: 'Editar despesa',
   delete: 'Excluir despesa',
-  saved: 'Despesa salva em {{date}}',
+  saved: 'Despesa de {{date}} salva',
   deleted: 'Despesa excluída',
   category: 'Categoria',
   categories: {

@@ -28,7 +28,7 @@ export default {
     tips: 'Gorjetas',
     owed: 'A receber',
     credit: 'Crédito pré-pago das clientes',
-    visits: 'Visitas',
+    visits: 'Atendimentos',
     sales: 'Vendas',
     noShows: 'Faltas',
   },
@@ -42,7 +42,7 @@ export default {
     was: 'Antes: {{amount}}',
   },
   chart: {
-    byService: 'Receita por tipo de serviço',
+    byService: 'Receita por serviço',
     by: {
       day: 'Receita por dia',
       week: 'Receita por semana',

@@ -2,12 +2,12 @@ import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/expenses';
 
 export default {
-  title: 'ค่าใช้จ่าย',
-  add: 'เพิ่มค่าใช้จ่าย',
-  edit: 'แก้ไขค่าใช้จ่าย',
-  delete: 'ลบค่าใช้จ่าย',
-  saved: 'บันทึกค่าใช้จ่ายวันที่ {{date}} แล้ว',
-  deleted: 'ลบค่าใช้จ่ายแล้ว',
+  title: 'รายจ่าย',
+  add: 'เพิ่มรายจ่าย',
+  edit: 'แก้ไขรายจ่าย',
+  delete: 'ลบรายจ่าย',
+  saved: 'บันทึกรายจ่ายวันที่ {{date}} แล้ว',
+  deleted: 'ลบรายจ่ายแล้ว',
   category: 'หมวดหมู่',
   categories: {
     materials: 'วัสดุทำเล็บ',
@@ -17,7 +17,7 @@ export default {
   },
   noteExample: 'จ่ายค่าอะไร',
   empty: {
-    title: 'เดือนนี้ยังไม่มีค่าใช้จ่าย',
+    title: 'เดือนนี้ยังไม่มีรายจ่าย',
     message: 'บันทึกค่าวัสดุและค่าเช่า เพื่อดูกำไรที่แท้จริง',
   },
   repeat: {

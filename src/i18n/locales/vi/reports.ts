@@ -24,7 +24,7 @@ export default {
     income: 'Doanh thu',
     expenses: 'Chi phí',
     profit: 'Lợi nhuận',
-    received: 'Tiền thực nhận',
+    received: 'Thực nhận',
     tips: 'Tiền tip',
     owed: 'Khách còn nợ',
     credit: 'Tiền khách trả trước còn lại',
@@ -42,7 +42,7 @@ export default {
     was: 'Kỳ trước {{amount}}',
   },
   chart: {
-    byService: 'Doanh thu theo loại dịch vụ',
+    byService: 'Doanh thu theo dịch vụ',
     by: {
       day: 'Doanh thu theo ngày',
       week: 'Doanh thu theo tuần',
