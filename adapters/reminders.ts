@@ -1,5 +1,6 @@
 import notifee, {
   AlarmType,
+  AndroidStyle,
   AuthorizationStatus,
   type Event,
   EventType,
@@ -14,66 +15,70 @@ import { instantOf } from '@/utils/days';
 
 const CHANNEL_ID = 'follow-ups';
 
-// Notifee throws on a time that has passed by the moment it looks at its own clock.
-const SOONEST_MS = 1000;
+// Notifee throws unless `trigger.timestamp` is still in the future when it validates the trigger.
+const MIN_LEAD_TIME_MS = 1000;
 
-const idOf = ({ at }: Reminder) => `${CHANNEL_ID}-${at}`;
+const getNotificationId = ({ at }: Reminder) => `${CHANNEL_ID}-${at}`;
 
-async function scheduleOne(reminder: Reminder) {
+const escapeHtml = (text: string) => text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
+
+async function scheduleReminder(reminder: Reminder) {
   const timestamp = instantOf(reminder.at).getTime();
-  if (timestamp < Date.now() + SOONEST_MS) return;
+  if (timestamp < Date.now() + MIN_LEAD_TIME_MS) return;
+
+  // Android parses `body` as HTML, and `body` contains user-entered client names.
+  const body = Platform.OS === 'android' ? escapeHtml(reminder.body) : reminder.body;
   await notifee.createTriggerNotification(
     {
-      id: idOf(reminder),
+      id: getNotificationId(reminder),
       title: reminder.title,
-      // Android reads the body as HTML, and it holds names as she typed them.
-      body:
-        Platform.OS === 'android'
-          ? reminder.body.replaceAll('&', '&amp;').replaceAll('<', '&lt;')
-          : reminder.body,
+      body,
       android: {
         channelId: CHANNEL_ID,
         smallIcon: 'notification_icon',
         color: palettes.light.navy,
-        // Without a press action, a tap does not open the app.
+        // The default style truncates `body`, which would hide the birthday names.
+        style: { type: AndroidStyle.BIGTEXT, text: body },
+        // Without `pressAction`, a tap does not open the app.
         pressAction: { id: 'default' },
       },
       ios: { sound: 'default' },
     },
-    // An exact alarm needs a permission of its own, and fails silently without it.
     {
       type: TriggerType.TIMESTAMP,
       timestamp,
+      // Exact alarms require SCHEDULE_EXACT_ALARM and fail silently without it.
       alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
     },
   );
 }
 
-/** Starts with the entry point, because a tap is reported long before any screen can answer it. */
-function watchTaps(): Reminders['onTapped'] {
+/** Subscribes at startup and buffers a tap, because Notifee emits it before any screen mounts. */
+function subscribeToTaps(): Reminders['onTapped'] {
   let listener: (() => void) | undefined;
-  let isWaiting = false;
+  let hasPendingTap = false;
   let lastTappedId: string | undefined;
 
-  function noteTap(notification: Notification | undefined) {
-    // Android reports the tap that launched the app twice: as an event, and when asked.
+  function handleTap(notification: Notification | undefined) {
+    // Android reports a cold-start tap twice: as an event and from `getInitialNotification`.
     if (!notification || notification.id === lastTappedId) return;
     lastTappedId = notification.id;
-    isWaiting = !listener;
-    listener?.();
+    if (listener) listener();
+    else hasPendingTap = true;
   }
-  async function noteEvent({ type, detail }: Event) {
-    if (type === EventType.PRESS) noteTap(detail.notification);
+  async function handleEvent({ type, detail }: Event) {
+    if (type === EventType.PRESS) handleTap(detail.notification);
   }
-  notifee.onBackgroundEvent(noteEvent);
-  notifee.onForegroundEvent(noteEvent);
+  notifee.onBackgroundEvent(handleEvent);
+  notifee.onForegroundEvent(handleEvent);
 
   return (onTap) => {
     listener = onTap;
-    if (isWaiting) onTap();
-    isWaiting = false;
+    if (hasPendingTap) onTap();
+    hasPendingTap = false;
+    // On iOS `getInitialNotification` is deprecated in favour of the PRESS event.
     if (Platform.OS === 'android')
-      void notifee.getInitialNotification().then((launch) => noteTap(launch?.notification));
+      void notifee.getInitialNotification().then((initial) => handleTap(initial?.notification));
     return () => (listener = undefined);
   };
 }
@@ -82,7 +87,7 @@ export const createReminders = (): Reminders => ({
   async permission() {
     const { authorizationStatus: status } = await notifee.getNotificationSettings();
     if (status === AuthorizationStatus.NOT_DETERMINED) return 'undecided';
-    // Android says "denied" before she has ever been asked.
+    // Android also returns DENIED before the first permission request.
     if (status === AuthorizationStatus.DENIED)
       return Platform.OS === 'android' ? 'undecided' : 'denied';
     return (await notifee.isChannelBlocked(CHANNEL_ID)) ? 'denied' : 'granted';
@@ -92,11 +97,11 @@ export const createReminders = (): Reminders => ({
   },
   async schedule(reminders, channelName) {
     await notifee.createChannel({ id: CHANNEL_ID, name: channelName, sound: 'default' });
-    // The rest are overwritten in place, so being killed half-way never leaves her with none.
-    const wanted = new Set(reminders.map(idOf));
-    const stale = (await notifee.getTriggerNotificationIds()).filter((id) => !wanted.has(id));
-    if (stale.length > 0) await notifee.cancelTriggerNotifications(stale);
-    for (const reminder of reminders) await scheduleOne(reminder);
+    // Triggers with a reused id are overwritten, so an interrupted call never clears the schedule.
+    const newIds = new Set(reminders.map(getNotificationId));
+    const staleIds = (await notifee.getTriggerNotificationIds()).filter((id) => !newIds.has(id));
+    if (staleIds.length > 0) await notifee.cancelTriggerNotifications(staleIds);
+    for (const reminder of reminders) await scheduleReminder(reminder);
   },
-  onTapped: watchTaps(),
+  onTapped: subscribeToTaps(),
 });

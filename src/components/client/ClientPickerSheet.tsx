@@ -48,7 +48,7 @@ function Choices(props: ChoicesProps & { onCreate: (typed: string) => void }) {
         )}
       </View>
       {found.length > 0 ? (
-        <ClientList clients={found} question={query} onPress={onPick} />
+        <ClientList clients={found} resetKey={query} onPress={onPick} />
       ) : (
         <Text color="muted" className="p-6 text-center">
           {t(typed ? 'clients.noMatch.title' : 'clients.picker.nobody')}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { useClientDirectory } from '@/hooks/client/useClientDirectory';
 import { useFormats } from '@/hooks/useFormats';
@@ -8,17 +9,24 @@ import { useTabClearance } from '@/hooks/useLayout';
 import { NO_FILTER } from '@/rules/client/directory';
 import type { Client } from '@/types/client';
 
-import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { IconButton } from '../common/IconButton';
 import { SearchField } from '../common/SearchField';
 import { TabScreen } from '../layout/Screen';
+import { QuickClientSheet } from './form/QuickClientSheet';
+import { ImportClientsButton } from './ImportClientsButton';
 import { ClientFilters } from './list/ClientFilters';
 import { ClientList } from './list/ClientList';
+import { NoMatches } from './list/NoMatches';
 import { SortButton } from './list/SortButton';
 
 const addClient = () => router.push('/client/new');
-const openClient = ({ id }: Client) => router.navigate(`/client/${id}`);
+
+function openClient({ id }: Client) {
+  // The search field stays mounted, so its keyboard would remain open over the client page.
+  Keyboard.dismiss();
+  router.navigate(`/client/${id}`);
+}
 
 function NoClientsYet() {
   const { t } = useTranslation();
@@ -30,13 +38,7 @@ function NoClientsYet() {
         message={t('clients.empty.message')}
         action={{ label: t('clients.add'), onPress: addClient }}
       >
-        <Button
-          compact
-          variant="quiet"
-          icon="tray-arrow-down"
-          label={t('clients.empty.import')}
-          onPress={() => router.push('/import')}
-        />
+        <ImportClientsButton />
       </EmptyState>
     </TabScreen>
   );
@@ -47,9 +49,10 @@ export function ClientsScreen() {
   const { number } = useFormats();
   const paddingBottom = useTabClearance();
   const { found, total, sort, setSort, filter, setFilter, query, setQuery } = useClientDirectory();
+  const [isAdding, setIsAdding] = useState(false);
   if (total === 0) return <NoClientsYet />;
 
-  function showEveryone() {
+  function resetSearch() {
     setQuery('');
     setFilter(NO_FILTER);
   }
@@ -82,26 +85,28 @@ export function ClientsScreen() {
       {found.length > 0 ? (
         <ClientList
           clients={found}
-          question={JSON.stringify([query, filter, sort])}
+          resetKey={JSON.stringify([query, filter, sort])}
           showsSpend={sort === 'spend'}
           paddingBottom={paddingBottom}
           onPress={openClient}
         />
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled">
-          <View className="px-4" style={{ paddingBottom }}>
-            <EmptyState
-              icon="account-search-outline"
-              title={t('clients.noMatch.title')}
-              message={t('clients.noMatch.message')}
-              action={{
-                label: t('clients.noMatch.action'),
-                icon: 'filter-remove-outline',
-                onPress: showEveryone,
-              }}
-            />
-          </View>
-        </ScrollView>
+        <NoMatches
+          query={query.trim()}
+          isFiltered={filter.flags.length > 0 || filter.tags.length > 0}
+          onAdd={() => setIsAdding(true)}
+          onReset={resetSearch}
+        />
+      )}
+      {isAdding && (
+        <QuickClientSheet
+          typed={query.trim()}
+          onAdded={(client) => {
+            setIsAdding(false);
+            openClient(client);
+          }}
+          onClose={() => setIsAdding(false)}
+        />
       )}
     </TabScreen>
   );

@@ -15,83 +15,92 @@ import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 import { DebtList } from '../ledger/DebtList';
 import { FollowUpRow, type RowActions } from './FollowUpRow';
-import { type Group, GROUP_LOOKS, type Line, linesOf } from './groups';
+import { type Filter, type Group, GROUP_STYLES, GROUPS } from './groups';
+import { buildListItems, getItemKey, type ListItem } from './listItems';
 import { PermissionBanner } from './PermissionBanner';
 
-/** The list measures every line that it is given, so it gets them as she scrolls. */
-const PAGE = 100;
-const ROW_HEIGHT = 90;
+/** LegendList computes a position for every item in `data`, so rows are added page by page. */
+const PAGE_SIZE = 100;
+const ESTIMATED_ROW_HEIGHT = 90;
 
 interface FollowUpListProps extends RowActions {
   followUps: FollowUps;
-  only: Group | undefined;
-  onShowOnly: (group: Group) => void;
-  /** Goes under the heading of tomorrow's reminders. */
+  hasDebtors: boolean;
+  filter: Filter;
+  onFilterChange: (filter: Filter) => void;
+  /** Rendered under the heading of the `tomorrow` group. */
   channelPicker: ReactNode;
 }
 
 export function FollowUpList(props: FollowUpListProps) {
-  const { followUps, only, onShowOnly, channelPicker, ...actions } = props;
+  const { followUps, hasDebtors, filter, onFilterChange, channelPicker, ...rowActions } = props;
   const { t } = useTranslation();
   const { number } = useFormats();
   const { bottom } = useSafeAreaInsets();
-  const [limit, setLimit] = useState(PAGE);
-  const lines = useMemo(() => linesOf(followUps, only, limit), [followUps, only, limit]);
-  const nobodyIn = (group: Group) =>
+  const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
+  const items = useMemo(
+    () => buildListItems(followUps, filter, rowLimit),
+    [followUps, filter, rowLimit],
+  );
+  const selectedGroup = GROUPS.find((group) => group === filter);
+  const showsDebts = hasDebtors && !selectedGroup;
+  const getEmptyNote = (group: Group) =>
     t(`followUps.groups.${group}.nobody`, { days: UPCOMING_BIRTHDAY_DAYS });
 
-  function renderLine({ item: line }: { item: Line }) {
-    switch (line.type) {
-      case 'person':
-        return <FollowUpRow {...line.person} {...actions} />;
+  function renderItem({ item }: { item: ListItem }) {
+    switch (item.type) {
+      case 'entry':
+        return <FollowUpRow {...item.entry} {...rowActions} />;
       case 'heading':
         return (
           <View className="pt-4">
-            <Section title={t(`followUps.groups.${line.group}.title`)}>
-              {line.group === 'tomorrow' && line.count > 0 && channelPicker}
+            <Section title={t(`followUps.groups.${item.group}.title`)}>
+              {item.group === 'tomorrow' && followUps.tomorrow.length > 0 && channelPicker}
             </Section>
           </View>
         );
-      case 'nobody':
+      case 'emptyNote':
         return (
           <Text size="label" color="muted" className="pt-1">
-            {nobodyIn(line.group)}
+            {getEmptyNote(item.group)}
           </Text>
         );
-      case 'more':
+      case 'showAll':
         return (
           <Button
             compact
             variant="quiet"
-            label={`${t('common.showAll')} (${number(line.count)})`}
-            onPress={() => onShowOnly(line.group)}
+            label={`${t('common.showAll')} (${number(followUps[item.group].length)})`}
+            onPress={() => onFilterChange(item.group)}
           />
         );
     }
   }
 
+  const emptyState = (
+    <View className="pt-4">
+      <EmptyState
+        icon={selectedGroup ? GROUP_STYLES[selectedGroup].icon : 'check-all'}
+        title={t('followUps.empty.title')}
+        message={selectedGroup ? getEmptyNote(selectedGroup) : t('followUps.empty.message')}
+      />
+    </View>
+  );
+
   return (
     <LegendList
-      data={lines}
+      data={items}
       extraData={props}
-      keyExtractor={(line) => line.key}
-      getItemType={(line) => line.type}
-      renderItem={renderLine}
+      keyExtractor={getItemKey}
+      getItemType={(item) => item.type}
+      renderItem={renderItem}
       recycleItems={false}
-      estimatedItemSize={ROW_HEIGHT}
-      onEndReached={() => lines.length > limit && setLimit(limit + PAGE)}
-      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottom + GUTTER }}
+      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+      onEndReached={() => items.length > rowLimit && setRowLimit(rowLimit + PAGE_SIZE)}
+      contentContainerStyle={{ padding: GUTTER, paddingTop: 0, paddingBottom: bottom + GUTTER }}
       ListHeaderComponent={<PermissionBanner className="pt-1" />}
-      ListEmptyComponent={
-        <View className="pt-4">
-          <EmptyState
-            icon={only ? GROUP_LOOKS[only].icon : 'check-all'}
-            title={t('followUps.empty.title')}
-            message={only ? nobodyIn(only) : t('followUps.empty.message')}
-          />
-        </View>
-      }
-      ListFooterComponent={<View className="pt-4">{!only && <DebtList />}</View>}
+      ListEmptyComponent={showsDebts ? undefined : emptyState}
+      ListFooterComponent={<View className="pt-4">{showsDebts && <DebtList />}</View>}
     />
   );
 }

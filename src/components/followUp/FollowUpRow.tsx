@@ -1,94 +1,132 @@
 import { router } from 'expo-router';
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useVisitDateFormat } from '@/hooks/client/useVisitDateFormat';
 import { useToday } from '@/hooks/useClock';
 import { useFormats } from '@/hooks/useFormats';
+import type { UpcomingBirthday } from '@/rules/followUp/birthdays';
 import type { ExpectedClient } from '@/rules/followUp/followUps';
+import type { UnbookedClient } from '@/rules/followUp/overdue';
+import type { Client } from '@/types/client';
 import { addDays, daysBetween } from '@/utils/days';
 import { minuteOf } from '@/utils/minutes';
 
 import { PersonRow } from '../client/PersonRow';
 import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
-import type { Person } from './groups';
 import { LastMessaged } from './LastMessaged';
+import type { FollowUpEntry } from './listItems';
 
 export interface RowActions {
-  onMessage: (person: Person) => void;
-  /** Sends the reminder as it stands, with no sheet in between. */
-  onRemind: (expected: ExpectedClient) => Promise<unknown>;
+  onMessage: (entry: FollowUpEntry) => void;
+  /** Sends the reminder template without opening the composer. */
+  onRemind: (entry: ExpectedClient) => Promise<unknown>;
 }
 
-const DAYS_WITHOUT_YEAR = 300;
+interface RowProps<Entry> {
+  entry: Entry;
+  button: ReactNode;
+}
 
-function useDetail(person: Person): string {
+const openClient = ({ id }: Client) => router.push(`/client/${id}`);
+
+function OverdueRow({ entry: { client, days }, button }: RowProps<UnbookedClient>) {
   const { t } = useTranslation();
-  const { shortDate, date, time } = useFormats();
+  const formatVisitDate = useVisitDateFormat();
+  const lastVisitDay = addDays(useToday(), -days - client.revisitDays);
+  return (
+    <PersonRow
+      client={client}
+      detail={t('clients.lastVisitOn', { date: formatVisitDate(lastVisitDay) })}
+      badges={
+        <>
+          <Badge tone="warning" label={t('followUps.daysOverdue', { count: days })} />
+          <LastMessaged client={client} />
+        </>
+      }
+      trailing={button}
+      onPress={() => openClient(client)}
+    />
+  );
+}
+
+function BirthdayRow({ entry: { client, day }, button }: RowProps<UpcomingBirthday>) {
+  const { t } = useTranslation();
+  const { shortDate } = useFormats();
   const today = useToday();
-  if (person.group === 'tomorrow') {
-    const { start, services } = person.booking;
-    return [time(minuteOf(start)), ...services.map(({ name }) => name)].join(' · ');
+
+  function formatDayOffset(count: number) {
+    if (count === 0) return t('common.today');
+    return count === 1 ? t('common.tomorrow') : t('followUps.inDays', { count });
   }
-  if (person.group === 'birthdays') {
-    const count = daysBetween(today, person.day);
-    const when = [t('common.today'), t('common.tomorrow')][count];
-    return `${shortDate(person.day)} · ${when ?? t('followUps.inDays', { count })}`;
-  }
-  const lastVisit = addDays(today, -person.days - person.client.revisitDays);
-  const isRecent = daysBetween(lastVisit, today) < DAYS_WITHOUT_YEAR;
-  return t('followUps.lastVisit', { date: (isRecent ? shortDate : date)(lastVisit) });
+
+  return (
+    <PersonRow
+      client={client}
+      detail={`${shortDate(day)} · ${formatDayOffset(daysBetween(today, day))}`}
+      badges={client.lastMessagedAt && <LastMessaged client={client} />}
+      trailing={button}
+      onPress={() => openClient(client)}
+    />
+  );
 }
 
-export const FollowUpRow = memo(function FollowUpRow(props: Person & RowActions) {
+function BookingRow({
+  entry,
+  button,
+  onPress,
+}: RowProps<ExpectedClient> & { onPress: () => void }) {
   const { t } = useTranslation();
-  const { onMessage, onRemind, ...person } = props;
-  const { client } = person;
-  const expected = person.group === 'tomorrow' ? person : undefined;
-  const isReminded = expected?.booking.remindedAt !== undefined;
-  const action =
-    expected && !isReminded
-      ? {
-          label: t('followUps.remind'),
-          'aria-label': t('followUps.remindName', { name: client.name }),
-          onPress: () => onRemind(expected),
-        }
-      : {
-          label: t('messages.action'),
-          'aria-label': t('messages.to', { name: client.name }),
-          onPress: () => onMessage(person),
-        };
-  const badges = (person.group === 'overdue' || isReminded || client.lastMessagedAt) && (
-    <>
-      {person.group === 'overdue' && (
-        <Badge tone="warning" label={t('followUps.daysOverdue', { count: person.days })} />
-      )}
-      {isReminded ? (
-        <Badge tone="success" icon="check" label={t('followUps.reminded')} />
-      ) : (
-        <LastMessaged client={client} />
-      )}
-    </>
+  const { time } = useFormats();
+  const { client, booking } = entry;
+  const serviceNames = booking.services.map(({ name }) => name).join(' + ');
+  return (
+    <PersonRow
+      client={client}
+      detail={`${time(minuteOf(booking.start))} · ${serviceNames}`}
+      badges={
+        booking.remindedAt ? (
+          <Badge tone="success" icon="check" label={t('followUps.reminded')} />
+        ) : (
+          client.lastMessagedAt && <LastMessaged client={client} />
+        )
+      }
+      trailing={button}
+      onPress={onPress}
+    />
+  );
+}
+
+/** Takes the entry as separate props, so `memo` skips unchanged rows when the list is rebuilt. */
+export const FollowUpRow = memo(function FollowUpRow(props: FollowUpEntry & RowActions) {
+  const { t } = useTranslation();
+  const { onMessage, onRemind, ...entry } = props;
+  const { name } = entry.client;
+  const openComposer = () => onMessage(entry);
+  const needsReminder = entry.group === 'tomorrow' && !entry.booking.remindedAt;
+  const button = (
+    <Button
+      compact
+      variant="tinted"
+      tone={entry.group === 'tomorrow' && !needsReminder ? 'neutral' : 'gold'}
+      className="max-w-[40%]"
+      label={t(needsReminder ? 'followUps.remind' : 'messages.action')}
+      aria-label={t(needsReminder ? 'followUps.remindName' : 'messages.to', { name })}
+      onPress={needsReminder ? () => onRemind(entry) : openComposer}
+    />
   );
 
   return (
-    <View className="mt-2 rounded-row border border-line bg-card">
-      <PersonRow
-        client={client}
-        detail={useDetail(person)}
-        badges={badges}
-        onPress={() => (expected ? onMessage(person) : router.push(`/client/${client.id}`))}
-        trailing={
-          <Button
-            compact
-            variant="tinted"
-            tone={isReminded ? 'neutral' : 'gold'}
-            className="max-w-[40%]"
-            {...action}
-          />
-        }
-      />
+    <View className="pt-2">
+      <View className="rounded-row border border-line bg-card">
+        {entry.group === 'overdue' && <OverdueRow entry={entry} button={button} />}
+        {entry.group === 'birthdays' && <BirthdayRow entry={entry} button={button} />}
+        {entry.group === 'tomorrow' && (
+          <BookingRow entry={entry} button={button} onPress={openComposer} />
+        )}
+      </View>
     </View>
   );
 });

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,6 +7,8 @@ import { CHANNELS } from '@/constants/messages';
 import { useFollowUps } from '@/hooks/followUp/useFollowUps';
 import { useQuickReminder } from '@/hooks/message/useQuickReminder';
 import { useFormats } from '@/hooks/useFormats';
+import { useSalonParts } from '@/hooks/useSalon';
+import { debtorsIn } from '@/rules/ledger/debts';
 import type { MessageKind } from '@/types/message';
 
 import { Chip, ChipRow } from '../common/Chip';
@@ -16,36 +18,48 @@ import { Screen } from '../layout/Screen';
 import { CHANNEL_ICONS } from '../message/icons';
 import { MessageSheet } from '../message/MessageSheet';
 import { FollowUpList } from './FollowUpList';
-import { type Group, GROUPS, type Person } from './groups';
+import { type Filter, FILTERS, type Group, GROUPS } from './groups';
+import type { FollowUpEntry } from './listItems';
 
-const TEMPLATES: Record<Group, MessageKind> = {
+const MESSAGE_KIND_BY_GROUP: Record<Group, MessageKind> = {
   overdue: 'revisit',
   birthdays: 'birthday',
   tomorrow: 'reminder',
 };
 
-const showOnly = (show: Group | 'all') => router.setParams({ show });
+const setFilter = (show: Filter) => router.setParams({ show });
 
-/** `show` names the one group to list in full; anything else shows them all in brief. */
+/** `show` is the route parameter that selects a filter; an unknown value selects `all`. */
 export function FollowUpsScreen({ show }: { show?: string }) {
   const { t } = useTranslation();
   const { number } = useFormats();
   const followUps = useFollowUps();
+  const ledger = useSalonParts('payments', 'receipts');
+  const debtorCount = useMemo(() => debtorsIn(ledger).length, [ledger]);
   const { channel, chooseChannel, remind } = useQuickReminder();
-  const [recipient, setRecipient] = useState<Person>();
-  const only = GROUPS.find((group) => group === show);
+  const [recipient, setRecipient] = useState<FollowUpEntry>();
+  const filter = FILTERS.find((value) => value === show) ?? 'all';
 
+  const renderChip = (value: Filter, label: string, count = 0) => (
+    <Chip
+      key={value}
+      label={count > 0 ? `${label} ${number(count)}` : label}
+      selected={value === filter}
+      onPress={() => setFilter(value)}
+    />
+  );
   const actions = (
     <>
       <IconButton
         icon="text-box-edit-outline"
+        tone="neutral"
         label={t('messages.templates.title')}
         onPress={() => router.push('/templates')}
       />
       <IconButton
         icon="bell-cog-outline"
+        tone="neutral"
         label={t('followUps.reminder.title')}
-        className="-mx-2"
         onPress={() => router.push('/reminder')}
       />
     </>
@@ -57,45 +71,38 @@ export function FollowUpsScreen({ show }: { show?: string }) {
       onChange={chooseChannel}
       options={CHANNELS.map((value) => ({
         value,
-        label: value === 'sms' ? t('followUps.sms') : t(`messages.send.${value}`),
+        label: t(`followUps.channels.${value}`),
         icon: CHANNEL_ICONS[value],
       }))}
     />
   );
 
   return (
-    <Screen
-      title={t('followUps.title')}
-      icon="account-heart-outline"
-      actions={actions}
-      scrolls={false}
-    >
+    <Screen title={t('followUps.title')} actions={actions} scrolls={false}>
       <View role="radiogroup" aria-label={t('followUps.title')} className="px-4 pb-1 pt-2">
         <ChipRow>
-          <Chip label={t('common.all')} selected={!only} onPress={() => showOnly('all')} />
-          {GROUPS.map((group) => (
-            <Chip
-              key={group}
-              label={`${t(`followUps.groups.${group}.chip`)} ${number(followUps[group].length)}`}
-              selected={group === only}
-              onPress={() => showOnly(group)}
-            />
-          ))}
+          {renderChip('all', t('common.all'))}
+          {GROUPS.map((group) =>
+            renderChip(group, t(`followUps.groups.${group}.chip`), followUps[group].length),
+          )}
+          {(debtorCount > 0 || filter === 'owed') &&
+            renderChip('owed', t('followUps.owed'), debtorCount)}
         </ChipRow>
       </View>
       <FollowUpList
-        key={only}
+        key={filter}
         followUps={followUps}
-        only={only}
+        hasDebtors={debtorCount > 0}
+        filter={filter}
         channelPicker={channelPicker}
-        onShowOnly={showOnly}
+        onFilterChange={setFilter}
         onMessage={setRecipient}
         onRemind={remind}
       />
       {recipient && (
         <MessageSheet
           client={recipient.client}
-          kind={TEMPLATES[recipient.group]}
+          kind={MESSAGE_KIND_BY_GROUP[recipient.group]}
           booking={recipient.group === 'tomorrow' ? recipient.booking : undefined}
           onClose={() => setRecipient(undefined)}
         />

@@ -11,25 +11,22 @@ import { IconWell } from '../common/IconWell';
 import { ListRow, RowGroup } from '../common/Rows';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { type Group, GROUP_LOOKS } from '../followUp/groups';
+import { type Group, GROUP_STYLES } from '../followUp/groups';
 
 const openFollowUps = (group: Group) => router.push(`/follow-ups?show=${group}`);
 
 interface CountTileProps {
   group: 'overdue' | 'birthdays';
   count: number;
-  /** Who they are, or a word that there is nobody. */
   detail: string;
 }
 
 function CountTile({ group, count, detail }: CountTileProps) {
   const { t } = useTranslation();
   const { number } = useFormats();
-  const { icon, tone } = GROUP_LOOKS[group];
-  const label = t(`home.${group}.title`);
+  const { icon, tone } = GROUP_STYLES[group];
   return (
     <Touchable
-      aria-label={`${label}: ${number(count)}. ${detail}`}
       className="flex-1 gap-1.5 rounded-card border border-line bg-card p-3"
       style={shadows.card}
       onPress={() => openFollowUps(group)}
@@ -42,7 +39,7 @@ function CountTile({ group, count, detail }: CountTileProps) {
       </View>
       <View>
         <Text bold size="label">
-          {label}
+          {t(`home.${group}.title`)}
         </Text>
         <Text size="caption" color="muted" numberOfLines={2}>
           {detail}
@@ -81,7 +78,7 @@ export function FollowUpTiles() {
       {toRemind.length > 0 && (
         <RowGroup>
           <ListRow
-            {...GROUP_LOOKS.tomorrow}
+            {...GROUP_STYLES.tomorrow}
             title={t('home.toRemind', { count: toRemind.length })}
             onPress={() => openFollowUps('tomorrow')}
           />

@@ -14,26 +14,36 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { NailFan } from './NailFan';
 
+/** A longer amount does not fit beside the fan at the `money` size on a 360 dp screen. */
+const MAX_LARGE_AMOUNT_LENGTH = 11;
+
 export function IncomeCard({ bookings }: { bookings: readonly Booking[] }) {
   const { t } = useTranslation();
   const { money } = useFormats();
   const today = useToday();
   const income = useSalon((salon) => reportFor(salon, { from: today, to: today }).income);
   const { done, total, stillToEarn } = progressOf(bookings);
+  const amount = money(income);
   const isFinished = total > 0 && done === total;
 
   return (
     <Touchable
-      className="flex-row flex-wrap items-center gap-x-2 gap-y-3 rounded-hero bg-navy px-4.5 py-4"
+      className="flex-row items-center gap-2 rounded-hero bg-navy px-4.5 py-4"
       style={shadows.card}
       onPress={() => router.navigate('/reports')}
     >
-      <View className="max-w-full grow gap-0.5">
+      <View className="flex-1 gap-0.5">
         <Text bold size="label" color="goldFill">
           {t('home.income')}
         </Text>
-        <Text bold size="money" color="white" maxFontSizeMultiplier={1.4}>
-          {money(income)}
+        <Text
+          bold
+          size={amount.length > MAX_LARGE_AMOUNT_LENGTH ? 'title' : 'money'}
+          color="white"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {amount}
         </Text>
         {(isFinished || stillToEarn > 0) && (
           <Text size="caption" color="white">

@@ -12,25 +12,39 @@ import type { Booking } from '@/types/booking';
 import { minuteOf } from '@/utils/minutes';
 
 import { Avatar } from '../client/Avatar';
+import { BirthdayBadge } from '../client/BirthdayBadge';
 import { CautionBand } from '../client/CautionBand';
 import { Button } from '../common/Button';
-import { Icon } from '../common/Icon';
+import { Icon, type IconName } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { LastSetCard } from '../nails/LastSetCard';
 
-/** All that she needs to know before she picks up a file. */
+function DetailLine({ icon, text }: { icon: IconName; text: string }) {
+  if (text === '') return null;
+  return (
+    <View className="flex-row items-center gap-2">
+      <Icon name={icon} size={16} color="gold" />
+      <Text size="caption" color="muted" numberOfLines={2} className="flex-1">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** Shows the booking in progress, or else the next one in `bookings`. */
 export function NextClientCard({ bookings }: { bookings: readonly Booking[] }) {
   const { t } = useTranslation();
   const { duration, time, timeRange } = useFormats();
-  const minute = minuteOf(useNow());
-  const booking = nextBookingOf(bookings, minute);
+  const currentMinute = minuteOf(useNow());
+  const booking = nextBookingOf(bookings, currentMinute);
   const client = useRow('clients', booking?.clientId);
   if (!booking || !client) return null;
 
   const { start, end } = spanOf(booking);
-  const hasStarted = start <= minute;
-  const tastes = [...client.styleTags, client.preferences].filter(Boolean).join(' · ');
+  const hasStarted = start <= currentMinute;
+  const serviceNames = booking.services.map(({ name }) => name).join(' + ');
+  const preferences = [...client.styleTags, client.preferences].filter(Boolean).join(' · ');
 
   return (
     <View className="rounded-panel border border-gold-line bg-card" style={shadows.card}>
@@ -46,7 +60,7 @@ export function NextClientCard({ bookings }: { bookings: readonly Booking[] }) {
         <Text size="label" color="gold">
           {hasStarted
             ? t('home.next.until', { time: time(end) })
-            : t('home.next.in', { duration: duration(start - minute) })}
+            : t('home.next.in', { duration: duration(start - currentMinute) })}
         </Text>
       </View>
       <View className="gap-2.5 p-3.5 pt-3">
@@ -55,26 +69,23 @@ export function NextClientCard({ bookings }: { bookings: readonly Booking[] }) {
           onPress={() => router.push(`/client/${client.id}`)}
         >
           <Avatar client={client} size={49} />
-          <View className="flex-1">
-            <Text bold size="subtitle" numberOfLines={2}>
-              {client.name}
-            </Text>
+          <View className="flex-1 gap-0.5">
+            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+              <Text bold size="subtitle" numberOfLines={2} className="shrink">
+                {client.name}
+              </Text>
+              <BirthdayBadge clientId={client.id} />
+            </View>
             <Text size="label" color="muted">
-              {[timeRange(start, end), ...booking.services.map(({ name }) => name)].join(' · ')}
+              {`${timeRange(start, end)} · ${serviceNames}`}
             </Text>
           </View>
           <Icon name="chevron-right" />
         </Touchable>
         <CautionBand client={client} />
-        {!!tastes && (
-          <View className="flex-row items-center gap-1.5">
-            <Icon name="heart-outline" size={16} color="gold" />
-            <Text size="caption" color="muted" numberOfLines={2} className="flex-1">
-              {tastes}
-            </Text>
-          </View>
-        )}
-        <LastSetCard clientId={client.id} />
+        <DetailLine icon="note-text-outline" text={booking.note} />
+        <DetailLine icon="heart-outline" text={preferences} />
+        <LastSetCard clientId={client.id} before={booking} />
         {hasStarted && (
           <Button
             icon="check"

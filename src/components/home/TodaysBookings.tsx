@@ -1,9 +1,12 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { useSalon } from '@/hooks/useSalon';
+import { countRows } from '@/rules/salon/queries';
 import type { Booking } from '@/types/booking';
 
 import { AppointmentCard } from '../booking/AppointmentCard';
+import { ImportClientsButton } from '../client/ImportClientsButton';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Section } from '../common/Section';
@@ -12,13 +15,16 @@ const addBooking = () => router.push('/booking/new');
 
 export function TodaysBookings({ bookings }: { bookings: readonly Booking[] }) {
   const { t } = useTranslation();
+  const hasClients = useSalon(({ clients }) => countRows(clients) > 0);
   if (bookings.length === 0) {
     return (
       <EmptyState
         icon="calendar-blank-outline"
         title={t('home.bookings.none')}
         action={{ label: t('home.bookings.add'), onPress: addBooking }}
-      />
+      >
+        {!hasClients && <ImportClientsButton />}
+      </EmptyState>
     );
   }
   return (

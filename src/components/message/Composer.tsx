@@ -1,9 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { type Channel, CHANNELS } from '@/constants/messages';
+import type { Channel } from '@/constants/messages';
 import type { Draft } from '@/hooks/message/useDrafts';
 import { useSendMessage } from '@/hooks/message/useSendMessage';
 import { useConfirmDiscard } from '@/hooks/useDiscardGuard';
@@ -12,19 +12,19 @@ import type { Client } from '@/types/client';
 
 import { Button } from '../common/Button';
 import { Chip, ChipRow } from '../common/Chip';
+import { Sheet } from '../common/Sheet';
 import { TextField } from '../form/TextField';
 import { CHANNEL_ICONS, KIND_ICONS } from './icons';
 import { templateTitle } from './templateTitle';
 
 interface ComposerProps {
   client: Client;
-  /** The first is the one to start from. */
+  /** The first draft is preselected. */
   drafts: [Draft, ...Draft[]];
-  onDirtyChange: (isDirty: boolean) => void;
-  onSent: () => void;
+  onClose: () => void;
 }
 
-export function Composer({ client, drafts, onDirtyChange, onSent }: ComposerProps) {
+export function Composer({ client, drafts, onClose }: ComposerProps) {
   const { t } = useTranslation();
   const confirmDiscard = useConfirmDiscard();
   const sendMessage = useSendMessage();
@@ -40,37 +40,58 @@ export function Composer({ client, drafts, onDirtyChange, onSent }: ComposerProp
     { text: draft.text },
   );
   const { isDirty } = formState;
-  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
-  async function choose(chosen: Draft) {
+  async function selectDraft(nextDraft: Draft) {
     if (isDirty && !(await confirmDiscard())) return;
-    setDraft(chosen);
-    reset({ text: chosen.text });
+    setDraft(nextDraft);
+    reset({ text: nextDraft.text });
   }
 
-  // A template of her own stands in for the one that she started from.
-  const purpose = draft.template.kind === 'general' ? drafts[0] : draft;
-  const remindedOf = purpose.template.kind === 'reminder' ? purpose.bookingId : undefined;
-  const mainChannel = client.phone ? 'sms' : 'share';
-  const sendBy = (channel: Channel) => ({
+  // A custom template sent in place of a preselected reminder still marks the booking as reminded.
+  const effectiveDraft = draft.template.kind === 'general' ? drafts[0] : draft;
+  const remindedOf =
+    effectiveDraft.template.kind === 'reminder' ? effectiveDraft.bookingId : undefined;
+  const getSendButtonProps = (channel: Channel) => ({
     label: t(`messages.send.${channel}`),
     icon: CHANNEL_ICONS[channel],
     onPress: handleSubmit(async ({ text }) => {
-      if (await sendMessage({ channel, client, text, remindedOf })) onSent();
+      if (await sendMessage({ channel, client, text, remindedOf })) onClose();
     }),
   });
+  const secondaryChannels: Channel[] = client.phone ? ['share', 'copy'] : ['copy'];
+  const footer = (
+    <View className="gap-2">
+      <View className="flex-row gap-2">
+        {secondaryChannels.map((channel) => (
+          <Button
+            key={channel}
+            compact
+            variant="tinted"
+            className="flex-1"
+            {...getSendButtonProps(channel)}
+          />
+        ))}
+      </View>
+      <Button {...getSendButtonProps(client.phone ? 'sms' : 'share')} />
+    </View>
+  );
 
   return (
-    <>
+    <Sheet
+      title={t('messages.to', { name: client.name })}
+      isDirty={isDirty}
+      footer={footer}
+      onClose={onClose}
+    >
       <View role="radiogroup" aria-label={t('messages.templates.title')}>
         <ChipRow>
-          {drafts.map((each) => (
+          {drafts.map((option) => (
             <Chip
-              key={each.template.id}
-              label={templateTitle(t, each.template)}
-              icon={KIND_ICONS[each.template.kind]}
-              selected={each.template.id === draft.template.id}
-              onPress={() => choose(each)}
+              key={option.template.id}
+              label={templateTitle(t, option.template)}
+              icon={KIND_ICONS[option.template.kind]}
+              selected={option.template.id === draft.template.id}
+              onPress={() => selectDraft(option)}
             />
           ))}
         </ChipRow>
@@ -83,14 +104,6 @@ export function Composer({ client, drafts, onDirtyChange, onSent }: ComposerProp
         label={t('messages.text')}
         hint={client.phone ? t('messages.toPhone', { phone: client.phone }) : t('messages.noPhone')}
       />
-      <View className="gap-2">
-        <View className="flex-row gap-2">
-          {CHANNELS.slice(CHANNELS.indexOf(mainChannel) + 1).map((channel) => (
-            <Button key={channel} variant="tinted" className="flex-1" {...sendBy(channel)} />
-          ))}
-        </View>
-        <Button {...sendBy(mainChannel)} />
-      </View>
-    </>
+    </Sheet>
   );
 }

@@ -1,40 +1,31 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-
 import { useDrafts } from '@/hooks/message/useDrafts';
 import { useToday } from '@/hooks/useClock';
 import { useSalon } from '@/hooks/useSalon';
 import { fittingKind, type Occasion } from '@/rules/message/occasion';
 import type { MessageKind } from '@/types/message';
 
-import { Sheet } from '../common/Sheet';
 import { Composer } from './Composer';
 
 interface MessageSheetProps extends Occasion {
-  /** The template to start from. Without one, the one that fits her today. */
+  /** The preselected template. Defaults to the result of `fittingKind`. */
   kind?: MessageKind;
   onClose: () => void;
 }
 
 export function MessageSheet({ kind, onClose, ...occasion }: MessageSheetProps) {
-  const { t } = useTranslation();
   const today = useToday();
-  const [isDirty, setIsDirty] = useState(false);
-  const wanted = useSalon((salon) => kind ?? fittingKind(salon, occasion, today));
-  const drafts = useDrafts()?.(occasion) ?? [];
-  const draftOf = (id: MessageKind) => drafts.find(({ template }) => template.id === id);
-  const first = draftOf(wanted) ?? draftOf('general');
-  if (!first) return null;
+  const initialKind = useSalon((salon) => kind ?? fittingKind(salon, occasion, today));
+  const createDrafts = useDrafts();
+  const drafts = createDrafts?.(occasion) ?? [];
+  const findDraft = (id: MessageKind) => drafts.find(({ template }) => template.id === id);
+  const initialDraft = findDraft(initialKind) ?? findDraft('general');
+  if (!initialDraft) return null;
 
-  const { client } = occasion;
   return (
-    <Sheet title={t('messages.to', { name: client.name })} isDirty={isDirty} onClose={onClose}>
-      <Composer
-        client={client}
-        drafts={[first, ...drafts.filter((draft) => draft !== first)]}
-        onDirtyChange={setIsDirty}
-        onSent={onClose}
-      />
-    </Sheet>
+    <Composer
+      client={occasion.client}
+      drafts={[initialDraft, ...drafts.filter((draft) => draft !== initialDraft)]}
+      onClose={onClose}
+    />
   );
 }

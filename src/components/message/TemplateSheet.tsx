@@ -1,6 +1,8 @@
-import { useState } from 'react';
+import { Watch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { useTemplateForm } from '@/hooks/message/useTemplateForm';
 import { useFeedback } from '@/hooks/useFeedback';
 import { usePerform } from '@/hooks/usePerform';
 import { useRow } from '@/hooks/useSalon';
@@ -10,11 +12,13 @@ import type { MessageTemplate } from '@/types/message';
 
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
-import { TemplateForm, type TemplateValues } from './TemplateForm';
+import { TextField } from '../form/TextField';
+import { PlaceholderChips } from './PlaceholderChips';
+import { TemplatePreview } from './TemplatePreview';
 import { templateTitle } from './templateTitle';
 
 interface TemplateSheetProps {
-  /** Absent for a new one. */
+  /** Undefined for a new template. */
   template?: MessageTemplate;
   wording: MessageWording;
   onClose: () => void;
@@ -24,53 +28,66 @@ export function TemplateSheet({ template, wording, onClose }: TemplateSheetProps
   const { t } = useTranslation();
   const { showError, showSuccess } = useFeedback();
   const perform = usePerform();
-  const stored = useRow('templates', template?.id);
-  const [isDirty, setIsDirty] = useState(false);
+  const storedTemplate = useRow('templates', template?.id);
+  const { form, setBodySelection, insertPlaceholder } = useTemplateForm(template);
+  const { control, formState, handleSubmit } = form;
   const isStock = !!template && !template.title;
 
-  async function save(values: TemplateValues) {
-    // Wording that she has left as it was must go on following the message language.
+  const save = handleSubmit(async (values) => {
+    // An unmodified stock body is not stored, so that it keeps following the message language.
     const outcome = await (isStock && values.body === wording.stock[template.kind]
       ? perform(deleteTemplate, template)
       : perform(saveTemplate, { ...values, id: template?.id }));
     if (!outcome.ok) return showError(t('common.errors.unexpected'));
     showSuccess(t('common.saved'));
     onClose();
-  }
+  });
 
-  async function remove(removed: MessageTemplate) {
-    await perform(deleteTemplate, removed);
+  async function removeTemplate(target: MessageTemplate) {
+    await perform(deleteTemplate, target);
     showSuccess(t(isStock ? 'messages.templates.wasReset' : 'messages.templates.deleted'), {
       label: t('common.undo'),
-      onPress: () => perform(saveTemplate, removed),
+      onPress: () => perform(saveTemplate, target),
     });
     onClose();
   }
 
   return (
     <Sheet
+      layout="tall"
       title={template ? templateTitle(t, template) : t('messages.templates.add')}
-      isDirty={isDirty}
+      isDirty={formState.isDirty}
       onClose={onClose}
+      footer={<Button icon="check" label={t('common.save')} onPress={save} />}
     >
-      <TemplateForm
-        initial={{
-          title: isStock ? undefined : (template?.title ?? ''),
-          body: template?.body ?? '',
-        }}
-        wording={wording}
-        onDirtyChange={setIsDirty}
-        onSave={save}
+      {!isStock && (
+        <TextField control={control} name="title" label={t('messages.templates.name')} />
+      )}
+      <View className="gap-1">
+        <TextField
+          multiline
+          numberOfLines={5}
+          control={control}
+          name="body"
+          label={t('messages.text')}
+          hint={t('messages.templates.insertHint')}
+          onSelectionChange={({ nativeEvent }) => setBodySelection(nativeEvent.selection)}
+        />
+        <PlaceholderChips onInsert={insertPlaceholder} />
+      </View>
+      <Watch
+        control={control}
+        name="body"
+        render={(body) => body.trim() !== '' && <TemplatePreview body={body} wording={wording} />}
       />
-      {stored && (
+      {storedTemplate && (
         <Button
           compact
           variant="quiet"
           tone={isStock ? 'neutral' : 'danger'}
           icon={isStock ? 'restore' : 'trash-can-outline'}
           label={t(isStock ? 'messages.templates.reset' : 'common.delete')}
-          className="-my-2"
-          onPress={() => remove(stored)}
+          onPress={() => removeTemplate(storedTemplate)}
         />
       )}
     </Sheet>

@@ -22,6 +22,9 @@ export function birthdaysOn({ clients }: Tables<'clients'>, day: Day): readonly 
   return [...born, ...byBirthday.get(clients, '02-29')];
 }
 
+export const hasBirthdayOn = (salon: Tables<'clients'>, clientId: string, day: Day): boolean =>
+  birthdaysOn(salon, day).some(({ id }) => id === clientId);
+
 // The index moves an edited client to the end of her day; a list must not jump when she is messaged.
 const byId = (a: Client, b: Client) => (a.id < b.id ? -1 : 1);
 

@@ -6,7 +6,7 @@ import type { Day, LocalTime } from '@/types/primitives';
 import type { Tables } from '@/types/salon';
 import { addDays, dayOf } from '@/utils/days';
 
-import { birthdaysOn } from '../followUp/birthdays';
+import { hasBirthdayOn } from '../followUp/birthdays';
 import { usualVisitOf } from '../gap/habits';
 import { futureBookingsOf, isOverdue, lastVisitOf, visitsOf } from '../visits';
 
@@ -62,7 +62,7 @@ export function fittingKind(
   if (start) return 'opening';
   if (booking?.status === 'completed') return 'thanks';
   if (booking?.status === 'booked') return isSoon(booking) ? 'reminder' : 'confirmation';
-  if (birthdaysOn(salon, today).some(({ id }) => id === client.id)) return 'birthday';
+  if (hasBirthdayOn(salon, client.id, today)) return 'birthday';
   if (isOverdue(salon, client, today)) return 'revisit';
   return isSoon(futureBookingsOf(salon, client.id, today)[0]) ? 'reminder' : 'general';
 }

@@ -6,45 +6,49 @@ import type { Client } from '@/types/client';
 
 import { ClientRow } from './ClientRow';
 
-const ROW_HEIGHT = 80;
-/** The list measures out all that it is given at each keystroke, so it gets more as she scrolls. */
-const BATCH = 60;
+const ESTIMATED_ROW_HEIGHT = 84;
+/** LegendList recomputes the position of every item when `data` changes, so `data` is paginated. */
+const INITIAL_ROW_LIMIT = 60;
 
 interface ClientListProps {
   clients: readonly Client[];
-  /** The list returns to its top when this changes, and otherwise keeps her place. */
-  question: string;
+  /** A new value resets the scroll offset and the pagination. */
+  resetKey: string;
   showsSpend?: boolean;
   paddingBottom?: number;
   onPress: (client: Client) => unknown;
 }
 
 export function ClientList(props: ClientListProps) {
-  const { clients, question, showsSpend, paddingBottom, onPress } = props;
+  const { clients, resetKey, showsSpend, paddingBottom, onPress } = props;
   const rowProps = useMemo(() => ({ showsSpend, onPress }), [showsSpend, onPress]);
-  const list = useRef<LegendListRef>(null);
-  const [reach, setReach] = useState({ question, count: BATCH });
-  const count = reach.question === question ? reach.count : BATCH;
-  const shown = useMemo(() => clients.slice(0, count), [clients, count]);
+  const listRef = useRef<LegendListRef>(null);
+  const [pagination, setPagination] = useState({ resetKey, rowLimit: INITIAL_ROW_LIMIT });
+  const rowLimit = pagination.resetKey === resetKey ? pagination.rowLimit : INITIAL_ROW_LIMIT;
+  const loadedClients = useMemo(() => clients.slice(0, rowLimit), [clients, rowLimit]);
 
   useEffect(() => {
-    void list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [question]);
+    void listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [resetKey]);
+
+  function loadMoreRows() {
+    if (rowLimit < clients.length) setPagination({ resetKey, rowLimit: rowLimit * 2 });
+  }
 
   return (
     <LegendList
-      ref={list}
-      data={shown}
+      ref={listRef}
+      data={loadedClients}
       recycleItems
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ClientRow client={item} {...rowProps} />}
       extraData={rowProps}
-      estimatedItemSize={ROW_HEIGHT}
+      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
       contentContainerStyle={{ paddingBottom }}
       onEndReachedThreshold={2}
-      onEndReached={() => count < clients.length && setReach({ question, count: count * 2 })}
+      onEndReached={loadMoreRows}
     />
   );
 }

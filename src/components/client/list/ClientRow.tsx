@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useVisitDateFormat } from '@/hooks/client/useVisitDateFormat';
 import { useToday } from '@/hooks/useClock';
 import { useFormats } from '@/hooks/useFormats';
 import { useSalon } from '@/hooks/useSalon';
@@ -9,7 +10,6 @@ import { totalSpendOf } from '@/rules/ledger/payments';
 import { digitsOf } from '@/rules/phone';
 import { isOverdue, lastVisitOf } from '@/rules/visits';
 import type { Client } from '@/types/client';
-import { dayOf } from '@/utils/days';
 
 import { Badge } from '../../common/Badge';
 import { ClientBadges } from '../ClientBadges';
@@ -21,10 +21,11 @@ interface ClientRowProps {
   onPress: (client: Client) => unknown;
 }
 
-/** Her last visit and the end of her phone number tell her from a namesake. */
+/** Shows the last visit and last four phone digits to distinguish clients with the same name. */
 export const ClientRow = memo(function ClientRow({ client, showsSpend, onPress }: ClientRowProps) {
   const { t } = useTranslation();
-  const { date, money } = useFormats();
+  const { money } = useFormats();
+  const formatVisitDate = useVisitDateFormat();
   const today = useToday();
   const { lastVisit, isLate, spend } = useSalon((salon) => ({
     lastVisit: lastVisitOf(salon, client.id)?.start,
@@ -32,7 +33,7 @@ export const ClientRow = memo(function ClientRow({ client, showsSpend, onPress }
     spend: showsSpend ? totalSpendOf(salon, client.id) : 0,
   }));
   const visit = lastVisit
-    ? t('clients.lastVisitOn', { date: date(dayOf(lastVisit)) })
+    ? t('clients.lastVisitOn', { date: formatVisitDate(lastVisit) })
     : t('clients.noVisits');
   const hasBadges = showsSpend || client.isVip || isLate || client.noShowCount > 0;
   return (

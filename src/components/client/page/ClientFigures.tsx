@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useToday } from '@/hooks/useClock';
+import { useVisitDateFormat } from '@/hooks/client/useVisitDateFormat';
 import { useFormats } from '@/hooks/useFormats';
 import { useSalon } from '@/hooks/useSalon';
 import { totalSpendOf } from '@/rules/ledger/payments';
 import { visitsOf } from '@/rules/visits';
-import { dayOf } from '@/utils/days';
 
 import { Text } from '../../common/Text';
 
@@ -28,20 +27,17 @@ function Figure({ label, value }: { label: string; value: string }) {
 
 export function ClientFigures({ clientId }: { clientId: string }) {
   const { t } = useTranslation();
-  const { number, money, date, shortDate } = useFormats();
-  const thisYear = useToday().slice(0, 4);
+  const { number, money } = useFormats();
+  const formatVisitDate = useVisitDateFormat();
   const visits = useSalon((salon) => visitsOf(salon, clientId));
   const spend = useSalon((salon) => totalSpendOf(salon, clientId));
-  const last = visits.at(-1)?.start;
+  const lastVisit = visits.at(-1);
   return (
     <View className="flex-row flex-wrap gap-1.5">
       <Figure label={t('clients.page.visits')} value={number(visits.length)} />
       <Figure label={t('clients.page.spend')} value={money(spend)} />
-      {!!last && (
-        <Figure
-          label={t('clients.page.lastVisit')}
-          value={(last.startsWith(thisYear) ? shortDate : date)(dayOf(last))}
-        />
+      {lastVisit && (
+        <Figure label={t('clients.page.lastVisit')} value={formatVisitDate(lastVisit.start)} />
       )}
     </View>
   );

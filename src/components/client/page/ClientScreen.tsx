@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '@/hooks/useFeedback';
@@ -27,17 +27,19 @@ export function ClientScreen() {
   const { showSuccess } = useFeedback();
   const perform = usePerform();
   const client = useRow('clients', useLocalSearchParams<{ id: string }>().id);
-  const [isLeaving, setIsLeaving] = useState(false);
+  const [isDeleting, setIsDeleting] = useState(false);
+  // False in the first render, so that the sections below the fold do not delay the first paint.
+  const showsAllSections = useDeferredValue(true, false);
 
-  async function erase(deletion: Deletion) {
-    setIsLeaving(true);
+  async function handleDelete(deletion: Deletion) {
+    setIsDeleting(true);
     await perform(deleteClient, deletion);
     showSuccess(t('clients.delete.done'));
     goBack();
   }
 
-  // Having just deleted her, she need not be told that the client was not found.
-  if (!client) return isLeaving ? null : <MissingScreen />;
+  // The row is removed before navigation completes; `isDeleting` avoids a flash of "Not found".
+  if (!client) return isDeleting ? null : <MissingScreen />;
   const book = () => router.push({ pathname: '/booking/new', params: { clientId: client.id } });
   return (
     <Screen
@@ -48,12 +50,16 @@ export function ClientScreen() {
       <ProfileCard client={client} />
       <NextBookings clientId={client.id} />
       <AboutClient client={client} />
-      <RhythmHint client={client} />
-      <ClientNails client={client} />
-      <RecentHistory clientId={client.id} />
-      <ClientWallet client={client} />
-      <ClientPhotos client={client} />
-      <ManageClient client={client} onDelete={erase} />
+      {showsAllSections && (
+        <>
+          <RhythmHint client={client} />
+          <ClientNails client={client} />
+          <RecentHistory clientId={client.id} />
+          <ClientWallet client={client} />
+          <ClientPhotos client={client} />
+          <ManageClient client={client} onDelete={handleDelete} />
+        </>
+      )}
     </Screen>
   );
 }

@@ -81,27 +81,21 @@ export function DeleteClientSheet({ client, onDelete, onClose }: DeleteClientShe
           }
         >
           {account.returnable > 0 && (
-            <>
-              <View role="radiogroup" aria-label={balanceLabel} className="gap-1.5">
-                {(['fee', 'return'] as const).map((fate) => (
-                  <OptionTile
-                    key={fate}
-                    title={t(`clients.delete.${fate}`, { amount: money(account.returnable) })}
-                    selected={balance === fate}
-                    onPress={() => setBalance(fate)}
-                  />
-                ))}
-              </View>
-              {balance === 'return' && (
-                <MethodTiles
-                  label={t('clients.delete.returnBy')}
-                  value={method}
-                  onChange={setMethod}
+            <View role="radiogroup" aria-label={balanceLabel} className="gap-2">
+              {(['return', 'fee'] as const).map((option) => (
+                <OptionTile
+                  key={option}
+                  title={t(`clients.delete.${option}`, { amount: money(account.returnable) })}
+                  selected={balance === option}
+                  onPress={() => setBalance(option)}
                 />
-              )}
-            </>
+              ))}
+            </View>
           )}
         </Labelled>
+      )}
+      {account.returnable > 0 && balance === 'return' && (
+        <MethodTiles label={t('clients.delete.returnBy')} value={method} onChange={setMethod} />
       )}
       {photoCount > 0 && (
         <OptionTile

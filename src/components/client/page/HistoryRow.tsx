@@ -9,6 +9,7 @@ import { useFormats } from '@/hooks/useFormats';
 import { isTimed } from '@/rules/booking/diary';
 import type { Booking } from '@/types/booking';
 import { dayOf } from '@/utils/days';
+import { minuteOf } from '@/utils/minutes';
 
 import { statusLookOf } from '../../booking/statusLook';
 import { Badge } from '../../common/Badge';
@@ -20,7 +21,7 @@ import { VisitThumbnail } from '../../portfolio/VisitThumbnail';
 /** Only what was not an ordinary visit carries a badge, so that a no-show stands out. */
 export const HistoryRow = memo(function HistoryRow({ booking }: { booking: Booking }) {
   const { t } = useTranslation();
-  const { money } = useFormats();
+  const { money, time } = useFormats();
   const { day } = useScheduleText();
   const { labelKey, ...look } = statusLookOf(booking, useToday());
   const isOrdinary = booking.status === 'completed' && isTimed(booking);
@@ -34,6 +35,7 @@ export const HistoryRow = memo(function HistoryRow({ booking }: { booking: Booki
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Text bold size="label">
             {day(dayOf(booking.start))}
+            {booking.status === 'booked' && ` · ${time(minuteOf(booking.start))}`}
           </Text>
           {!isOrdinary && <Badge {...look} label={t(labelKey)} />}
         </View>

@@ -26,7 +26,6 @@ export default {
   daysOverdue_other: '{{count}} days overdue',
   inDays_one: 'In {{count}} day',
   inDays_other: 'In {{count}} days',
-  lastVisit: 'Last visit {{date}}',
   messagedToday: 'Messaged today',
   messagedAgo_one: 'Messaged {{count}} day ago',
   messagedAgo_other: 'Messaged {{count}} days ago',
@@ -34,7 +33,6 @@ export default {
   remindName: 'Remind {{name}}',
   reminded: 'Reminded',
   sendBy: 'Send reminders by',
-  sms: 'SMS',
   notification: {
     title: 'Today’s follow-ups',
     overdue_one: '{{count}} client is overdue',
@@ -62,5 +60,11 @@ export default {
     quiet: 'Nothing today: nobody is overdue and there are no birthdays.',
     explanation:
       'It stays quiet on days with no overdue client and no birthday. Reminders are set {{days}} days ahead each time you open Topcoat.',
+  },
+  owed: 'Owed',
+  channels: {
+    sms: 'SMS',
+    share: 'Share',
+    copy: 'Copy',
   },
 };

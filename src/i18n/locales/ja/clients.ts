@@ -5,7 +5,7 @@ export default {
   add: 'お客様を追加',
   search: '名前・電話番号・タグ・メモ',
   vip: 'VIP',
-  overdue: '来店時期超過',
+  overdue: '周期超過',
   noShows_other: '無断キャンセル{{count}}回',
   lastVisitOn: '前回 {{date}}',
   noVisits: '来店履歴なし',
@@ -99,6 +99,9 @@ export default {
     history: '来店履歴',
     wholeHistory: 'すべての履歴を見る',
     merge: '他のお客様と統合',
+    credit: '残高 {{amount}}',
+    unpaid: '未収金 {{amount}}',
+    birthdayToday: '本日お誕生日',
   },
   delete: {
     action: 'お客様を削除',

@@ -26,14 +26,12 @@ export default {
   },
   daysOverdue_other: '{{count}}日超過',
   inDays_other: '{{count}}日後',
-  lastVisit: '前回 {{date}}',
   messagedToday: '今日連絡済み',
   messagedAgo_other: '{{count}}日前に連絡',
   remind: '送る',
   remindName: '{{name}}様にリマインドを送る',
   reminded: '送信済み',
   sendBy: 'リマインドの送り方',
-  sms: 'SMS',
   notification: {
     title: '今日のフォロー',
     overdue_other: '来店周期を過ぎたお客様 {{count}}名',
@@ -59,5 +57,11 @@ export default {
     quiet: '今日は来店周期を過ぎたお客様も、お誕生日のお客様もいません。',
     explanation:
       'お知らせする内容がない日は通知しません。Topcoatを開くたびに{{days}}日先までの通知を用意します。',
+  },
+  owed: '未収金',
+  channels: {
+    sms: 'SMS',
+    share: '共有',
+    copy: 'コピー',
   },
 } satisfies TranslationWithoutPlurals<typeof english>;

@@ -2,7 +2,7 @@ import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/messages';
 
 export default {
-  to: '{{name}}様へメッセージ',
+  to: '{{name}}様へ連絡',
   action: '連絡',
   text: '本文',
   toPhone: 'SMSの宛先：{{phone}}',

@@ -5,7 +5,7 @@ export default {
   add: '고객 추가',
   search: '이름, 초성, 번호, 태그, 메모',
   vip: 'VIP',
-  overdue: '재방문 지남',
+  overdue: '재방문 대상',
   noShows_other: '노쇼 {{count}}회',
   lastVisitOn: '최근 방문 {{date}}',
   noVisits: '아직 방문 전',
@@ -98,6 +98,9 @@ export default {
     history: '방문 기록',
     wholeHistory: '전체 기록 보기',
     merge: '다른 고객과 합치기',
+    credit: '선불권 {{amount}}',
+    unpaid: '미수금 {{amount}}',
+    birthdayToday: '오늘 생일',
   },
   delete: {
     action: '고객 삭제',

@@ -26,14 +26,12 @@ export default {
   },
   daysOverdue_other: '{{count}}일 지남',
   inDays_other: '{{count}}일 후',
-  lastVisit: '최근 방문 {{date}}',
   messagedToday: '오늘 연락함',
   messagedAgo_other: '{{count}}일 전 연락함',
   remind: '안내하기',
   remindName: '{{name}}님에게 안내하기',
   reminded: '안내 완료',
   sendBy: '안내 보내는 방법',
-  sms: '문자',
   notification: {
     title: '오늘 챙길 고객',
     overdue_other: '방문 주기가 지난 고객 {{count}}명',
@@ -59,5 +57,11 @@ export default {
     quiet: '오늘은 방문 주기가 지난 고객도, 생일인 고객도 없어요.',
     explanation:
       '챙길 고객이 없는 날에는 알림을 보내지 않아요. Topcoat를 열 때마다 {{days}}일 치 알림이 준비돼요.',
+  },
+  owed: '미수금',
+  channels: {
+    sms: '문자',
+    share: '공유',
+    copy: '복사',
   },
 } satisfies TranslationWithoutPlurals<typeof english>;

@@ -28,7 +28,6 @@ export default {
   daysOverdue_other: '{{count}} dias de atraso',
   inDays_one: 'Em {{count}} dia',
   inDays_other: 'Em {{count}} dias',
-  lastVisit: 'Última visita: {{date}}',
   messagedToday: 'Contato hoje',
   messagedAgo_one: 'Contato há {{count}} dia',
   messagedAgo_other: 'Contato há {{count}} dias',
@@ -36,7 +35,6 @@ export default {
   remindName: 'Lembrar {{name}}',
   reminded: 'Lembrete enviado',
   sendBy: 'Como enviar os lembretes',
-  sms: 'SMS',
   notification: {
     title: 'Retornos de hoje',
     overdue_one: '{{count}} cliente com retorno em atraso',
@@ -64,5 +62,11 @@ export default {
     quiet: 'Nada hoje: sem retornos em atraso nem aniversários.',
     explanation:
       'Ele não toca nos dias sem retorno em atraso nem aniversário. Sempre que você abre o Topcoat, os lembretes são programados para {{days}} dias.',
+  },
+  owed: 'A receber',
+  channels: {
+    sms: 'SMS',
+    share: 'Outro app',
+    copy: 'Copiar',
   },
 } satisfies Translation<typeof english>;

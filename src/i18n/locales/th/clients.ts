@@ -5,7 +5,7 @@ export default {
   add: 'เพิ่มลูกค้า',
   search: 'ชื่อ เบอร์โทร แท็ก หรือโน้ต',
   vip: 'VIP',
-  overdue: 'เลยกำหนด',
+  overdue: 'เลยรอบ',
   noShows_other: 'ไม่มา {{count}} ครั้ง',
   lastVisitOn: 'มาล่าสุด {{date}}',
   noVisits: 'ยังไม่เคยมา',
@@ -97,6 +97,9 @@ export default {
     history: 'ประวัติการใช้บริการ',
     wholeHistory: 'ดูประวัติทั้งหมด',
     merge: 'รวมกับลูกค้าคนอื่น',
+    credit: 'คงเหลือ {{amount}}',
+    unpaid: 'ค้างชำระ {{amount}}',
+    birthdayToday: 'วันเกิดวันนี้',
   },
   delete: {
     action: 'ลบลูกค้า',

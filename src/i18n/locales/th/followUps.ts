@@ -26,14 +26,12 @@ export default {
   },
   daysOverdue_other: 'เลยรอบ {{count}} วัน',
   inDays_other: 'อีก {{count}} วัน',
-  lastVisit: 'มาล่าสุด {{date}}',
   messagedToday: 'ทักแล้ววันนี้',
   messagedAgo_other: 'ทักเมื่อ {{count}} วันก่อน',
   remind: 'เตือน',
   remindName: 'เตือนคุณ{{name}}',
   reminded: 'เตือนแล้ว',
   sendBy: 'วิธีส่งข้อความเตือน',
-  sms: 'SMS',
   notification: {
     title: 'ลูกค้าที่ต้องติดตามวันนี้',
     overdue_other: 'ลูกค้าเลยรอบ {{count}} คน',
@@ -59,5 +57,11 @@ export default {
     quiet: 'วันนี้ไม่มีลูกค้าที่เลยรอบและไม่มีวันเกิด',
     explanation:
       'วันที่ไม่มีลูกค้าเลยรอบหรือวันเกิดจะไม่แจ้งเตือน ทุกครั้งที่เปิด Topcoat จะตั้งการแจ้งเตือนล่วงหน้า {{days}} วัน',
+  },
+  owed: 'ค้างชำระ',
+  channels: {
+    sms: 'SMS',
+    share: 'แชร์',
+    copy: 'คัดลอก',
   },
 } satisfies TranslationWithoutPlurals<typeof english>;

@@ -26,14 +26,12 @@ export default {
   },
   daysOverdue_other: 'Quá {{count}} ngày',
   inDays_other: 'Còn {{count}} ngày',
-  lastVisit: 'Lần cuối {{date}}',
   messagedToday: 'Đã nhắn hôm nay',
   messagedAgo_other: 'Đã nhắn {{count}} ngày trước',
   remind: 'Nhắc',
   remindName: 'Nhắc {{name}}',
   reminded: 'Đã nhắc',
   sendBy: 'Cách gửi lời nhắc',
-  sms: 'SMS',
   notification: {
     title: 'Khách cần chăm sóc hôm nay',
     overdue_other: '{{count}} khách quá hạn quay lại',
@@ -59,5 +57,11 @@ export default {
     quiet: 'Hôm nay không có khách quá hạn hay sinh nhật nào.',
     explanation:
       'Ngày nào không có khách quá hạn hay sinh nhật thì sẽ không nhắc. Mỗi lần bạn mở Topcoat, lời nhắc được đặt trước {{days}} ngày.',
+  },
+  owed: 'Còn nợ',
+  channels: {
+    sms: 'SMS',
+    share: 'Chia sẻ',
+    copy: 'Sao chép',
   },
 } satisfies TranslationWithoutPlurals<typeof english>;
