@@ -4,15 +4,17 @@ import { Chip } from '../common/Chip';
 
 interface ChosenTagsProps {
   tags: readonly string[];
+  tone?: 'gold' | 'danger';
   onRemove: (tag: string) => void;
 }
 
-export function ChosenTags({ tags, onRemove }: ChosenTagsProps) {
+export function ChosenTags({ tags, tone, onRemove }: ChosenTagsProps) {
   const { t } = useTranslation();
   return tags.map((tag) => (
     <Chip
       key={tag}
       selected
+      tone={tone}
       role="button"
       icon="close"
       label={tag}

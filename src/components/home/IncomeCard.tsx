@@ -28,11 +28,11 @@ export function IncomeCard({ bookings }: { bookings: readonly Booking[] }) {
 
   return (
     <Touchable
-      className="flex-row items-center gap-2 rounded-hero bg-navy px-4.5 py-4"
+      className="flex-row flex-wrap items-center gap-x-2 gap-y-3 rounded-hero bg-navy px-4.5 py-4"
       style={shadows.card}
       onPress={() => router.navigate('/reports')}
     >
-      <View className="flex-1 gap-0.5">
+      <View className="max-w-full grow gap-0.5">
         <Text bold size="label" color="goldFill">
           {t('home.income')}
         </Text>
@@ -40,8 +40,7 @@ export function IncomeCard({ bookings }: { bookings: readonly Booking[] }) {
           bold
           size={amount.length > MAX_LARGE_AMOUNT_LENGTH ? 'title' : 'money'}
           color="white"
-          numberOfLines={1}
-          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.4}
         >
           {amount}
         </Text>

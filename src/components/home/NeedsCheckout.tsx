@@ -31,7 +31,7 @@ export function NeedsCheckout() {
       trailing={<Badge tone="warning" icon="alert-circle-outline" label={number(waiting.length)} />}
     >
       {latestFirst.map((booking) => (
-        <AppointmentCard key={booking.id} compact showDate booking={booking} />
+        <AppointmentCard key={booking.id} showDate booking={booking} />
       ))}
       {waiting.length > shown && (
         <Button

@@ -43,7 +43,7 @@ export function TodaysBookings({ bookings }: { bookings: readonly Booking[] }) {
       }
     >
       {bookings.map((booking) => (
-        <AppointmentCard key={booking.id} compact booking={booking} />
+        <AppointmentCard key={booking.id} booking={booking} />
       ))}
     </Section>
   );

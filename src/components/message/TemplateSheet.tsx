@@ -58,7 +58,7 @@ export function TemplateSheet({ template, wording, onClose }: TemplateSheetProps
       title={template ? templateTitle(t, template) : t('messages.templates.add')}
       isDirty={formState.isDirty}
       onClose={onClose}
-      footer={<Button icon="check" label={t('common.save')} onPress={save} />}
+      footer={<Button label={t('common.save')} onPress={save} />}
     >
       {!isStock && (
         <TextField control={control} name="title" label={t('messages.templates.name')} />

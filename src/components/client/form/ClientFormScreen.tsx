@@ -48,7 +48,7 @@ export function ClientFormScreen({ client }: { client?: Client }) {
     <Screen
       title={t(client ? 'clients.form.editTitle' : 'clients.form.newTitle')}
       icon={client ? 'account-edit-outline' : 'account-plus-outline'}
-      footer={<Button icon="check" label={t('common.save')} onPress={save} />}
+      footer={<Button label={t('common.save')} onPress={save} />}
     >
       <PortraitField control={control} clientId={client?.id} />
       {!client && <ContactPickButton onPicked={fillFrom} />}

@@ -38,7 +38,7 @@ export function QuickClientSheet({ typed, onAdded, onClose }: QuickClientSheetPr
       title={t('clients.form.newTitle')}
       isDirty={formState.isDirty}
       onClose={onClose}
-      footer={<Button icon="check" label={t('clients.add')} onPress={add} />}
+      footer={<Button label={t('clients.add')} onPress={add} />}
     >
       <NameField control={control} name="name" label={t('clients.form.name')} />
       <PhoneField control={control} name="phone" label={t('clients.form.phone')} />

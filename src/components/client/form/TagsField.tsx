@@ -45,6 +45,7 @@ export function TagsField({ control, kind }: { control: ClientFormControl; kind:
         <ChipWrap>
           <ChosenTags
             tags={chosen}
+            tone={ICONS[kind].color}
             onRemove={(tag) => field.onChange({ chosen: toggled(chosen, tag), typed })}
           />
         </ChipWrap>

@@ -2,7 +2,7 @@ import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/messages';
 
 export default {
-  to: 'ส่งข้อความถึงคุณ{{name}}',
+  to: 'ข้อความถึงคุณ{{name}}',
   action: 'ข้อความ',
   text: 'เนื้อหาข้อความ',
   toPhone: 'SMS จะส่งไปที่ {{phone}}',

@@ -2,7 +2,7 @@ import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/messages';
 
 export default {
-  to: 'Nhắn cho {{name}}',
+  to: 'Nhắn tin cho {{name}}',
   action: 'Nhắn tin',
   text: 'Nội dung',
   toPhone: 'SMS sẽ gửi đến {{phone}}.',
