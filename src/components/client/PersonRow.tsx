@@ -23,7 +23,7 @@ export function PersonRow({ client, detail, badges, trailing, onPress }: PersonR
       <Body className="flex-1 flex-row items-center gap-3 py-2.5" onPress={onPress}>
         <Avatar client={client} />
         <View className="flex-1 gap-0.5">
-          <Text bold numberOfLines={1}>
+          <Text bold numberOfLines={2}>
             {client.name}
           </Text>
           {!!detail && (

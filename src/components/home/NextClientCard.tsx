@@ -76,9 +76,12 @@ export function NextClientCard({ bookings }: { bookings: readonly Booking[] }) {
               </Text>
               <BirthdayBadge clientId={client.id} />
             </View>
-            <Text size="label" color="muted">
-              {`${timeRange(start, end)} · ${serviceNames}`}
-            </Text>
+            <View className="flex-row flex-wrap gap-x-2">
+              <Text size="label">{timeRange(start, end)}</Text>
+              <Text size="label" color="muted" className="shrink">
+                {serviceNames}
+              </Text>
+            </View>
           </View>
           <Icon name="chevron-right" />
         </Touchable>

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useCallPhone } from '@/hooks/client/useCallPhone';
 import { useFeedback } from '@/hooks/useFeedback';
-import { useServices } from '@/hooks/useServices';
 import type { Client } from '@/types/client';
 
 import { ActionWell } from '../../common/ActionWell';
@@ -13,21 +13,15 @@ import { MessageSheet } from '../../message/MessageSheet';
 
 export function ClientActions({ client }: { client: Client }) {
   const { t } = useTranslation();
-  const { device, sharing } = useServices();
+  const callPhone = useCallPhone();
   const { showError } = useFeedback();
   const [sheet, setSheet] = useState<'message' | 'topUp'>();
   const close = () => setSheet(undefined);
   const edit = () => router.push(`/client/${client.id}/edit`);
 
-  async function call() {
-    const { phone } = client;
-    if (!phone)
-      return showError(t('clients.page.noPhone'), { label: t('common.add'), onPress: edit });
-    if (await device.call(phone)) return;
-    showError(t('clients.page.notCalled'), {
-      label: t('clients.page.copyNumber'),
-      onPress: () => sharing.copyText(phone),
-    });
+  function callClient() {
+    if (client.phone) return callPhone(client.phone);
+    return showError(t('clients.page.noPhone'), { label: t('common.add'), onPress: edit });
   }
 
   return (
@@ -36,7 +30,7 @@ export function ClientActions({ client }: { client: Client }) {
         icon="phone-outline"
         tone="success"
         label={t('clients.page.call')}
-        onPress={call}
+        onPress={callClient}
       />
       <ActionWell
         icon="message-text-outline"

@@ -33,7 +33,7 @@ export default {
   messagedAgo_other: 'Contato há {{count}} dias',
   remind: 'Lembrar',
   remindName: 'Lembrar {{name}}',
-  reminded: 'Lembrete enviado',
+  reminded: 'Enviado',
   sendBy: 'Como enviar os lembretes',
   notification: {
     title: 'Retornos de hoje',
