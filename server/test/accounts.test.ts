@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readdir } from 'node:fs/promises';
 import { after, before, describe, test } from 'node:test';
 
-import { startScratchServer, WITHOUT_DATABASE } from '../../dev/tools/scratchServer';
+import { startTestServer, WITHOUT_DATABASE } from '../../dev/tools/testServer';
 import { openDatabase } from '../src/database/open';
 import { createFolderStore } from '../src/media/folderStore';
 import { sweep } from '../src/sweep';
@@ -11,7 +11,7 @@ import { eventually, hashOf, outcomeOf, postJson, signIn, zipOf } from './suppor
 describe('accounts and events', { skip: WITHOUT_DATABASE }, () => {
   let server, db;
   before(async () => {
-    server = await startScratchServer();
+    server = await startTestServer();
     db = await openDatabase(server.settings.DATABASE_URL);
   });
   after(() => db.destroy().then(server.stop));
@@ -31,7 +31,7 @@ describe('accounts and events', { skip: WITHOUT_DATABASE }, () => {
       .executeTakeFirst();
     assert.equal(numUpdatedRows, 1n);
     assert.equal(await outcomeOf(user.call('GET', '/backups')), '401 signed_out');
-    assert.doesNotMatch(server.log(), new RegExp(`${user.token}|${user.kakaoId}`));
+    assert.doesNotMatch(server.getLog(), new RegExp(`${user.token}|${user.kakaoId}`));
   });
 
   test('every private route refuses a caller with no session', async () => {

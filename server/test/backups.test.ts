@@ -3,7 +3,7 @@ import { readdir } from 'node:fs/promises';
 import { after, before, describe, test } from 'node:test';
 
 import { MAX_BACKUP_BYTES } from '../../contract/backup';
-import { launchServer, startScratchServer, WITHOUT_DATABASE } from '../../dev/tools/scratchServer';
+import { launchServer, startTestServer, WITHOUT_DATABASE } from '../../dev/tools/testServer';
 import { openDatabase } from '../src/database/open';
 import { createFolderStore } from '../src/media/folderStore';
 import { createS3Store } from '../src/media/s3Store';
@@ -18,7 +18,7 @@ for (const inS3 of [false, true]) {
     let server, bucket, db;
     before(async () => {
       bucket = inS3 ? await createScratchBucket() : undefined;
-      server = await startScratchServer(bucket?.settings);
+      server = await startTestServer(bucket?.settings);
       db = await openDatabase(server.settings.DATABASE_URL);
     });
     after(() => db.destroy().then(server.stop).then(bucket?.remove));

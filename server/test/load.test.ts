@@ -3,14 +3,14 @@ import { execFileSync } from 'node:child_process';
 import { pipeline } from 'node:stream/promises';
 import { after, before, describe, test } from 'node:test';
 
-import { startScratchServer, WITHOUT_DATABASE } from '../../dev/tools/scratchServer';
+import { startTestServer, WITHOUT_DATABASE } from '../../dev/tools/testServer';
 import { hashOf, signIn, zipOf } from './support/api';
 
 const MB = 2 ** 20;
 
 describe('under load', { skip: WITHOUT_DATABASE }, () => {
   let server;
-  before(async () => (server = await startScratchServer()));
+  before(async () => (server = await startTestServer()));
   after(() => server.stop());
 
   const memoryInMb = () => Number(execFileSync('ps', ['-o', 'rss=', '-p', server.pid])) / 1024;

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { launchServer } from '../../dev/tools/scratchServer';
+import { launchServer } from '../../dev/tools/testServer';
 import { readSettings } from '../src/settings';
 
 const ENOUGH = {
