@@ -4,14 +4,16 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FilePath, Files } from '@/services/files';
 
-function locate(path: FilePath): [Directory, ...string[]] {
-  const [root, ...names] = path.split('/');
-  return [root === 'document' ? Paths.document : Paths.cache, ...names];
+/** The library's own encoding skips `[` and `]`, which are illegal in the path of a Java URI. */
+function getUri(path: FilePath): string {
+  const [root, ...segments] = path.split('/');
+  const rootDirectory = root === 'document' ? Paths.document : Paths.cache;
+  return rootDirectory.uri + segments.map(encodeURIComponent).join('/');
 }
 
-export const fileAt = (path: FilePath) => new File(...locate(path));
+export const fileAt = (path: FilePath) => new File(getUri(path));
 
-export const folderAt = (path: FilePath) => new Directory(...locate(path));
+export const folderAt = (path: FilePath) => new Directory(getUri(path));
 
 /** A file about to be written, with the folders on the way to it created. */
 export function destinationAt(path: FilePath): File {
@@ -24,18 +26,33 @@ export function destinationAt(path: FilePath): File {
 export const adoptFile = (uri: string, to: FilePath): Promise<void> =>
   new File(uri).move(destinationAt(to), { overwrite: true });
 
+/** A write is not atomic and a move is, so the content goes through a temporary file. */
+async function writeAtomically(path: FilePath, writeContent: (tempFile: File) => unknown) {
+  const tempFile = destinationAt(`cache/drafts/${randomUUID()}`);
+  try {
+    tempFile.create();
+    await writeContent(tempFile);
+    await adoptFile(tempFile.uri, path);
+  } catch (error) {
+    if (tempFile.exists) tempFile.delete();
+    throw error;
+  }
+}
+
 export const files: Files = {
-  async write(path, content) {
-    // A write is not atomic and a move is.
-    const draft = destinationAt(`cache/drafts/${randomUUID()}`);
-    draft.write(content);
-    await adoptFile(draft.uri, path);
-  },
+  write: (path, content) => writeAtomically(path, (tempFile) => tempFile.write(content)),
+  writeIncrementally: (path, produce) =>
+    writeAtomically(path, (tempFile) => {
+      // On a full disk, `write` with `append` raises an Objective-C exception; a handle throws.
+      const handle = tempFile.open(FileMode.WriteOnly);
+      return produce((bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
+    }),
   readText: async (path) => fileAt(path).text(),
   readBytes: async (path) => fileAt(path).bytes(),
-  async readStart(path, length) {
+  async readRange(path, offset, length) {
     const handle = fileAt(path).open(FileMode.ReadOnly);
     try {
+      handle.offset = offset;
       return handle.readBytes(length);
     } finally {
       handle.close();

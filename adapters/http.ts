@@ -3,15 +3,15 @@ import type { FilePath } from '@/services/files';
 
 export type HttpHeaders = Record<string, string>;
 
-export interface Answer {
+export interface HttpResponse {
   status: number;
   body: string;
 }
 
-/** Moves files without holding them in memory. Both reject only when no answer arrives. */
+/** Moves files without holding them in memory. Both reject only when no response arrives. */
 export interface Transfers {
-  put(url: string, file: FilePath, headers: HttpHeaders, work: Work): Promise<Answer>;
-  get(url: string, file: FilePath, headers: HttpHeaders, work: Work): Promise<Answer>;
+  put(url: string, file: FilePath, headers: HttpHeaders, work: Work): Promise<HttpResponse>;
+  get(url: string, file: FilePath, headers: HttpHeaders, work: Work): Promise<HttpResponse>;
 }
 
 export const endpoint = (apiUrl: string, path: string) => apiUrl.replace(/\/+$/, '') + path;

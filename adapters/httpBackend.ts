@@ -13,7 +13,7 @@ import {
   backupListSchema,
 } from '../contract/backup';
 import { refusalSchema } from '../contract/refusal';
-import { type Answer, endpoint, type HttpHeaders, postJson, type Transfers } from './http';
+import { endpoint, type HttpHeaders, type HttpResponse, postJson, type Transfers } from './http';
 
 interface HttpBackendOptions {
   apiUrl: string;
@@ -22,62 +22,80 @@ interface HttpBackendOptions {
   transfers: Transfers;
 }
 
-async function acceptedBody(request: Promise<Answer>): Promise<unknown> {
-  const { status, body } = await request.catch(failAs({ code: 'offline' }));
-  if (status < 300) return parseJson(body);
+/** For responses without the API's error body: a proxy's, and any failed download on a phone. */
+const REASON_BY_STATUS: Record<number, string> = {
+  413: 'too_large',
+  429: 'too_many_requests',
+  500: 'server_fault',
+};
+
+const GATEWAY_STATUSES = [502, 503, 504];
+
+async function requireSuccess(request: Promise<HttpResponse>, reasons = REASON_BY_STATUS) {
+  const response = await request.catch(failAs({ code: 'offline' }));
+  const { status, body } = response;
+  if (status < 300) return response;
   if (status === 401) throw new BackupError({ code: 'signedOut' });
 
   const { data: refusal } = refusalSchema.safeParse(parseJson(body));
-  // A gateway's own error page means that the server behind it cannot be reached.
-  if (!refusal && status > 501) throw new BackupError({ code: 'offline' });
-  const message = refusal?.message ?? `HTTP ${status}`;
-  throw new BackupError({ code: 'refused', reason: refusal?.code, message });
+  if (!refusal && GATEWAY_STATUSES.includes(status)) throw new BackupError({ code: 'offline' });
+  throw new BackupError({
+    code: 'refused',
+    reason: refusal?.code ?? reasons[status],
+    message: refusal?.message ?? `HTTP ${status}`,
+  });
 }
 
-/** An answer in another shape is not the server's: Wi-Fi that wants a sign-in answers for everyone. */
-const read = async <Body>(schema: z.ZodType<Body>, request: Promise<Answer>) =>
-  schema.parseAsync(await acceptedBody(request)).catch(failAs({ code: 'offline' }));
+/** A success with an unexpected body comes from a captive portal, so it counts as offline. */
+async function parseResponse<Body>(schema: z.ZodType<Body>, request: Promise<HttpResponse>) {
+  const { body } = await requireSuccess(request);
+  return schema.parseAsync(parseJson(body)).catch(failAs({ code: 'offline' }));
+}
 
 export function createHttpBackend(options: HttpBackendOptions): BackendClient {
   const { apiUrl, schemaVersion, vault, transfers } = options;
 
-  async function session(): Promise<HttpHeaders> {
+  async function getAuthHeaders(): Promise<HttpHeaders> {
     const token = await vault.read();
     if (!token) throw new BackupError({ code: 'signedOut' });
     return { authorization: `Bearer ${token}` };
   }
 
-  async function ask(path: string, request: RequestInit, { signal }: Work): Promise<Answer> {
+  async function sendRequest(path: string, request: RequestInit, { signal }: Work) {
     const response = await fetch(endpoint(apiUrl, path), { ...request, signal });
     return { status: response.status, body: await response.text() };
   }
 
-  const remove = (path: string) => async (work: Work) => {
-    await acceptedBody(ask(path, { method: 'DELETE', headers: await session() }, work));
-  };
+  async function sendDelete(path: string, work: Work) {
+    const headers = await getAuthHeaders();
+    const { status } = await requireSuccess(sendRequest(path, { method: 'DELETE', headers }, work));
+    if (status !== 204) throw new BackupError({ code: 'offline' });
+  }
 
   return {
     async signIn(accessToken, work) {
-      const request = ask('/auth/kakao', postJson({ accessToken }), work);
-      await vault.write((await read(sessionSchema, request)).token);
+      const request = sendRequest('/auth/kakao', postJson({ accessToken }), work);
+      await vault.write((await parseResponse(sessionSchema, request)).token);
     },
     async upload(zip, work) {
       const headers = {
-        ...(await session()),
+        ...(await getAuthHeaders()),
         'content-type': BACKUP_CONTENT_TYPE,
         [BACKUP_HEADERS.version]: String(schemaVersion),
       };
-      return read(backupCopySchema, transfers.put(endpoint(apiUrl, '/backup'), zip, headers, work));
+      const request = transfers.put(endpoint(apiUrl, '/backup'), zip, headers, work);
+      return parseResponse(backupCopySchema, request);
     },
     async listCopies(work) {
-      const request = ask('/backups', { headers: await session() }, work);
-      return (await read(backupListSchema, request)).copies;
+      const request = sendRequest('/backups', { headers: await getAuthHeaders() }, work);
+      return (await parseResponse(backupListSchema, request)).copies;
     },
     async download({ uploadedAt }, to, work) {
       const url = endpoint(apiUrl, `/backup?uploadedAt=${encodeURIComponent(uploadedAt)}`);
-      await acceptedBody(transfers.get(url, to, await session(), work));
+      const request = transfers.get(url, to, await getAuthHeaders(), work);
+      await requireSuccess(request, { ...REASON_BY_STATUS, 404: 'no_backup' });
     },
-    signOut: remove('/auth/session'),
-    deleteAccount: remove('/account'),
+    signOut: (work) => sendDelete('/auth/session', work),
+    deleteAccount: (work) => sendDelete('/account', work),
   };
 }

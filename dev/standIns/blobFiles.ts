@@ -22,9 +22,15 @@ export function createBlobFiles(store: BlobStore) {
 
   const files: Omit<Files, 'uriOf' | 'pick'> = {
     write: (path, content) => store.set(path, new Blob([content as BlobPart])),
+    async writeIncrementally(path, produce) {
+      const parts: Blob[] = [];
+      await produce((bytes) => parts.push(new Blob([bytes as BlobPart])));
+      await store.set(path, new Blob(parts));
+    },
     readText: async (path) => (await blobAt(path)).text(),
     readBytes: async (path) => bytesOf(await blobAt(path)),
-    readStart: async (path, length) => bytesOf((await blobAt(path)).slice(0, length)),
+    readRange: async (path, offset, length) =>
+      bytesOf((await blobAt(path)).slice(offset, offset + length)),
     sizeOf: async (path) => (await store.get(path))?.size,
     async list(folder) {
       const inside = (await pathsUnder(folder)).map((path) => path.slice(folder.length + 1));

@@ -25,7 +25,8 @@ export function createMemoryVault(): SessionVault {
   };
 }
 
-const refusal = (message: string) => new BackupError({ code: 'refused', message });
+const createRefusal = (message: string, reason?: string) =>
+  new BackupError({ code: 'refused', message, reason });
 
 export function createMemoryBackend(
   server: ReturnType<typeof createMemoryServer>,
@@ -33,7 +34,7 @@ export function createMemoryBackend(
   files: Files,
 ): BackendClient {
   async function reach({ signal }: Work) {
-    if (server.behaviour === 'refuse') throw refusal('The test server is set to refuse.');
+    if (server.behaviour === 'refuse') throw createRefusal('The test server is set to refuse.');
     if (server.behaviour !== 'timeout') return;
     await new Promise((resolve) => signal.addEventListener('abort', resolve));
     throw new BackupError({ code: 'offline' });
@@ -72,7 +73,7 @@ export function createMemoryBackend(
     listCopies: async (work) => (await enter(work)).held.map(({ copy }) => copy),
     async download({ uploadedAt }, to, work) {
       const found = (await enter(work)).held.find(({ copy }) => copy.uploadedAt === uploadedAt);
-      if (!found) throw refusal('There is no such backup.');
+      if (!found) throw createRefusal('There is no such backup.', 'no_backup');
       await files.write(to, found.bytes);
       work.onProgress(1);
     },

@@ -11,10 +11,15 @@ export interface PickedFile {
 export interface Files {
   /** Creates the folders on the way. The file appears whole or not at all. */
   write(path: FilePath, content: string | Uint8Array): Promise<void>;
+  /** Like `write`, for content too large to hold in memory. Writes nothing if `produce` rejects. */
+  writeIncrementally(
+    path: FilePath,
+    produce: (append: (bytes: Uint8Array) => void) => Promise<void>,
+  ): Promise<void>;
   readText(path: FilePath): Promise<string>;
   readBytes(path: FilePath): Promise<Uint8Array>;
-  /** The first bytes only, however large the file is. */
-  readStart(path: FilePath, length: number): Promise<Uint8Array>;
+  /** Returns fewer than `length` bytes at the end of the file. */
+  readRange(path: FilePath, offset: number, length: number): Promise<Uint8Array>;
   /** In bytes; undefined when there is no such file. */
   sizeOf(path: FilePath): Promise<number | undefined>;
   /** The names of the files and folders directly inside; none when the folder is missing. */

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useJob } from '@/hooks/backup/useJob';
+import { useRunJob } from '@/hooks/backup/useJob';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/hooks/useStore';
@@ -14,16 +14,15 @@ import { Section } from '../common/Section';
 import { Screen } from '../layout/Screen';
 import { BackupStatus } from './BackupStatus';
 import { CloudBackupSection } from './CloudBackupSection';
-import { JobDialog } from './JobDialog';
 
 export function BackupScreen() {
   const { t } = useTranslation();
   const { confirm, showSuccess } = useFeedback();
   const { targets } = useServices().backup;
   const dispatch = useAppDispatch();
-  const { progress, run } = useJob();
+  const runJob = useRunJob();
 
-  // A share sheet closes the same way whether she saved the file or backed out.
+  // A share sheet resolves the same way whether the user saved the file or cancelled.
   const askIfSaved = () =>
     confirm({
       title: t('backup.saved.title'),
@@ -33,7 +32,7 @@ export function BackupScreen() {
     });
 
   async function backUpTo(target: keyof typeof targets) {
-    const packed = await run(async (job) => {
+    const packed = await runJob(async (job) => {
       if (target === 'drive') await dispatch(checkOnline());
       return dispatch(packBackup(job));
     });
@@ -64,7 +63,7 @@ export function BackupScreen() {
           />
         </RowGroup>
       </Section>
-      <CloudBackupSection run={run} />
+      <CloudBackupSection />
       <Section title={t('backup.restore.action')}>
         <RowGroup>
           <ListRow
@@ -76,7 +75,6 @@ export function BackupScreen() {
           />
         </RowGroup>
       </Section>
-      {progress && <JobDialog {...progress} />}
     </Screen>
   );
 }

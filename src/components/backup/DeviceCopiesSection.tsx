@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Preview } from '@/hooks/backup/useRestore';
+import type { OpenPreview } from '@/hooks/backup/useRestore';
 import { useCountText } from '@/hooks/backup/useSalonSummary';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormats } from '@/hooks/useFormats';
@@ -18,13 +18,13 @@ const LOOKS = {
   unopened: { icon: 'database-alert-outline', tone: 'warning' },
 } as const;
 
-/** Draws nothing on a phone that has no copies. */
-export function DeviceCopiesSection({ preview }: { preview: Preview }) {
+/** Renders nothing if the device has no copies. */
+export function DeviceCopiesSection({ openPreview }: { openPreview: OpenPreview }) {
   const { t } = useTranslation();
   const { dateTime } = useFormats();
   const { showFault } = useFeedback();
   const { files } = useServices();
-  const countText = useCountText();
+  const formatCount = useCountText();
   const [copies, setCopies] = useState<DeviceCopy[]>([]);
   useEffect(() => void listCopies(files).then(setCopies, showFault), [files, showFault]);
 
@@ -34,14 +34,16 @@ export function DeviceCopiesSection({ preview }: { preview: Preview }) {
       <RowGroup>
         {copies.map((copy) => (
           <ListRow
-            key={copy.number}
+            key={copy.sequence}
             {...LOOKS[copy.kind]}
             title={dateTime(copy.takenAt)}
             detail={
               t(`backup.copies.${copy.kind}`) +
-              (copy.clients === undefined ? '' : ` · ${countText('clients', copy.clients)}`)
+              (copy.clientCount === undefined
+                ? ''
+                : ` · ${formatCount('clients', copy.clientCount)}`)
             }
-            onPress={() => preview((job) => readDeviceCopy(copy, job))}
+            onPress={() => openPreview((job) => readDeviceCopy(copy, job))}
           />
         ))}
       </RowGroup>

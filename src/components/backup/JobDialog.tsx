@@ -1,8 +1,10 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import type { JobProgress } from '@/hooks/backup/useJob';
+import { useAppearance } from '@/hooks/useAppearance';
 import { useFormats } from '@/hooks/useFormats';
 
 import { Button } from '../common/Button';
@@ -11,16 +13,21 @@ import { Text } from '../common/Text';
 
 const FRAME = { width: '85%', maxWidth: 340, alignSelf: 'center' } as const;
 
-/** Covers the app, so that nothing is entered between a backup's start and its end. */
+/** Modal, so that no record changes while a job runs. Android's back button cancels the job. */
 export function JobDialog({ step, percent, cancel }: JobProgress) {
   const { t } = useTranslation();
+  const { colors } = useAppearance();
   const formats = useFormats();
   const title = t(`backup.steps.${step}`);
+  // Auto-lock suspends the app, which would fail any transfer longer than the lock timeout.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <Portal>
       <Modal
         visible
         dismissable={false}
+        dismissableBackButton
+        onDismiss={cancel}
         overlayAccessibilityLabel={title}
         contentContainerStyle={FRAME}
       >
@@ -28,18 +35,28 @@ export function JobDialog({ step, percent, cancel }: JobProgress) {
           role="dialog"
           aria-modal
           aria-label={title}
-          className="gap-3 rounded-panel border border-line bg-card p-5"
+          className="gap-4 rounded-panel border border-line bg-card p-5"
         >
-          <View className="flex-row items-center gap-2">
+          <View className="flex-row items-center gap-2.5">
+            {/* Android reports zip progress per directory, so the bar can pause for minutes. */}
+            <View aria-hidden>
+              <ActivityIndicator color={colors.gold} />
+            </View>
             <Text bold size="subtitle" role="heading" aria-live="polite" className="flex-1">
               {title}
             </Text>
-            <Text color="muted">{formats.percent(percent)}</Text>
           </View>
-          <ProgressBar label={title} fraction={percent / 100} />
-          <Text size="label" color="muted">
-            {t('backup.keepOpen')}
-          </Text>
+          <View className="gap-2">
+            <ProgressBar label={title} fraction={percent / 100} />
+            <View className="flex-row gap-3">
+              <Text size="caption" color="muted" className="flex-1">
+                {t('backup.keepOpen')}
+              </Text>
+              <Text bold size="caption" className="min-w-9 text-right">
+                {formats.percent(percent)}
+              </Text>
+            </View>
+          </View>
           <Button
             compact
             variant="tinted"

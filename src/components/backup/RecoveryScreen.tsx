@@ -15,30 +15,32 @@ import { ListRow, RowGroup } from '../common/Rows';
 import { Section } from '../common/Section';
 import { TabScreen } from '../layout/Screen';
 import { DeviceCopiesSection } from './DeviceCopiesSection';
-import { RestoreDialogs } from './RestoreDialogs';
+import { PreviewSheet } from './PreviewSheet';
 
-/** Shown in place of the app when the stored salon would not open. */
+/** Replaces the app when the stored salon fails to load. */
 export function RecoveryScreen() {
   const { t } = useTranslation();
   const { confirm, showError } = useFeedback();
   const store = useAppStore();
   const failure = useAppSelector((state) => state.storage.loadFailure) ?? 'unreadable';
-  const restoring = useRestore();
+  const { candidate, openPreview, acceptPreview, closePreview, applyCandidate } = useRestore();
 
-  async function tryAgain() {
+  async function retryLoad() {
     await store.dispatch(openSalon());
     if (store.getState().storage.phase === 'failed') showError(t('backup.recovery.stillFailing'));
   }
 
-  async function startEmpty() {
-    const isSure = await confirm({
+  async function startEmptySalon() {
+    const isConfirmed = await confirm({
       title: t('backup.recovery.emptyTitle'),
       message: t('backup.recovery.emptyMessage'),
       confirmLabel: t('backup.recovery.emptyConfirm'),
       isDestructive: true,
     });
-    if (isSure) await restoring.replaceWith({ salon: emptySalon(store.getState().salon.settings) });
+    if (isConfirmed) await applyCandidate({ salon: emptySalon(store.getState().salon.settings) });
   }
+
+  const previewSalvage = () => openPreview(salvageStorage);
 
   return (
     <TabScreen title={t('backup.recovery.title')} leading={<Logo size={36} />}>
@@ -48,22 +50,26 @@ export function RecoveryScreen() {
         title={t('backup.recovery.nothingErased')}
         message={t(`backup.recovery.${failure}`)}
       />
-      <Button icon="refresh" label={t('common.retry')} onPress={tryAgain} />
-      <DeviceCopiesSection preview={restoring.preview} />
+      {failure === 'damaged' ? (
+        <Button icon="lifebuoy" label={t('backup.recovery.rescue')} onPress={previewSalvage} />
+      ) : (
+        <Button icon="refresh" label={t('common.retry')} onPress={retryLoad} />
+      )}
+      <DeviceCopiesSection openPreview={openPreview} />
       <Section title={t('backup.recovery.others')} caption={t('backup.recovery.othersCaption')}>
         <RowGroup>
-          {failure !== 'newer' && (
+          {failure === 'unreadable' && (
             <ListRow
               icon="lifebuoy"
               tone="success"
               title={t('backup.recovery.rescue')}
               detail={t('backup.recovery.rescueDetail')}
-              onPress={() => restoring.preview(salvageStorage)}
+              onPress={previewSalvage}
             />
           )}
           <ListRow
             icon="backup-restore"
-            tone="info"
+            tone="earnings"
             title={t('backup.restore.title')}
             detail={t('backup.recovery.restoreDetail')}
             onPress={() => router.push('/restore')}
@@ -72,11 +78,13 @@ export function RecoveryScreen() {
             icon="file-outline"
             tone="danger"
             title={t('backup.recovery.empty')}
-            onPress={startEmpty}
+            onPress={startEmptySalon}
           />
         </RowGroup>
       </Section>
-      <RestoreDialogs {...restoring} />
+      {candidate && (
+        <PreviewSheet candidate={candidate} onAccept={acceptPreview} onClose={closePreview} />
+      )}
     </TabScreen>
   );
 }

@@ -12,14 +12,13 @@ import { Text } from '../common/Text';
 import { Screen } from '../layout/Screen';
 import { CloudSection } from './CloudSection';
 import { DeviceCopiesSection } from './DeviceCopiesSection';
-import { RestoreDialogs } from './RestoreDialogs';
+import { PreviewSheet } from './PreviewSheet';
 
 export function RestoreScreen() {
   const { t } = useTranslation();
   const account = useCloudAccount();
-  const copyText = useCloudCopyText();
-  const restoring = useRestore();
-  const { preview } = restoring;
+  const formatCopy = useCloudCopyText();
+  const { candidate, openPreview, acceptPreview, closePreview } = useRestore();
   return (
     <Screen title={t('backup.restore.title')} icon="backup-restore" tone="earnings">
       <Text size="label" color="muted">
@@ -32,7 +31,7 @@ export function RestoreScreen() {
             tone="info"
             title={t('backup.restore.choose')}
             detail={t('backup.restore.chooseDetail')}
-            onPress={() => preview(readPickedBackup)}
+            onPress={() => openPreview(readPickedBackup)}
           />
         </RowGroup>
       </Section>
@@ -42,21 +41,23 @@ export function RestoreScreen() {
             {copies.length === 0 && (
               <ListRow icon="cloud-outline" tone="neutral" title={t('cloud.empty')} />
             )}
-            {copies.map((copy, age) => (
+            {copies.map((copy, index) => (
               <ListRow
                 key={copy.uploadedAt}
                 icon="cloud-download-outline"
-                tone={age === 0 ? 'gold' : 'neutral'}
-                title={copyText(copy).date}
-                detail={t(age === 0 ? 'cloud.latestCopy' : 'cloud.earlierCopy', copyText(copy))}
-                onPress={() => preview((job) => readCloudCopy(copy, job))}
+                tone={index === 0 ? 'gold' : 'neutral'}
+                title={formatCopy(copy).date}
+                detail={t(index === 0 ? 'cloud.latestCopy' : 'cloud.earlierCopy', formatCopy(copy))}
+                onPress={() => openPreview((job) => readCloudCopy(copy, job))}
               />
             ))}
           </RowGroup>
         )}
       </CloudSection>
-      <DeviceCopiesSection preview={preview} />
-      <RestoreDialogs {...restoring} />
+      <DeviceCopiesSection openPreview={openPreview} />
+      {candidate && (
+        <PreviewSheet candidate={candidate} onAccept={acceptPreview} onClose={closePreview} />
+      )}
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAppSelector } from '@/hooks/useStore';
 import { FONT_FILES } from '@/theme/fonts';
 
+import { JobProvider } from '../backup/JobProvider';
 import { FeedbackProvider } from '../feedback/FeedbackProvider';
 import { AppearanceProvider } from './AppearanceProvider';
 import { CrashBoundary } from './CrashBoundary';
@@ -24,9 +25,11 @@ export function AppShell() {
           <FeedbackProvider>
             <UnsavedWorkBanner />
             <CrashBoundary>
-              <BottomSheetModalProvider>
-                <RootStack />
-              </BottomSheetModalProvider>
+              <JobProvider>
+                <BottomSheetModalProvider>
+                  <RootStack />
+                </BottomSheetModalProvider>
+              </JobProvider>
             </CrashBoundary>
           </FeedbackProvider>
         </AppearanceProvider>

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { holdsWork } from '@/rules/backup/summary';
-import { keepDailyCopy } from '@/store/backup/dailyCopy';
+import { ensureDailyCopy } from '@/store/backup/dailyCopy';
 import { watchForNewWork } from '@/store/backup/newWork';
 import { faultOccurred } from '@/store/faults';
 
@@ -12,7 +12,7 @@ import { useAppDispatch } from '../useStore';
 /** Lets the first screen settle before the copying starts. */
 const START_AFTER_MS = 1500;
 
-/** Looks after her data unasked: a copy each day, and a note of whether a backup would miss anything. */
+/** Takes the daily copy, and tracks whether records have changed since the last backup. */
 export function useDailyCopy(): void {
   const dispatch = useAppDispatch();
   const today = useToday();
@@ -22,7 +22,7 @@ export function useDailyCopy(): void {
 
   useEffect(() => {
     const timer = setTimeout(
-      () => dispatch(keepDailyCopy()).catch((error) => dispatch(faultOccurred(error))),
+      () => dispatch(ensureDailyCopy()).catch((error) => dispatch(faultOccurred(error))),
       START_AFTER_MS,
     );
     return () => clearTimeout(timer);

@@ -1,8 +1,9 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { BackupError } from '@/rules/backup/problem';
 import { checkSpace, type Job, type JobStep } from '@/store/backup/job';
 
+import { requiredContext } from '../requiredContext';
 import { useServices } from '../useServices';
 import { useShowProblem } from './useProblemText';
 
@@ -12,43 +13,45 @@ export interface JobProgress {
   cancel: () => void;
 }
 
-/** Resolves undefined when the work fails, having told her why, or stops because she cancelled. */
-export type RunJob = <Result>(work: (job: Job) => Promise<Result>) => Promise<Result | undefined>;
+/** Resolves undefined if the task is cancelled, or fails; a failure is shown to the user. */
+type RunJob = <Result>(task: (job: Job) => Promise<Result>) => Promise<Result | undefined>;
 
-/** Runs one backup or restore at a time. Leaving the screen cancels it. */
-export function useJob(): { progress: JobProgress | undefined; run: RunJob } {
+export const [RunJobContext, useRunJob] = requiredContext<RunJob>('useRunJob');
+
+/** Runs one backup or restore at a time, and tracks its progress. */
+export function useJobRunner(): { progress: JobProgress | undefined; runJob: RunJob } {
   const { files } = useServices();
   const showProblem = useShowProblem();
   const [progress, setProgress] = useState<JobProgress>();
-  const running = useRef<AbortController>(undefined);
-  useEffect(() => () => running.current?.abort(), []);
+  const activeController = useRef<AbortController>(undefined);
 
-  const run: RunJob = async (work) => {
-    if (running.current) return undefined;
-    const controller = (running.current = new AbortController());
+  const runJob: RunJob = async (task) => {
+    if (activeController.current) return undefined;
+    const controller = new AbortController();
+    activeController.current = controller;
     const cancel = () => controller.abort();
 
     function report(step: JobStep, fraction: number) {
-      if (running.current !== controller) return;
+      if (activeController.current !== controller) return;
       const percent = Math.max(Math.round(fraction * 100), 0);
-      setProgress((shown) =>
-        shown?.step === step && shown.percent === percent ? shown : { step, percent, cancel },
+      setProgress((current) =>
+        current?.step === step && current.percent === percent ? current : { step, percent, cancel },
       );
     }
 
     try {
-      return await work({ signal: controller.signal, report });
+      return await task({ signal: controller.signal, report });
     } catch (error) {
       if (controller.signal.aborted) return undefined;
-      // The file libraries have no error of their own for a full phone, which is the likely cause.
       if (error instanceof BackupError) showProblem(error);
+      // The file libraries have no error code for a full disk, so check for one.
       else await checkSpace(files, 0).then(() => showProblem(error), showProblem);
       return undefined;
     } finally {
-      running.current = undefined;
+      activeController.current = undefined;
       setProgress(undefined);
     }
   };
 
-  return { progress, run };
+  return { progress, runJob };
 }

@@ -5,84 +5,85 @@ import { useTranslation } from 'react-i18next';
 import { loadLanguage } from '@/i18n';
 import { isProblem } from '@/rules/backup/problem';
 import type { Candidate } from '@/store/backup/candidate';
-import { type Job, stopIfCancelled } from '@/store/backup/job';
-import { restore } from '@/store/backup/restore';
-import { clearWorkFolder } from '@/store/backup/workFolders';
+import { type Job, throwIfCancelled } from '@/store/backup/job';
+import { removeTempDirectory } from '@/store/backup/paths';
+import { restoreCandidate } from '@/store/backup/restore';
 import type { AppThunk } from '@/store/createStore';
 import type { Salon } from '@/types/salon';
 
 import { useFeedback } from '../useFeedback';
 import { useAppDispatch } from '../useStore';
-import { useJob } from './useJob';
-import { useShowProblem } from './useProblemText';
+import { useRunJob } from './useJob';
 
-/** Reads and checks a backup, then shows it to her. The reading gives undefined if she backs out. */
-export type Preview = (read: (job: Job) => AppThunk<Promise<Candidate | undefined>>) => unknown;
+/** Reads a candidate and opens its preview. `read` resolves undefined if the user cancels. */
+export type OpenPreview = (read: (job: Job) => AppThunk<Promise<Candidate | undefined>>) => unknown;
 
-/** The steps that every restore takes, wherever it comes from: check, preview, swap, offer Undo. */
+/** The flow shared by every restore source: validate, preview, swap, offer Undo. */
 export function useRestore() {
   const { t } = useTranslation();
   const { confirm, showSuccess } = useFeedback();
   const dispatch = useAppDispatch();
-  const showProblem = useShowProblem();
-  const { progress, run } = useJob();
+  const runJob = useRunJob();
   const [candidate, setCandidate] = useState<Candidate>();
-  const [isDone, setIsDone] = useState(false);
+  const [isRestored, setIsRestored] = useState(false);
 
-  // Home becomes a route only once the restored salon has been drawn.
+  // Home is a guarded route, available only after the restored salon has rendered.
   useEffect(() => {
-    if (isDone) router.dismissTo('/');
-  }, [isDone]);
+    if (isRestored) router.dismissTo('/');
+  }, [isRestored]);
 
-  const preview: Preview = (read) =>
-    run(async (job) => {
-      const found = await dispatch(read(job));
-      stopIfCancelled(job);
-      setCandidate(found);
+  const openPreview: OpenPreview = (read) =>
+    runJob(async (job) => {
+      const result = await dispatch(read(job));
+      throwIfCancelled(job);
+      setCandidate(result);
     });
 
-  async function swap(chosen: Candidate, job: Job) {
-    try {
-      return await dispatch(restore(chosen, job));
-    } catch (error) {
-      if (!isProblem(error, 'notSetAside')) throw error;
-      const mayLoseUnreadable = await confirm({
-        title: t('backup.recovery.loseTitle'),
-        message: t('backup.problems.notSetAside'),
-        confirmLabel: t('backup.recovery.loseConfirm'),
-        isDestructive: true,
-      });
-      return mayLoseUnreadable ? dispatch(restore(chosen, job, { mayLoseUnreadable })) : undefined;
-    }
-  }
-  const replaceWith = (chosen: Candidate) => run((job) => swap(chosen, job));
+  const confirmDataLoss = () =>
+    confirm({
+      title: t('backup.recovery.loseTitle'),
+      message: t('backup.problems.notSetAside'),
+      confirmLabel: t('backup.recovery.loseConfirm'),
+      isDestructive: true,
+    });
 
-  async function undo(salon: Salon) {
-    const unwatched = { signal: new AbortController().signal, report: () => undefined };
-    await dispatch(restore({ salon }, unwatched));
-    showSuccess((await loadLanguage(salon.settings.language))('backup.restore.undone'));
+  const applyCandidate = (incoming: Candidate) =>
+    runJob(async (job) => {
+      try {
+        return await dispatch(restoreCandidate(incoming, job));
+      } catch (error) {
+        if (!isProblem(error, 'notSetAside')) throw error;
+        if (!(await confirmDataLoss())) return undefined;
+        return await dispatch(restoreCandidate(incoming, job, { mayLoseUnreadable: true }));
+      } finally {
+        await dispatch(removeTempDirectory('restore'));
+      }
+    });
+
+  async function undoRestore(salon: Salon) {
+    if (!(await applyCandidate({ salon }))) return;
+    const translate = await loadLanguage(salon.settings.language);
+    showSuccess(translate('backup.restore.undone'));
   }
 
-  async function accept(chosen: Candidate) {
+  async function acceptPreview(incoming: Candidate) {
     setCandidate(undefined);
-    const outcome = await replaceWith(chosen);
-    void dispatch(clearWorkFolder('restore'));
+    const outcome = await applyCandidate(incoming);
     if (!outcome) return;
-    setIsDone(true);
+    setIsRestored(true);
     const { replaced } = outcome;
-    const say = await loadLanguage(chosen.salon.settings.language);
+    // `t` is still bound to the language of the replaced salon.
+    const translate = await loadLanguage(incoming.salon.settings.language);
     showSuccess(
-      say('backup.restore.done'),
-      replaced && { label: say('common.undo'), onPress: () => undo(replaced).catch(showProblem) },
+      translate('backup.restore.done'),
+      replaced && { label: translate('common.undo'), onPress: () => undoRestore(replaced) },
     );
   }
 
-  function decline() {
+  function closePreview() {
     setCandidate(undefined);
-    void dispatch(clearWorkFolder('restore'));
+    void dispatch(removeTempDirectory('restore'));
   }
 
-  return { progress, candidate, preview, accept, decline, replaceWith };
+  return { candidate, openPreview, acceptPreview, closePreview, applyCandidate };
 }
-
-export type Restoring = ReturnType<typeof useRestore>;

@@ -6,7 +6,7 @@ export const DATA_FILE = 'topcoat-backup.json';
 
 const MB = 1024 ** 2;
 
-/** The data file and each photo are read whole, so they have limits of their own. */
+/** The records and each photo are loaded into memory, so they have separate limits. */
 export const BACKUP_LIMITS = {
   totalBytes: 16 * 1024 * MB,
   dataBytes: 200 * MB,

@@ -4,30 +4,30 @@ import type { BackendClient } from '@/services/cloud';
 
 import type { AppThunk } from '../createStore';
 
-/** Without progress, not in all: a large backup takes minutes on a good line. */
-const STALL_MS = 15_000;
+/** Measured from the last progress event, because a large transfer takes minutes. */
+const IDLE_TIMEOUT_MS = 15_000;
 
-function untilStalled<Result>(call: (work: Work) => Promise<Result>, outer?: Work) {
+function runWithIdleTimeout<Result>(call: (work: Work) => Promise<Result>, parent?: Work) {
   const controller = new AbortController();
   let timer: ReturnType<typeof setTimeout>;
   return new Promise<Result>((resolve, reject) => {
-    const giveUp = () => {
+    function abortCall() {
       reject(new BackupError({ code: 'offline' }));
       controller.abort();
-    };
-    const waitAgain = () => {
+    }
+    function resetTimer() {
       clearTimeout(timer);
-      timer = setTimeout(giveUp, STALL_MS);
-    };
-    if (outer?.signal.aborted) return giveUp();
-    outer?.signal.addEventListener('abort', giveUp);
-    waitAgain();
+      timer = setTimeout(abortCall, IDLE_TIMEOUT_MS);
+    }
+    if (parent?.signal.aborted) return abortCall();
+    parent?.signal.addEventListener('abort', abortCall);
+    resetTimer();
     call({
       signal: controller.signal,
       onProgress(fraction) {
         if (controller.signal.aborted) return;
-        waitAgain();
-        outer?.onProgress(fraction);
+        resetTimer();
+        parent?.onProgress(fraction);
       },
     }).then(resolve, reject);
   }).finally(() => clearTimeout(timer));
@@ -39,17 +39,17 @@ export const checkOnline =
     if (!(await device.isOnline())) throw new BackupError({ code: 'offline' });
   };
 
-/** Every call to the backend goes through here. A session that it no longer accepts is forgotten. */
+/** Wraps every backend call with the connectivity check and the timeout. A 401 clears the session. */
 export const callBackend =
   <Result>(
     call: (backend: BackendClient, work: Work) => Promise<Result>,
-    work?: Work,
+    parent?: Work,
   ): AppThunk<Promise<Result>> =>
   async (dispatch, _getState, { cloud }) => {
-    if (!cloud) throw new Error('Cloud backup is not set up in this build');
+    if (!cloud) throw new Error('Cloud backup is not configured in this build');
     await dispatch(checkOnline());
     try {
-      return await untilStalled((watched) => call(cloud.backend, watched), work);
+      return await runWithIdleTimeout((work) => call(cloud.backend, work), parent);
     } catch (error) {
       if (isProblem(error, 'signedOut')) await cloud.vault.clear();
       throw error;

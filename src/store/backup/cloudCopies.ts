@@ -11,14 +11,14 @@ import { checkSpace, type Job, startStep } from './job';
 import { recordBackup } from './newWork';
 import { ownCloudCopyNote } from './notes';
 import { packBackup } from './packBackup';
+import { removeTempDirectory, allocateTempDirectory } from './paths';
 import { readBackup } from './readBackup';
-import { clearWorkFolder, newWorkFolder } from './workFolders';
 
 export const listCloudCopies = (outer?: Work) =>
   callBackend((backend, work) => backend.listCopies(work), outer);
 
 /** The cloud's latest copy, unless it is the one that this phone last wrote or restored. */
-export const findUnfamiliarCopy =
+export const findConflictingCopy =
   (job: Job): AppThunk<Promise<CloudCopy | undefined>> =>
   async (dispatch, _getState, { deviceNotes }) => {
     const [latest] = await dispatch(listCloudCopies(startStep(job, 'connecting')));
@@ -33,12 +33,12 @@ export const uploadBackup =
       const copy = await dispatch(
         callBackend((backend, work) => backend.upload(zip, work), startStep(job, 'uploading')),
       );
-      // Without the note she is only asked once more before the next upload.
+      // A missing note only causes an extra prompt before the next upload.
       await ownCloudCopyNote.write(deviceNotes, copy.uploadedAt).catch(() => undefined);
       await dispatch(recordBackup(createdAt));
       return copy;
     } finally {
-      await dispatch(clearWorkFolder('backup'));
+      await dispatch(removeTempDirectory('backup'));
     }
   };
 
@@ -47,7 +47,7 @@ export const readCloudCopy =
   async (dispatch, _getState, { files }) => {
     if (copy.version > SCHEMA_VERSION) throw new BackupError({ code: 'newer' });
     const downloading = startStep(job, 'downloading');
-    const zip: FilePath = `${await dispatch(newWorkFolder('download'))}/backup.zip`;
+    const zip: FilePath = `${await dispatch(allocateTempDirectory('download'))}/backup.zip`;
     try {
       // Photos barely shrink, so what the zip holds takes as much room again.
       await checkSpace(files, 2 * copy.size);
@@ -57,6 +57,6 @@ export const readCloudCopy =
       if ((await files.sizeOf(zip)) !== copy.size) throw new BackupError({ code: 'offline' });
       return { ...(await dispatch(readBackup(zip, job))), cloudCopy: copy.uploadedAt };
     } finally {
-      await dispatch(clearWorkFolder('download'));
+      await dispatch(removeTempDirectory('download'));
     }
   };

@@ -1,119 +1,117 @@
 import { z } from 'zod';
 
+import { type Chunk, splitSalon } from '@/rules/backup/chunks';
 import { photoNamesIn } from '@/rules/photoFiles';
-import { documentOf } from '@/rules/salon/document';
-import { TABLE_NAMES } from '@/rules/salon/layout';
+import { countRows } from '@/rules/salon/queries';
 import type { Services } from '@/services';
+import type { Work } from '@/services/backup';
 import type { FilePath, Files } from '@/services/files';
 import { countSchema, localTimeSchema } from '@/types/primitives';
 import type { Salon } from '@/types/salon';
 import { dayOf, daysBetween } from '@/utils/days';
 import { parseJson } from '@/utils/parseJson';
 
-const COPIES = 'document/copies';
-const LABEL_FILE = 'label.json';
+import { assembleSalon, readDataFile, writeDataFile } from './dataFile';
+import { checkSpace, scaleProgress } from './job';
 
-/** Small enough that a tap is not kept waiting while one is written. */
-const ROWS_PER_PART = 1000;
+const COPIES_DIRECTORY = 'document/copies';
 
-/** `replaced` is the salon that a restore took the place of; `unopened` is storage that would not load. */
-const KEPT = {
-  daily: { copies: 7, days: Infinity },
-  replaced: { copies: Infinity, days: 30 },
-  unopened: { copies: Infinity, days: Infinity },
+/** `replaced` is the salon before a restore; `unopened` is raw storage that failed to load. */
+const RETENTION = {
+  daily: { maxCount: 7, maxDays: Infinity },
+  replaced: { maxCount: Infinity, maxDays: 30 },
+  unopened: { maxCount: Infinity, maxDays: Infinity },
 };
 
-const labelSchema = z.object({
+const metadataSchema = z.object({
   kind: z.enum(['daily', 'replaced', 'unopened']),
   takenAt: localTimeSchema,
-  parts: countSchema,
-  clients: countSchema.optional(),
-  /** A copy holds no photo files of its own. These are spared by the sweep instead. */
-  photos: z.array(z.string()),
+  clientCount: countSchema.optional(),
+  /** A copy holds no photo files; the sweep keeps the ones named here. */
+  photoNames: z.array(z.string()),
 });
-type Label = z.infer<typeof labelSchema>;
+type Metadata = z.infer<typeof metadataSchema>;
 
-/** Numbered in the order taken, which a clock that was set wrong cannot upset. */
-export type DeviceCopy = Label & { number: number };
+/** Ordered by `sequence`, not `takenAt`, because the device clock may have been wrong. */
+export type DeviceCopy = Metadata & { sequence: number };
 
-type CopyServices = Pick<Services, 'clock' | 'files'>;
+type CopyServices = Pick<Services, 'backup' | 'clock' | 'files'>;
 
-const folderOf = (number: number): FilePath => `${COPIES}/${number}`;
+const getDirectory = (sequence: number): FilePath => `${COPIES_DIRECTORY}/${sequence}`;
+const getDataPath = (sequence: number): FilePath => `${getDirectory(sequence)}/data.json`;
+const getMetadataPath = (sequence: number): FilePath => `${getDirectory(sequence)}/metadata.json`;
 
-const copyNumbers = async (files: Files) =>
-  (await files.list(COPIES))
+const listSequences = async (files: Files) =>
+  (await files.list(COPIES_DIRECTORY))
     .map(Number)
     .filter(Number.isInteger)
     .sort((a, b) => b - a);
 
-/** The latest first. The label is written last, so a folder without one is no copy. */
+/** Latest first. The metadata is written last, so a directory without it is incomplete. */
 export async function listCopies(files: Files): Promise<DeviceCopy[]> {
   const copies: DeviceCopy[] = [];
-  for (const number of await copyNumbers(files)) {
-    const path: FilePath = `${folderOf(number)}/${LABEL_FILE}`;
+  for (const sequence of await listSequences(files)) {
+    const path = getMetadataPath(sequence);
     if ((await files.sizeOf(path)) === undefined) continue;
-    const { data: label } = labelSchema.safeParse(parseJson(await files.readText(path)));
-    if (label) copies.push({ ...label, number });
+    const { data: metadata } = metadataSchema.safeParse(parseJson(await files.readText(path)));
+    if (metadata) copies.push({ ...metadata, sequence });
   }
   return copies;
 }
 
 export async function writeCopy(
-  label: Omit<Label, 'takenAt' | 'parts'>,
-  parts: readonly object[],
-  { clock, files }: CopyServices,
+  metadata: Omit<Metadata, 'takenAt'>,
+  chunks: readonly Chunk[],
+  work: Work,
+  services: CopyServices,
 ): Promise<void> {
-  const folder = folderOf(((await copyNumbers(files))[0] ?? 0) + 1);
-  const whole: Label = { ...label, takenAt: clock.now(), parts: parts.length };
+  const { clock, files } = services;
+  const takenAt = clock.now();
+  const [latestSequence = 0] = await listSequences(files);
+  const sequence = latestSequence + 1;
   try {
-    for (const [at, part] of parts.entries()) {
-      await files.write(`${folder}/${at}.json`, JSON.stringify(part));
-    }
-    await files.write(`${folder}/${LABEL_FILE}`, JSON.stringify(whole));
+    await writeDataFile(getDataPath(sequence), chunks, work, services);
+    await checkSpace(files, 0);
+    await files.write(getMetadataPath(sequence), JSON.stringify({ ...metadata, takenAt }));
   } catch (error) {
-    // On a full phone, half a copy would take the room that the salon needs to save.
-    await files.remove(folder);
+    // A copy must not use the space that the salon needs in order to save.
+    await files.remove(getDirectory(sequence));
     throw error;
   }
 }
 
-/** The parts as one object, with the lists that were divided among them joined again. */
-export async function readCopy(copy: DeviceCopy, files: Files): Promise<Record<string, unknown>> {
-  const whole: Record<string, unknown> = {};
-  for (let at = 0; at < copy.parts; at++) {
-    const part: object = JSON.parse(await files.readText(`${folderOf(copy.number)}/${at}.json`));
-    for (const [key, value] of Object.entries(part)) {
-      const earlier = whole[key];
-      if (Array.isArray(earlier)) earlier.push(...value);
-      else whole[key] = value;
-    }
-  }
-  return whole;
+export function writeSalonCopy(
+  kind: 'daily' | 'replaced',
+  salon: Salon,
+  work: Work,
+  services: CopyServices,
+): Promise<void> {
+  const clientCount = countRows(salon.clients);
+  const photoNames = [...photoNamesIn(salon)];
+  return writeCopy({ kind, clientCount, photoNames }, splitSalon(salon), work, services);
 }
 
-export function copySalon(kind: 'daily' | 'replaced', salon: Salon, services: CopyServices) {
-  const { schemaVersion, settings, ...tables } = documentOf(salon);
-  const noRows = Object.fromEntries(TABLE_NAMES.map((name) => [name, []]));
-  const parts: object[] = [{ schemaVersion, settings, ...noRows }];
-  for (const name of TABLE_NAMES) {
-    for (let from = 0; from < tables[name].length; from += ROWS_PER_PART) {
-      parts.push({ [name]: tables[name].slice(from, from + ROWS_PER_PART) });
-    }
-  }
-  const photos = [...photoNamesIn(salon)];
-  return writeCopy({ kind, clients: tables.clients.length, photos }, parts, services);
+export const readCopy = (copy: DeviceCopy, work: Work, services: CopyServices) =>
+  readDataFile(getDataPath(copy.sequence), work, services);
+
+export async function readSalonCopy(copy: DeviceCopy, work: Work, services: CopyServices) {
+  const chunks = await readCopy(copy, scaleProgress(work, 0, 0.5), services);
+  return assembleSalon(chunks, scaleProgress(work, 0.5, 1));
 }
 
-/** Removes copies that have had their time, and any that was cut off. Returns those left. */
+/** Removes expired and incomplete copies, and returns the rest. */
 export async function pruneCopies({ clock, files }: CopyServices): Promise<DeviceCopy[]> {
   const today = dayOf(clock.now());
-  const seen = { daily: 0, replaced: 0, unopened: 0 };
-  const kept = (await listCopies(files)).filter(
-    ({ kind, takenAt }) =>
-      ++seen[kind] <= KEPT[kind].copies && daysBetween(dayOf(takenAt), today) <= KEPT[kind].days,
-  );
-  for (const number of await copyNumbers(files)) {
-    if (!kept.some((copy) => copy.number === number)) await files.remove(folderOf(number));
+  const retained: DeviceCopy[] = [];
+  for (const copy of await listCopies(files)) {
+    const { maxCount, maxDays } = RETENTION[copy.kind];
+    const newerCount = retained.filter(({ kind }) => kind === copy.kind).length;
+    const ageInDays = daysBetween(dayOf(copy.takenAt), today);
+    if (newerCount < maxCount && ageInDays <= maxDays) retained.push(copy);
   }
-  return kept;
+  for (const sequence of await listSequences(files)) {
+    const isRetained = retained.some((copy) => copy.sequence === sequence);
+    if (!isRetained) await files.remove(getDirectory(sequence));
+  }
+  return retained;
 }

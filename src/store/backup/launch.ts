@@ -3,18 +3,18 @@ import { memoizeByReference } from '@/utils/memoize';
 
 import type { AppThunk } from '../createStore';
 
-/** What is remembered for as long as one store, and so one run of the app, lives. */
-export const launchOf = memoizeByReference((_repository: object) => ({
+/** State that lasts for one run of the app, keyed by that run's repository. */
+export const getLaunchState = memoizeByReference((_repository: object) => ({
   queue: Promise.resolve() as Promise<unknown>,
   day: undefined as Day | undefined,
 }));
 
-/** The sweep must never judge the photos while a restore is halfway through bringing them in. */
-export const exclusively =
-  <Result>(work: AppThunk<Promise<Result>>): AppThunk<Promise<Result>> =>
+/** A mutex: the sweep would delete the photos that an unfinished restore has just added. */
+export const runExclusively =
+  <Result>(task: AppThunk<Promise<Result>>): AppThunk<Promise<Result>> =>
   (dispatch, _getState, { repository }) => {
-    const launch = launchOf(repository);
-    const turn = launch.queue.then(() => dispatch(work));
-    launch.queue = turn.catch(() => undefined);
-    return turn;
+    const launch = getLaunchState(repository);
+    const result = launch.queue.then(() => dispatch(task));
+    launch.queue = result.catch(() => undefined);
+    return result;
   };

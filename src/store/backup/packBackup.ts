@@ -1,68 +1,80 @@
-import { type PhotoFile, writeDataFile } from '@/rules/backup/dataFile';
+import { splitSalon } from '@/rules/backup/chunks';
+import { type PhotoFile, splitManifest } from '@/rules/backup/manifest';
 import { checkEntries, DATA_FILE } from '@/rules/backup/zipEntries';
 import { photoNamesIn } from '@/rules/photoFiles';
-import { documentOf } from '@/rules/salon/document';
+import type { Work } from '@/services/backup';
 import type { FilePath, Files } from '@/services/files';
 import type { LocalTime } from '@/types/primitives';
 import type { Salon } from '@/types/salon';
 import { sumBy } from '@/utils/sum';
 
 import type { AppThunk } from '../createStore';
-import { checkSpace, type Job, startStep, workThrough } from './job';
-import { clearWorkFolder, newWorkFolder, pathInBackup, pathOnPhone } from './workFolders';
+import { type FileServices, writeDataFile } from './dataFile';
+import { checkSpace, forEachWithProgress, type Job, scaleProgress, startStep } from './job';
+import { allocateTempDirectory, getArchivePath, getDevicePath, removeTempDirectory } from './paths';
 
-export interface PackedBackup {
+interface PackedBackup {
   zip: FilePath;
   createdAt: LocalTime;
 }
 
-/** A photo whose file is gone is left out, so that it cannot stop the rest from being saved. */
-async function photoFilesOf(salon: Salon, files: Files) {
-  const found: Omit<PhotoFile, 'sha256'>[] = [];
-  for (const name of photoNamesIn(salon)) {
-    for (const folder of ['photos', 'thumbnails'] as const) {
-      const size = await files.sizeOf(pathOnPhone({ folder, name }));
-      if (size !== undefined) found.push({ folder, name, size });
+/** Skips a photo whose file is missing, so that it cannot prevent a backup of everything else. */
+async function findPhotoFiles(salon: Salon, work: Work, files: Files) {
+  const photos: Omit<PhotoFile, 'sha256'>[] = [];
+  await forEachWithProgress([...photoNamesIn(salon)], work, async (name) => {
+    for (const directory of ['photos', 'thumbnails'] as const) {
+      const size = await files.sizeOf(getDevicePath({ directory, name }));
+      if (size !== undefined) photos.push({ directory, name, size });
     }
-  }
-  return found;
+  });
+  return photos;
+}
+
+async function stagePhotos(salon: Salon, staging: FilePath, work: Work, services: FileServices) {
+  const { backup, files } = services;
+  const photos = await findPhotoFiles(salon, scaleProgress(work, 0, 0.1), files);
+  // Each photo is stored twice more: in the staging directory and in the zip.
+  await checkSpace(files, 2 * sumBy(photos, ({ size }) => size));
+
+  const staged: PhotoFile[] = [];
+  await forEachWithProgress(photos, scaleProgress(work, 0.1, 1), async (photo) => {
+    const stagedPath: FilePath = `${staging}/${getArchivePath(photo)}`;
+    await files.copy(getDevicePath(photo), stagedPath);
+    staged.push({ ...photo, sha256: await backup.sha256(await files.readBytes(stagedPath)) });
+  });
+  return staged;
 }
 
 /** The zip stays in the cache until the next backup, because Android's share targets read it late. */
 export const packBackup =
   (job: Job): AppThunk<Promise<PackedBackup>> =>
-  async (dispatch, getState, { backup, clock, device, files }) => {
+  async (dispatch, getState, services) => {
+    const { backup, clock, device, files } = services;
     const collecting = startStep(job, 'collecting');
-    const [{ salon }, createdAt] = [getState(), clock.now()];
-    const folder = await dispatch(newWorkFolder('backup'));
-    const content: FilePath = `${folder}/content`;
-    const zip: FilePath = `${folder}/topcoat-${createdAt.replace('T', '-').replace(':', '')}.zip`;
+    const { salon } = getState();
+    const createdAt = clock.now();
+    const directory = await dispatch(allocateTempDirectory('backup'));
+    const staging: FilePath = `${directory}/staging`;
+    const dataPath: FilePath = `${staging}/${DATA_FILE}`;
+    const zip: FilePath = `${directory}/topcoat-${createdAt.replace('T', '-').replace(':', '')}.zip`;
     try {
-      const photos = await photoFilesOf(salon, files);
-      // Each photo is copied into the folder, and again into its zip.
-      await checkSpace(files, 2 * sumBy(photos, ({ size }) => size));
+      const photos = await stagePhotos(salon, staging, scaleProgress(collecting, 0, 0.6), services);
+      const manifest = { createdAt, appVersion: device.appVersion, files: photos };
+      const chunks = [...splitSalon(salon), ...splitManifest(manifest)];
+      await writeDataFile(dataPath, chunks, scaleProgress(collecting, 0.6, 1), services);
 
-      const listed: PhotoFile[] = [];
-      await workThrough(photos, collecting, async (photo) => {
-        const copy: FilePath = `${content}/${pathInBackup(photo)}`;
-        await files.copy(pathOnPhone(photo), copy);
-        listed.push({ ...photo, sha256: await backup.sha256(await files.readBytes(copy)) });
-      });
-
-      const { appVersion } = device;
-      const data = { createdAt, appVersion, files: listed, salon: documentOf(salon) };
-      await files.write(`${content}/${DATA_FILE}`, await writeDataFile(data, backup.sha256));
-      // She must not be handed a backup that a restore would refuse.
-      checkEntries([
-        { path: DATA_FILE, size: (await files.sizeOf(`${content}/${DATA_FILE}`)) ?? 0 },
-        ...listed.map((photo) => ({ path: pathInBackup(photo), size: photo.size })),
+      // Applies the restore limits now, so that an oversized backup is not discovered too late.
+      const { bytes } = checkEntries([
+        { path: DATA_FILE, size: (await files.sizeOf(dataPath)) ?? 0 },
+        ...photos.map((photo) => ({ path: getArchivePath(photo), size: photo.size })),
       ]);
+      await checkSpace(files, bytes);
 
-      await backup.zip.pack(content, zip, startStep(job, 'packing'));
-      await files.remove(content);
+      await backup.zip.pack(staging, zip, startStep(job, 'packing'));
+      await files.remove(staging);
       return { zip, createdAt };
     } catch (error) {
-      await dispatch(clearWorkFolder('backup'));
+      await dispatch(removeTempDirectory('backup'));
       throw error;
     }
   };

@@ -1,36 +1,41 @@
 import { photoNamesIn } from '@/rules/photoFiles';
+import type { Work } from '@/services/backup';
 import type { Files } from '@/services/files';
 import type { Day } from '@/types/primitives';
 import { addDays, dayOf, isRealDay } from '@/utils/days';
 
 import type { AppThunk } from '../createStore';
 import type { DeviceCopy } from './deviceCopies';
-import { PHOTO_FOLDERS } from './workFolders';
+import { forEachWithProgress } from './job';
+import { PHOTO_DIRECTORIES } from './paths';
 
-const FOLDERS = Object.values(PHOTO_FOLDERS);
+const DIRECTORIES = Object.values(PHOTO_DIRECTORIES);
 
-export async function photoNamesOnPhone(files: Files): Promise<string[]> {
-  const lists = await Promise.all(FOLDERS.map((folder) => files.list(folder)));
-  return [...new Set(lists.flat())];
+export async function listStoredPhotoNames(files: Files): Promise<string[]> {
+  const listings = await Promise.all(DIRECTORIES.map((directory) => files.list(directory)));
+  return [...new Set(listings.flat())];
 }
 
 /**
- * Removes the photos that neither the salon nor a copy refers to. A form stores its photo before
- * its record, and may stay open for days or be reopened after the camera, so every photo stored
- * since the day before this launch is spared. A photo's name starts with the day it was stored.
+ * Deletes the photos that neither the salon nor a copy references. A form stores its photo before
+ * its record and may stay open for days, so photos stored since the day before `launchDay` are
+ * kept. A photo's name starts with the day on which it was stored.
  */
 export const sweepPhotos =
-  (copies: readonly DeviceCopy[], launchDay: Day): AppThunk =>
+  (copies: readonly DeviceCopy[], launchDay: Day, work: Work): AppThunk =>
   async (_dispatch, getState, { files }) => {
-    const onPhone = await photoNamesOnPhone(files);
+    const storedNames = await listStoredPhotoNames(files);
     const { salon, storage } = getState();
-    // While a save is failing, the stored salon may use photos that the open one does not.
+    // While saves fail, the stored salon may reference photos that the open one does not.
     if (storage.hasUnsavedWork) return;
 
-    const used = new Set([...photoNamesIn(salon), ...copies.flatMap(({ photos }) => photos)]);
-    const sparedFrom = addDays(launchDay, -1);
-    for (const name of onPhone) {
-      if (used.has(name) || (name >= sparedFrom && isRealDay(dayOf(name)))) continue;
-      for (const folder of FOLDERS) await files.remove(`${folder}/${name}`);
-    }
+    const referencedNames = photoNamesIn(salon);
+    for (const { photoNames } of copies) photoNames.forEach((name) => referencedNames.add(name));
+    const cutoffDay = addDays(launchDay, -1);
+    const isRecent = (name: string) => name >= cutoffDay && isRealDay(dayOf(name));
+    const orphans = storedNames.filter((name) => !referencedNames.has(name) && !isRecent(name));
+
+    await forEachWithProgress(orphans, work, async (name) => {
+      for (const directory of DIRECTORIES) await files.remove(`${directory}/${name}`);
+    });
   };

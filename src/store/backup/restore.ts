@@ -1,3 +1,4 @@
+import type { PhotoFile } from '@/rules/backup/manifest';
 import { BackupError, failAs } from '@/rules/backup/problem';
 import { renamePhotos } from '@/rules/backup/renamePhotos';
 import type { Services } from '@/services';
@@ -7,71 +8,78 @@ import type { Salon } from '@/types/salon';
 import type { AppThunk } from '../createStore';
 import { replaceSalon } from '../salonThunks';
 import type { Candidate } from './candidate';
-import { copySalon, writeCopy } from './deviceCopies';
-import { checkSpace, type Job, startStep, stopIfCancelled, workThrough } from './job';
-import { exclusively } from './launch';
+import { writeCopy, writeSalonCopy } from './deviceCopies';
+import {
+  checkSpace,
+  forEachWithProgress,
+  type Job,
+  scaleProgress,
+  startStep,
+  throwIfCancelled,
+} from './job';
+import { runExclusively } from './launch';
 import { fullyBackedUpNote, ownCloudCopyNote } from './notes';
-import { photoNamesOnPhone } from './photoSweep';
+import { getDevicePath } from './paths';
+import { listStoredPhotoNames } from './photoSweep';
 import { isSameFile } from './readBackup';
-import { readStoredValues } from './salvage';
-import { pathOnPhone } from './workFolders';
+import { readStoredValues } from './storedPages';
 
-/** Only ever adds files. A photo whose name is taken by different bytes gets a new name. */
-async function bringPhotosIn({ salon, unpacked = [] }: Candidate, work: Work, services: Services) {
+/** Never overwrites: a photo whose name is taken by different content is renamed. */
+async function importPhotos({ salon, unpacked = [] }: Candidate, work: Work, services: Services) {
   const { files, newId } = services;
-  const half = (done: number): Work => ({
-    signal: work.signal,
-    onProgress: (fraction) => work.onProgress((done + fraction) / 2),
-  });
-  const present = new Set<object>();
+  const identical = new Set<PhotoFile>();
   const newNames = new Map<string, string>();
-  await workThrough(unpacked, half(0), async (photo) => {
-    if ((await files.sizeOf(pathOnPhone(photo))) === undefined) return;
-    if (await isSameFile(pathOnPhone(photo), photo, services)) present.add(photo);
+  await forEachWithProgress(unpacked, scaleProgress(work, 0, 0.5), async (photo) => {
+    if ((await files.sizeOf(getDevicePath(photo))) === undefined) return;
+    if (await isSameFile(getDevicePath(photo), photo, services)) identical.add(photo);
     else newNames.set(photo.name, `${newId()}.jpg`);
   });
-  await workThrough(unpacked, half(1), async (photo) => {
+  await forEachWithProgress(unpacked, scaleProgress(work, 0.5, 1), async (photo) => {
     const name = newNames.get(photo.name) ?? photo.name;
-    if (name === photo.name && present.has(photo)) return;
-    await files.move(photo.path, pathOnPhone({ ...photo, name }));
+    if (name === photo.name && identical.has(photo)) return;
+    await files.move(photo.path, getDevicePath({ ...photo, name }));
   });
   return renamePhotos(salon, newNames);
 }
 
-/** Keeps storage that would not open exactly as it is, with every photo that it might refer to. */
-async function setStorageAside(services: Services, mayLoseUnreadable: boolean) {
+/** Copies storage that failed to load verbatim, and pins every photo that it might reference. */
+async function copyRawStorage(mayLoseUnreadable: boolean, work: Work, services: Services) {
   const values = await readStoredValues(services.storage).catch(() => undefined);
-  const isWhole = values && Object.values(values).every((value) => value !== null);
-  if (!isWhole && !mayLoseUnreadable) throw new BackupError({ code: 'notSetAside' });
+  const isComplete = values && Object.values(values).every((value) => value !== null);
+  if (!isComplete && !mayLoseUnreadable) throw new BackupError({ code: 'notSetAside' });
 
-  const parts = Object.entries(values ?? {}).map(([key, value]) => ({ [key]: value }));
-  const photos = await photoNamesOnPhone(services.files);
-  await writeCopy({ kind: 'unopened', photos }, parts, services);
+  const chunks = Object.entries(values ?? {}).map(([key, value]) => ({ [key]: value }));
+  const photoNames = await listStoredPhotoNames(services.files);
+  await writeCopy({ kind: 'unopened', photoNames }, chunks, work, services);
 }
 
 /**
- * Replaces the salon, and returns the one that was open. Every step before the swap only adds to
- * the phone and the swap is one transaction, so stopping anywhere leaves one salon or the other.
+ * Replaces the salon, and returns the one that was open. Every step before the swap only adds files
+ * and the swap is one transaction, so an interruption leaves either the old salon or the new one.
  */
-export const restore = (
+export function restoreCandidate(
   candidate: Candidate,
   job: Job,
   { mayLoseUnreadable = false } = {},
-): AppThunk<Promise<{ replaced?: Salon }>> =>
-  exclusively(async (dispatch, getState, services) => {
+): AppThunk<Promise<{ replaced?: Salon }>> {
+  const work = startStep(job, 'restoring');
+  return runExclusively(async (dispatch, getState, services) => {
     const { deviceNotes, files } = services;
-    const work = startStep(job, 'restoring');
     await checkSpace(files, 0);
 
-    const { salon: open, storage } = getState();
-    const replaced = storage.phase === 'open' ? open : undefined;
-    if (!replaced) await setStorageAside(services, mayLoseUnreadable);
-    else if (replaced.settings.onboardedAt) await copySalon('replaced', replaced, services);
+    const state = getState();
+    const replaced = state.storage.phase === 'open' ? state.salon : undefined;
+    const copying = scaleProgress(work, 0, 0.4);
+    if (!replaced) {
+      await copyRawStorage(mayLoseUnreadable, copying, services);
+    } else if (replaced.settings.onboardedAt) {
+      await writeSalonCopy('replaced', replaced, copying, services);
+    }
 
-    const salon = await bringPhotosIn(candidate, work, services);
-    stopIfCancelled(job);
+    const salon = await importPhotos(candidate, scaleProgress(work, 0.4, 0.9), services);
+    throwIfCancelled(job);
 
-    // Both notes are about the outgoing salon. Without them she is only asked or reminded sooner.
+    // Both notes describe the outgoing salon. A missing note only causes an extra prompt.
     await ownCloudCopyNote.erase(deviceNotes);
     await fullyBackedUpNote.erase(deviceNotes);
     await dispatch(replaceSalon(salon)).catch(failAs({ code: 'notStored' }));
@@ -83,3 +91,4 @@ export const restore = (
     ]);
     return { replaced };
   });
+}

@@ -1,110 +1,120 @@
-import { z } from 'zod';
-
-import { checkDocument } from '@/rules/backup/dataFile';
-import { mendBalances } from '@/rules/backup/mendBalances';
+import { createEmptyDocument, mergeChunks, splitRows } from '@/rules/backup/chunks';
 import { BackupError, failAs } from '@/rules/backup/problem';
-import { salonOf, SCHEMA_VERSION } from '@/rules/salon/document';
+import { reconcileBalances } from '@/rules/backup/reconcileBalances';
+import { SCHEMA_VERSION } from '@/rules/salon/document';
 import { idOf, TABLE_NAMES } from '@/rules/salon/layout';
 import { defaultSettings } from '@/rules/settings/defaults';
 import type { Services } from '@/services';
-import type { KeyValueStorage } from '@/services/storage';
-import { type Row, salonDocumentSchema, type TableName } from '@/types/salon';
-import { settingsSchema } from '@/types/settings';
+import type { Work } from '@/services/backup';
+import type { Row, Salon, TableName } from '@/types/salon';
+import type { Settings } from '@/types/settings';
 import { dayOf } from '@/utils/days';
-import { parseJson } from '@/utils/parseJson';
 
 import type { AppThunk } from '../createStore';
-import { allPartKeys, INDEX_KEY, splitPageName } from '../persistence/pages';
 import type { Candidate } from './candidate';
-import { type DeviceCopy, listCopies, readCopy } from './deviceCopies';
-import { type Job, startStep } from './job';
+import { assembleSalon } from './dataFile';
+import { type DeviceCopy, listCopies, readCopy, readSalonCopy } from './deviceCopies';
+import { type Job, scaleProgress, startStep } from './job';
+import {
+  parseStoredValues,
+  readStoredValues,
+  type StoredPart,
+  type StoredValues,
+} from './storedPages';
 
-/** Null where the store would not give the value up. */
-type StoredValues = Record<string, string | null>;
-
-const versionSchema = z.object({ schemaVersion: z.int() });
-const indexSchema = versionSchema.extend({ pages: z.record(z.string(), z.array(z.int())) });
-
-/** Key by key, so that one value which cannot be read does not hide the others. */
-export async function readStoredValues(storage: KeyValueStorage): Promise<StoredValues> {
-  const values: StoredValues = {};
-  for (const key of await storage.getAllKeys()) {
-    values[key] = (await storage.getMany([key]).catch(() => undefined))?.[key] ?? null;
+/** The latest readable daily copy of the salon whose settings, if readable, are `settings`. */
+async function findFallback(
+  copies: readonly DeviceCopy[],
+  settings: Settings | undefined,
+  work: Work,
+  services: Services,
+) {
+  for (const copy of copies.filter(({ kind }) => kind === 'daily')) {
+    const salon = await readSalonCopy(copy, work, services).catch(() => undefined);
+    // A copy taken before a restore may hold an unrelated salon.
+    const isSameSalon = !settings || salon?.settings.onboardedAt === settings.onboardedAt;
+    if (salon && isSameSalon) return { salon, takenAt: copy.takenAt };
   }
-  return values;
+  return undefined;
 }
 
-function readableTables(values: StoredValues, isCurrentSchema: boolean) {
-  const { data: index } = indexSchema.safeParse(parseJson(values[INDEX_KEY]));
-  const found: Partial<Record<string, unknown[]>> = {};
-  let isWhole = index !== undefined;
-  for (const key of index ? allPartKeys(index) : Object.keys(values)) {
-    const rows = parseJson(values[key]);
-    if (Array.isArray(rows)) (found[splitPageName(key)[0]] ??= []).push(...rows);
-    else isWhole = false;
-  }
+const getStoredRows = (table: TableName, parts: readonly StoredPart[]) =>
+  parts.flatMap((part) => (part.table === table ? (part.rows as Row<TableName>[]) : []));
 
-  const soundRowsOf = (name: TableName) => {
-    const schema = salonDocumentSchema.shape[name].element;
-    const rows = (found[name] ?? []) as Row<TableName>[];
-    // Rows of an earlier schema can be judged only once they have been migrated.
-    const sound = isCurrentSchema ? rows.filter((row) => schema.safeParse(row).success) : rows;
-    if (sound.length < rows.length) isWhole = false;
-    // With no index, a page that was waiting to be removed may repeat a row.
-    return [...new Map(sound.map((row) => [idOf(row), row])).values()];
-  };
-  const tables = Object.fromEntries(TABLE_NAMES.map((name) => [name, soundRowsOf(name)]));
-  const settings = found.settings?.[0];
-  return {
-    tables,
-    settings: isCurrentSchema ? settingsSchema.safeParse(settings).data : settings,
-    isWhole,
-  };
+/** The stored rows, plus the fallback's rows for each damaged page. A stored row wins by id. */
+function mergeRows(table: TableName, parts: readonly StoredPart[], fallback: Salon | undefined) {
+  const fallbackRows = parts
+    .filter((part) => part.table === table && part.isDamaged)
+    .flatMap<Row<TableName>>(({ pageKey }) => fallback?.[table][pageKey] ?? []);
+  const rows = [...fallbackRows, ...getStoredRows(table, parts)];
+  return [...new Map(rows.map((row) => [idOf(row), row])).values()];
 }
 
-/** Amounts mean nothing without their currency, so her own last settings come before the defaults. */
-async function lastKnownSettings({ clock, device, files }: Services): Promise<unknown> {
-  const latest = (await listCopies(files)).find(({ kind }) => kind === 'daily');
-  const copy = latest && (await readCopy(latest, files).catch(() => undefined));
-  return copy?.settings ?? { ...defaultSettings(device), onboardedAt: clock.now() };
-}
-
-async function salvage(values: StoredValues, services: Services): Promise<Candidate> {
-  const { schemaVersion = SCHEMA_VERSION } =
-    versionSchema.safeParse(parseJson(values[INDEX_KEY])).data ?? {};
-  if (schemaVersion > SCHEMA_VERSION) throw new BackupError({ code: 'newer' });
-
-  const { tables, settings, isWhole } = readableTables(values, schemaVersion === SCHEMA_VERSION);
-  if (Object.values(tables).every((rows) => rows.length === 0)) {
+async function salvageValues(
+  values: StoredValues,
+  copies: readonly DeviceCopy[],
+  work: Work,
+  services: Services,
+): Promise<Candidate> {
+  const { clock, device, newId } = services;
+  const stored = await parseStoredValues(values, scaleProgress(work, 0, 0.35));
+  const { schemaVersion, parts } = stored;
+  if (parts.every(({ rows }) => rows.length === 0)) {
     throw new BackupError({ code: 'nothingReadable' });
   }
-  const document = checkDocument({
-    ...tables,
-    schemaVersion,
-    settings: settings ?? (await lastKnownSettings(services)),
-  });
-  const now = services.clock.now();
+
+  // A copy is migrated when it is read, so it cannot be merged with rows of an older schema.
+  const usableCopies = schemaVersion === SCHEMA_VERSION ? copies : [];
+  const storedSettings = stored.settings as Settings | undefined;
+  const reading = scaleProgress(work, 0.35, 0.75);
+  const fallback = await findFallback(usableCopies, storedSettings, reading, services);
+
+  const defaults = { ...defaultSettings(device), onboardedAt: clock.now() };
+  const settings = storedSettings ?? fallback?.salon.settings ?? defaults;
+  const chunks = [
+    createEmptyDocument(schemaVersion, settings),
+    ...TABLE_NAMES.flatMap((table) => splitRows(table, mergeRows(table, parts, fallback?.salon))),
+  ];
+  const salon = await assembleSalon(chunks, scaleProgress(work, 0.75, 1));
+
+  const storedClientIds = new Set(getStoredRows('clients', parts).map(idOf));
+  const hasDamagedPart = parts.some(({ isDamaged }) => isDamaged);
+  const context = { today: dayOf(clock.now()), newId };
   return {
-    salon: mendBalances(salonOf(document), { now, today: dayOf(now), newId: services.newId }),
-    lost: { records: !isWhole, settings: !settings },
+    salon: reconcileBalances(salon, ({ id }) => !storedClientIds.has(id), context),
+    lost: {
+      records: !stored.hasIndex || hasDamagedPart,
+      settings: !storedSettings,
+      fallbackTakenAt: hasDamagedPart ? fallback?.takenAt : undefined,
+    },
   };
 }
 
-/** Whatever can still be read of a salon that would not open. */
+/** Recovers what is readable from storage that failed to load. */
 export const salvageStorage =
   (job: Job): AppThunk<Promise<Candidate>> =>
   async (_dispatch, _getState, services) => {
-    startStep(job, 'checking');
-    const unreadable = failAs({ code: 'nothingReadable' });
-    return salvage(await readStoredValues(services.storage).catch(unreadable), services);
+    const work = startStep(job, 'checking');
+    const values = await readStoredValues(services.storage).catch(
+      failAs({ code: 'nothingReadable' }),
+    );
+    return salvageValues(values, await listCopies(services.files), work, services);
   };
 
 export const readDeviceCopy =
   (copy: DeviceCopy, job: Job): AppThunk<Promise<Candidate>> =>
   async (_dispatch, _getState, services) => {
-    startStep(job, 'checking');
-    const whole = await readCopy(copy, services.files).catch(failAs({ code: 'altered' }));
-    if (copy.kind === 'unopened') return salvage(whole as StoredValues, services);
-    const document = checkDocument({ ...whole, schemaVersion: Number(whole.schemaVersion) });
-    return { salon: salonOf(document), takenAt: copy.takenAt };
+    const work = startStep(job, 'checking');
+    if (copy.kind !== 'unopened') {
+      return { salon: await readSalonCopy(copy, work, services), takenAt: copy.takenAt };
+    }
+    const values = mergeChunks(await readCopy(copy, scaleProgress(work, 0, 0.2), services));
+    const copies = await listCopies(services.files);
+    const olderCopies = copies.filter(({ sequence }) => sequence < copy.sequence);
+    return salvageValues(
+      values as StoredValues,
+      olderCopies,
+      scaleProgress(work, 0.2, 1),
+      services,
+    );
   };

@@ -70,6 +70,8 @@ export default {
       'Part of the data couldn’t be read, so records may be missing and totals may be off. A recent copy or backup may be more complete.',
     lostSettings:
       'Your settings couldn’t be read. Amounts will be shown in {{currency}}; check Settings afterwards.',
+    filledIn:
+      'The damaged part was taken from the daily copy of {{date}}. Check what you have entered since then.',
   },
   copies: {
     title: 'Copies on this phone',
@@ -84,7 +86,7 @@ export default {
     unreadable:
       'The phone’s storage didn’t answer. Freeing some space or restarting the phone often helps.',
     damaged:
-      'Part of what is stored on this phone is damaged. Go back to a copy, or rescue what can still be read.',
+      'Part of what is stored on this phone is damaged. Rescue what can still be read: you’ll see the result before anything changes.',
     newer:
       'It was saved by a newer version of Topcoat. Update the app and it will open as you left it.',
     stillFailing: 'It still won’t open.',

@@ -13,11 +13,14 @@ export default {
   latest: 'Latest: {{date}} · {{size}}',
   latestCopy: 'Latest backup · {{size}}',
   earlierCopy: 'Earlier backup · {{size}}',
-  unfamiliar: {
+  conflict: {
     title: 'The cloud has a different backup',
     message:
-      'In the cloud:\n{{date}} · {{size}}\n\nOn this phone:\n{{onPhone}}\n\nIf this phone is new, restore first. Uploading makes this phone’s data the latest backup, and only three are kept.',
+      'If this phone is new, restore first. Uploading makes this phone’s data the latest backup, and only three are kept.',
     confirm: 'Upload anyway',
+    inCloud: 'In the cloud',
+    onDevice: 'On this phone',
+    restore: 'Restore first',
   },
   delete: {
     action: 'Delete my cloud account',

@@ -18,11 +18,14 @@ export default {
   latest: '最新：{{date}} · {{size}}',
   latestCopy: '最新のバックアップ · {{size}}',
   earlierCopy: '以前のバックアップ · {{size}}',
-  unfamiliar: {
+  conflict: {
     title: 'クラウドに別のバックアップがあります',
     message:
-      'クラウド：\n{{date}} · {{size}}\n\nこの端末：\n{{onPhone}}\n\n新しい端末なら、先に復元してください。アップロードするとこの端末のデータが最新になり、残るのは3件だけです。',
-    confirm: 'アップロード',
+      '新しい端末なら、先に復元してください。アップロードするとこの端末のデータが最新になり、残るのは3件だけです。',
+    confirm: 'このままアップロード',
+    inCloud: 'クラウド',
+    onDevice: 'この端末',
+    restore: '先に復元する',
   },
   delete: {
     action: 'クラウドアカウントを削除',

@@ -16,11 +16,14 @@ export default {
   latest: '최근: {{date}} · {{size}}',
   latestCopy: '최근 백업 · {{size}}',
   earlierCopy: '이전 백업 · {{size}}',
-  unfamiliar: {
+  conflict: {
     title: '클라우드에 다른 백업이 있어요',
     message:
-      '클라우드:\n{{date}} · {{size}}\n\n이 휴대폰:\n{{onPhone}}\n\n새 휴대폰이라면 먼저 복원하세요. 올리면 이 휴대폰의 데이터가 최근 백업이 되고, 백업은 3개만 남아요.',
+      '새 휴대폰이라면 먼저 복원하세요. 올리면 이 휴대폰의 데이터가 최근 백업이 되고, 백업은 3개만 남아요.',
     confirm: '그래도 올리기',
+    inCloud: '클라우드',
+    onDevice: '이 휴대폰',
+    restore: '먼저 복원하기',
   },
   delete: {
     action: '클라우드 계정 삭제',

@@ -73,6 +73,8 @@ export default {
       'Parte dos dados não pôde ser lida: podem faltar registros e os totais podem estar errados. Uma cópia ou backup recente pode estar mais completo.',
     lostSettings:
       'Não foi possível ler seus ajustes. Os valores aparecerão em {{currency}}; confira os ajustes depois.',
+    filledIn:
+      'A parte danificada veio da cópia diária de {{date}}. Confira o que você registrou desde então.',
   },
   copies: {
     title: 'Cópias neste celular',
@@ -87,7 +89,7 @@ export default {
     unreadable:
       'O armazenamento do celular não respondeu. Liberar espaço ou reiniciar o aparelho costuma resolver.',
     damaged:
-      'Parte do que está salvo neste celular foi danificada. Volte para uma cópia ou recupere o que ainda pode ser lido.',
+      'Parte do que está salvo neste celular foi danificada. Recupere o que ainda pode ser lido: você vê o resultado antes de qualquer mudança.',
     newer:
       'Ele foi salvo por uma versão mais nova do Topcoat. Atualize o app e ele abrirá como você deixou.',
     stillFailing: 'Ainda não abriu.',

@@ -16,11 +16,14 @@ export default {
   latest: 'Último: {{date}} · {{size}}',
   latestCopy: 'Último backup · {{size}}',
   earlierCopy: 'Backup anterior · {{size}}',
-  unfamiliar: {
+  conflict: {
     title: 'A nuvem tem outro backup',
     message:
-      'Na nuvem:\n{{date}} · {{size}}\n\nNeste celular:\n{{onPhone}}\n\nSe este celular é novo, restaure primeiro. Ao enviar, os dados dele viram o último backup, e só três ficam guardados.',
+      'Se este celular é novo, restaure primeiro. Ao enviar, os dados dele viram o último backup, e só três ficam guardados.',
     confirm: 'Enviar mesmo assim',
+    inCloud: 'Na nuvem',
+    onDevice: 'Neste celular',
+    restore: 'Restaurar primeiro',
   },
   delete: {
     action: 'Excluir minha conta na nuvem',

@@ -70,6 +70,8 @@ export default {
       'Một phần dữ liệu không đọc được nên có thể thiếu mục và sai số tổng. Bản sao gần đây có thể đầy đủ hơn.',
     lostSettings:
       'Không đọc được cài đặt. Số tiền sẽ hiện bằng {{currency}}; hãy kiểm tra lại Cài đặt.',
+    filledIn:
+      'Phần bị hỏng được lấy từ bản sao hằng ngày {{date}}. Hãy kiểm tra những gì bạn nhập sau đó.',
   },
   copies: {
     title: 'Bản sao trên máy này',
@@ -83,7 +85,7 @@ export default {
     nothingErased: 'Chưa có gì bị xóa',
     unreadable: 'Bộ nhớ máy không phản hồi. Hãy thử giải phóng dung lượng hoặc khởi động lại máy.',
     damaged:
-      'Một phần dữ liệu trên máy bị hỏng. Hãy quay về một bản sao hoặc cứu phần còn đọc được.',
+      'Một phần dữ liệu trên máy bị hỏng. Hãy cứu phần còn đọc được: bạn sẽ xem kết quả trước khi có gì thay đổi.',
     newer: 'Dữ liệu được lưu bằng bản Topcoat mới hơn. Cập nhật ứng dụng là mở được như cũ.',
     stillFailing: 'Vẫn chưa mở được.',
     others: 'Cách khác',

@@ -16,11 +16,14 @@ export default {
   latest: 'Mới nhất: {{date}} · {{size}}',
   latestCopy: 'Bản mới nhất · {{size}}',
   earlierCopy: 'Bản cũ hơn · {{size}}',
-  unfamiliar: {
+  conflict: {
     title: 'Đám mây đang có bản sao lưu khác',
     message:
-      'Trên đám mây:\n{{date}} · {{size}}\n\nTrên máy này:\n{{onPhone}}\n\nNếu đây là máy mới, hãy khôi phục trước. Khi tải lên, dữ liệu máy này thành bản mới nhất và chỉ ba bản được giữ lại.',
+      'Nếu đây là máy mới, hãy khôi phục trước. Khi tải lên, dữ liệu máy này thành bản mới nhất và chỉ ba bản được giữ lại.',
     confirm: 'Vẫn tải lên',
+    inCloud: 'Trên đám mây',
+    onDevice: 'Trên máy này',
+    restore: 'Khôi phục trước',
   },
   delete: {
     action: 'Xóa tài khoản đám mây',

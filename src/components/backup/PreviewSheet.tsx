@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Restoring } from '@/hooks/backup/useRestore';
 import { useCountText, useSalonSummary } from '@/hooks/backup/useSalonSummary';
 import { useFormats } from '@/hooks/useFormats';
 import { useSetting } from '@/hooks/useSalon';
@@ -13,23 +12,22 @@ import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
-import { JobDialog } from './JobDialog';
 import { SummaryTable } from './SummaryTable';
 
 interface PreviewSheetProps {
   candidate: Candidate;
-  onAccept: () => unknown;
+  onAccept: (candidate: Candidate) => unknown;
   onClose: () => void;
 }
 
-function PreviewSheet({ candidate, onAccept, onClose }: PreviewSheetProps) {
+export function PreviewSheet({ candidate, onAccept, onClose }: PreviewSheetProps) {
   const { t } = useTranslation();
   const { dateTime, number } = useFormats();
-  const countText = useCountText();
+  const formatCount = useCountText();
   const { salon, takenAt, lost } = candidate;
   const hasSalon = useSetting('onboardedAt') !== undefined;
-  const now = useSalonSummary();
-  const backup = useMemo(() => summarize(salon), [salon]);
+  const current = useSalonSummary();
+  const incoming = useMemo(() => summarize(salon), [salon]);
   const origin = [salon.settings.salonName, takenAt && dateTime(takenAt)].filter(Boolean);
 
   return (
@@ -41,7 +39,7 @@ function PreviewSheet({ candidate, onAccept, onClose }: PreviewSheetProps) {
           icon="backup-restore"
           variant={hasSalon ? 'destructive' : 'primary'}
           label={t(hasSalon ? 'backup.preview.replace' : 'backup.restore.action')}
-          onPress={onAccept}
+          onPress={() => onAccept(candidate)}
         />
       }
     >
@@ -54,15 +52,23 @@ function PreviewSheet({ candidate, onAccept, onClose }: PreviewSheetProps) {
         {hasSalon && (
           <Text bold>
             {t('backup.preview.compare', {
-              now: countText('clients', now.clients),
-              backup: number(backup.clients),
+              now: formatCount('clients', current.clients),
+              backup: number(incoming.clients),
             })}
           </Text>
         )}
-        <SummaryTable now={hasSalon ? now : undefined} backup={backup} />
+        <SummaryTable now={hasSalon ? current : undefined} backup={incoming} />
       </View>
       {lost?.records && (
-        <Banner tone="warning" icon="alert-outline" message={t('backup.preview.lostRecords')} />
+        <Banner
+          tone="warning"
+          icon="alert-outline"
+          message={
+            lost.fallbackTakenAt
+              ? t('backup.preview.filledIn', { date: dateTime(lost.fallbackTakenAt) })
+              : t('backup.preview.lostRecords')
+          }
+        />
       )}
       {lost?.settings && (
         <Banner
@@ -75,13 +81,5 @@ function PreviewSheet({ candidate, onAccept, onClose }: PreviewSheetProps) {
         <Banner tone="info" icon="information-outline" message={t('backup.preview.replaces')} />
       )}
     </Sheet>
-  );
-}
-
-export function RestoreDialogs({ progress, candidate, accept, decline }: Restoring) {
-  if (progress) return <JobDialog {...progress} />;
-  if (!candidate) return null;
-  return (
-    <PreviewSheet candidate={candidate} onAccept={() => accept(candidate)} onClose={decline} />
   );
 }
