@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 
 import type { Question } from '@/hooks/useFeedback';
+import { radii } from '@/theme/tokens';
 
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
@@ -13,7 +14,13 @@ interface ConfirmDialogProps {
   onAnswer: (isConfirmed: boolean) => void;
 }
 
-const FRAME = { width: '85%', maxWidth: 340, maxHeight: '85%', alignSelf: 'center' } as const;
+const FRAME = {
+  width: '85%',
+  maxWidth: 340,
+  maxHeight: '85%',
+  alignSelf: 'center',
+  borderRadius: radii.panel,
+} as const;
 
 export function ConfirmDialog({ question, onAnswer }: ConfirmDialogProps) {
   const { t } = useTranslation();
