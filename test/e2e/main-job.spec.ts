@@ -35,7 +35,7 @@ test('onboard, add a client, book, check out, and find everything after a restar
 
   await test.step('book two services at an edited price', async () => {
     await app.openTab('Calendar');
-    await app.tap('10:00');
+    await app.tap('10:00 – 11:00');
     await app.tap(/Minji Kim/);
     await expect(app.text('HEMA allergy')).toBeVisible();
     await getServiceCheckbox(page, 'Basic Gel').click();
@@ -67,7 +67,7 @@ test('onboard, add a client, book, check out, and find everything after a restar
 
   await test.step('the calendar shows the booking, its time taken, and its payment', async () => {
     await app.openTab('Calendar');
-    await expect(getSlotButtons(page).nth(1)).toHaveAccessibleName('11:30');
+    await expect(getSlotButtons(page).nth(1)).toHaveAccessibleName('11:30 – 12:30');
     await app.tap(/10:00 – 11:30.*Minji Kim/);
     await expect(page.getByRole('button', { name: 'Rebook' })).toBeVisible();
     await expect(page.getByRole('group', { name: /Card.*£42\.50/ })).toBeVisible();
@@ -104,7 +104,7 @@ test('acceptance check 2: the last 90-minute slot starts at 19:30', async ({ app
   await app.open({ salon: createSalon().salon });
   await app.openTab('Calendar');
   await getServiceCheckbox(page, 'Gel Art').click();
-  await expect(getSlotButtons(page).last()).toHaveAccessibleName('19:30');
+  await expect(getSlotButtons(page).last()).toHaveAccessibleName('19:30 – 21:00');
 });
 
 test('acceptance check 3: 10:30 is blocked by a booking at 10:00–11:00', async ({ app, page }) => {
@@ -182,7 +182,7 @@ test.describe('from Home', () => {
     await app.open({ salon: createSalonWithRegular() });
 
     await app.openTab('Calendar');
-    await app.tap('11:00');
+    await app.tap('11:00 – 12:00');
     await app.tap(/Ana Souza/);
     await app.tap('Save');
 
@@ -194,8 +194,8 @@ test.describe('from Home', () => {
     await app.open({ salon: createSalonWithRegular() });
 
     await app.openTab('Calendar');
-    await app.tap('Friday 12 March', 'radio');
-    await app.tap('11:00');
+    await app.tap('Fri 12 Mar', 'radio');
+    await app.tap('11:00 – 12:00');
     await app.tap(/Ana Souza/);
     await app.tap('Save');
 

@@ -28,7 +28,7 @@ interface AppointmentCardProps {
   showDate?: boolean;
 }
 
-/** A booking in a list. */
+/** A booking in a list. Every status but upcoming has a badge. */
 export const AppointmentCard = memo(function AppointmentCard(props: AppointmentCardProps) {
   const { booking, showDate } = props;
   const { t } = useTranslation();
@@ -40,6 +40,7 @@ export const AppointmentCard = memo(function AppointmentCard(props: AppointmentC
   const name = client?.name ?? t('common.deletedClient');
   const day = dayOf(booking.start);
   const isBooked = booking.status === 'booked';
+  const isUpcoming = isBooked && day >= today;
   const canComplete = isBooked && day <= today;
   const when = isTimed(booking)
     ? `${showDate ? `${text.day(day)} · ` : ''}${text.span(spanOf(booking))}`
@@ -60,7 +61,7 @@ export const AppointmentCard = memo(function AppointmentCard(props: AppointmentC
             <Text bold size="label" color={tone} className="shrink">
               {when}
             </Text>
-            <Badge tone={tone} icon={icon} label={t(labelKey)} />
+            {!isUpcoming && <Badge tone={tone} icon={icon} label={t(labelKey)} />}
           </View>
           <Text bold color={client ? 'main' : 'muted'} numberOfLines={2}>
             {name}

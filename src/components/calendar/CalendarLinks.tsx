@@ -1,12 +1,16 @@
-import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Day } from '@/types/primitives';
-
 import { ListRow, RowGroup } from '../common/Rows';
 
-export function CalendarLinks({ day }: { day: Day }) {
+export type CalendarLinkPath = '/time-off' | '/poster/openings';
+
+interface CalendarLinksProps {
+  onOpen: (pathname: CalendarLinkPath) => void;
+}
+
+export const CalendarLinks = memo(function CalendarLinks({ onOpen }: CalendarLinksProps) {
   const { t } = useTranslation();
   return (
     <View className="px-4">
@@ -15,15 +19,15 @@ export function CalendarLinks({ day }: { day: Day }) {
           icon="coffee-outline"
           title={t('timeOff.title')}
           detail={t('timeOff.hint')}
-          onPress={() => router.push(`/time-off?day=${day}`)}
+          onPress={() => onOpen('/time-off')}
         />
         <ListRow
           icon="image-text"
           title={t('calendar.poster')}
           detail={t('calendar.posterHint')}
-          onPress={() => router.push(`/poster/openings?day=${day}`)}
+          onPress={() => onOpen('/poster/openings')}
         />
       </RowGroup>
     </View>
   );
-}
+});

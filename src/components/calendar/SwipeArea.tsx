@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -17,23 +17,23 @@ interface SwipeAreaProps {
 }
 
 export function SwipeArea({ onSwipe, children }: SwipeAreaProps) {
-  const shift = useSharedValue(0);
-  const style = useAnimatedStyle(() => ({ transform: [{ translateX: shift.value }] }));
-  const pan = Gesture.Pan()
+  const offsetX = useSharedValue(0);
+  const style = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
+  const pan = useMemo(() => Gesture.Pan()
     .activeOffsetX([-SLOP, SLOP])
     .failOffsetY([-SLOP, SLOP])
     .onUpdate(({ translationX }) => {
-      shift.value = translationX / 2;
+      offsetX.set(translationX / 2);
     })
     .onEnd(({ translationX, velocityX }, wasReleased) => {
-      const reach = translationX + velocityX * FLICK_SECONDS;
-      if (wasReleased && Math.abs(reach) > SWIPE_DISTANCE) {
-        const direction = -Math.sign(reach);
-        shift.value = direction * SWIPE_DISTANCE;
+      const projectedX = translationX + velocityX * FLICK_SECONDS;
+      if (wasReleased && Math.abs(projectedX) > SWIPE_DISTANCE) {
+        const direction = -Math.sign(projectedX);
+        offsetX.set(direction * SWIPE_DISTANCE);
         scheduleOnRN(onSwipe, direction);
       }
-      shift.value = withTiming(0, { duration: durations.reveal });
-    });
+      offsetX.set(withTiming(0, { duration: durations.reveal }));
+    }), [offsetX, onSwipe]);
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <Animated.View style={style}>{children}</Animated.View>

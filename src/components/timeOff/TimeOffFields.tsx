@@ -1,39 +1,32 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { TIME_OFF_KINDS, type TimeOffForm, WEEKDAYS } from '@/hooks/booking/useTimeOffForm';
-import { useFormats } from '@/hooks/useFormats';
-import { toggled } from '@/utils/toggled';
+import { TIME_OFF_KINDS, type TimeOffForm } from '@/hooks/booking/useTimeOffForm';
 
-import { Chip, ChipWrap } from '../common/Chip';
 import { RowGroup } from '../common/Rows';
 import { Segments } from '../common/Segments';
 import { DateTimeField } from '../form/DateTimeField';
 import { Labelled } from '../form/Labelled';
 import { SwitchField } from '../form/SwitchField';
 import { TextField } from '../form/TextField';
+import { WeekdayPicker } from './WeekdayPicker';
+
+const FIELD_MODES = { firstDay: 'date', lastDay: 'date', from: 'time', to: 'time' } as const;
 
 export function TimeOffFields({ form, timing }: Pick<TimeOffForm, 'form' | 'timing'>) {
   const { t } = useTranslation();
-  const formats = useFormats();
   const { control, setValue, formState } = form;
   const { kind, weekdays, hasEnd } = timing;
 
-  const half = (
-    name: 'firstDay' | 'lastDay' | 'from' | 'to',
-    label: string = t(`timeOff.${name}`),
-  ) => (
-    <View className="flex-1">
-      <DateTimeField
-        control={control}
-        name={`timing.${name}`}
-        mode={name === 'from' || name === 'to' ? 'time' : 'date'}
-        label={label}
-      />
+  const renderField = (name: keyof typeof FIELD_MODES, label: string = t(`timeOff.${name}`)) => (
+    <DateTimeField control={control} name={`timing.${name}`} mode={FIELD_MODES[name]} label={label} />
+  );
+  const timeFields = (
+    <View className="flex-row gap-2">
+      <View className="flex-1">{renderField('from')}</View>
+      <View className="flex-1">{renderField('to')}</View>
     </View>
   );
-  const toggle = (weekday: number) =>
-    setValue('timing.weekdays', toggled(weekdays, weekday).sort(), { shouldDirty: true });
 
   return (
     <>
@@ -41,7 +34,7 @@ export function TimeOffFields({ form, timing }: Pick<TimeOffForm, 'form' | 'timi
         label={t('timeOff.kind')}
         options={TIME_OFF_KINDS.map((value) => ({ value, label: t(`timeOff.kinds.${value}`) }))}
         value={kind}
-        onChange={(chosen) => setValue('timing.kind', chosen)}
+        onChange={(value) => setValue('timing.kind', value)}
       />
       <TextField
         control={control}
@@ -49,35 +42,33 @@ export function TimeOffFields({ form, timing }: Pick<TimeOffForm, 'form' | 'timi
         label={t('timeOff.label')}
         placeholder={t(`timeOff.examples.${kind}`)}
       />
-      {kind === 'weekly' && (
-        <Labelled label={t('timeOff.weekdays')} error={formState.errors.timing?.weekdays?.message}>
-          <ChipWrap>
-            {WEEKDAYS.map((weekday) => (
-              <Chip
-                key={weekday}
-                role="checkbox"
-                label={formats.shortWeekday(weekday)}
-                selected={weekdays.includes(weekday)}
-                onPress={() => toggle(weekday)}
-              />
-            ))}
-          </ChipWrap>
-        </Labelled>
+      {kind === 'hours' && (
+        <>
+          {renderField('firstDay', t('common.date'))}
+          {timeFields}
+        </>
       )}
-      {kind !== 'days' && (
-        <View className="flex-row gap-2">
-          {half('from')}
-          {half('to')}
-        </View>
+      {kind === 'days' && (
+        <>
+          {renderField('firstDay')}
+          {renderField('lastDay')}
+        </>
       )}
-      <View className="flex-row gap-2">
-        {half('firstDay', kind === 'hours' ? t('common.date') : undefined)}
-        {(kind === 'days' || (kind === 'weekly' && hasEnd)) && half('lastDay')}
-      </View>
       {kind === 'weekly' && (
-        <RowGroup>
-          <SwitchField control={control} name="timing.hasEnd" label={t('timeOff.ends')} />
-        </RowGroup>
+        <>
+          <Labelled label={t('timeOff.weekdays')} error={formState.errors.timing?.weekdays?.message}>
+            <WeekdayPicker
+              value={weekdays}
+              onChange={(value) => setValue('timing.weekdays', value, { shouldDirty: true })}
+            />
+          </Labelled>
+          {timeFields}
+          {renderField('firstDay')}
+          <RowGroup>
+            <SwitchField control={control} name="timing.hasEnd" label={t('timeOff.ends')} />
+          </RowGroup>
+          {hasEnd && renderField('lastDay')}
+        </>
       )}
     </>
   );

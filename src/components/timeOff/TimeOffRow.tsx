@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useScheduleText } from '@/hooks/booking/useScheduleText';
@@ -24,8 +24,13 @@ function useDaysText({ firstDay, lastDay, weekdays }: TimeOff): string {
   return parts.filter(Boolean).join(' · ');
 }
 
+interface TimeOffRowProps {
+  timeOff: TimeOff;
+  showDays?: boolean;
+}
+
 /** Opens the time off for editing. */
-export function TimeOffRow({ timeOff, showDays }: { timeOff: TimeOff; showDays?: boolean }) {
+export const TimeOffRow = memo(function TimeOffRow({ timeOff, showDays }: TimeOffRowProps) {
   const { name, time } = useScheduleText().timeOff(timeOff);
   const days = useDaysText(timeOff);
   const [isEditing, setIsEditing] = useState(false);
@@ -47,4 +52,4 @@ export function TimeOffRow({ timeOff, showDays }: { timeOff: TimeOff; showDays?:
       )}
     </>
   );
-}
+});

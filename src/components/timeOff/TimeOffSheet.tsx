@@ -61,6 +61,12 @@ export function TimeOffSheet({ timeOff, day, onClose }: TimeOffSheetProps) {
       isDirty={form.formState.isDirty}
       onClose={onClose}
       footer={
+        <>
+        {clashes.length > 0 && (
+          <Text role="alert" bold size="label" color="warning" className="text-center">
+            {t('timeOff.clashes', { count: clashes.length })}
+          </Text>
+        )}
         <View className="flex-row gap-2">
           {timeOff && (
             <Button
@@ -75,16 +81,15 @@ export function TimeOffSheet({ timeOff, day, onClose }: TimeOffSheetProps) {
             label={t(clashes.length > 0 ? 'timeOff.saveAnyway' : 'common.save')}
             onPress={save}
           />
-        </View>
+        </View></>
       }
     >
       <TimeOffFields form={form} timing={timing} />
       {clashes.length > 0 && (
         <Banner
-          isAlert
           tone="warning"
           icon="calendar-alert"
-          title={t('timeOff.clashes', { count: clashes.length })}
+          title={t('timeOff.toMove')}
           message={t('timeOff.toMoveHint')}
         >
           {clashes.slice(0, CLASHES_NAMED).map((booking) => (

@@ -4,6 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { lastServicesOf, listPriceOf } from '@/rules/booking/services';
+import { priceAfterChange } from '@/rules/ledger/bill';
+import { parseMoney } from '@/utils/money';
+import { useSetting } from '../useSalon';
 import type { Booking } from '@/types/booking';
 import { type ServiceLine, serviceLineSchema } from '@/types/preset';
 
@@ -18,11 +21,12 @@ export type BookingDraft = Partial<
 export function useBookingForm(draft: BookingDraft) {
   const { t } = useTranslation();
   const { editableMoney } = useFormats();
+  const currency = useSetting('currency');
   const store = useAppStore();
-  const usualOf = (clientId: string) => lastServicesOf(store.getState().salon, clientId);
-  // Until she chooses services herself, they follow the client.
+  const getLastServices = (clientId: string) => lastServicesOf(store.getState().salon, clientId);
+  // Until the user selects services, they default to the selected client's last ones.
   const [hasOwnServices, setHasOwnServices] = useState(draft.services !== undefined);
-  const firstServices = draft.services ?? usualOf(draft.clientId ?? '');
+  const firstServices = draft.services ?? getLastServices(draft.clientId ?? '');
 
   const form = useZodForm(
     (fields) =>
@@ -41,7 +45,7 @@ export function useBookingForm(draft: BookingDraft) {
       note: draft.note ?? '',
     },
   );
-  const { control, setValue, formState } = form;
+  const { control, getValues, setValue, formState } = form;
   const [clientId, services, start] = useWatch({
     control,
     name: ['clientId', 'services', 'start'],
@@ -49,8 +53,10 @@ export function useBookingForm(draft: BookingDraft) {
   const asEdit = { shouldDirty: true, shouldValidate: formState.isSubmitted };
 
   function setServices(lines: ServiceLine[]) {
+    const current = { services, price: parseMoney(getValues('price'), currency) };
+    const price = services.length > 0 ? priceAfterChange(current, lines) : listPriceOf(lines);
     setValue('services', lines, asEdit);
-    setValue('price', editableMoney(listPriceOf(lines)), asEdit);
+    setValue('price', editableMoney(price), asEdit);
   }
 
   return {
@@ -59,7 +65,7 @@ export function useBookingForm(draft: BookingDraft) {
     chooseStart: (chosen: string) => setValue('start', chosen, asEdit),
     chooseClient(chosenId: string) {
       setValue('clientId', chosenId, asEdit);
-      if (!hasOwnServices && chosenId !== clientId) setServices(usualOf(chosenId));
+      if (!hasOwnServices && chosenId !== clientId) setServices(getLastServices(chosenId));
     },
     chooseServices(lines: ServiceLine[]) {
       setHasOwnServices(lines.length > 0);

@@ -6,7 +6,7 @@ import { timeOffSpan } from '@/rules/booking/timeOff';
 import { findRow } from '@/rules/salon/queries';
 import type { Span } from '@/rules/slots';
 import type { TimeOff } from '@/types/booking';
-import type { Day, LocalTime } from '@/types/primitives';
+import type { Day, DayRange, LocalTime } from '@/types/primitives';
 import { dayOf } from '@/utils/days';
 import { minuteOf } from '@/utils/minutes';
 
@@ -22,7 +22,13 @@ export function useScheduleText() {
   const thisYear = useToday().slice(0, 4);
 
   const day = (when: Day) => formats[when.startsWith(thisYear) ? 'weekdayDate' : 'date'](when);
+  const formatDayRange = ({ from, to }: DayRange) =>
+    from.startsWith(thisYear) && to.startsWith(thisYear)
+      ? `${formats.shortDate(from)} – ${formats.shortDate(to)}`
+      : formats.dayRange({ from, to });
   const span = ({ start, end }: Span) => formats.timeRange(start, end);
+  // Within a sentence, a range wraps as a whole instead of between `5:00` and `PM`.
+  const formatInlineSpan = (range: Span) => span(range).replace(/\s/g, '\u00A0');
   const timeOff = (off: TimeOff) => ({
     name: off.label || t('timeOff.unnamed'),
     time: off.hours ? span(timeOffSpan(off)) : t('timeOff.allDay'),
@@ -31,13 +37,13 @@ export function useScheduleText() {
   function refusal(refused: BookingRefusal): string {
     switch (refused.code) {
       case 'outsideHours':
-        return t('booking.refusal.outsideHours', { time: span(refused.open) });
+        return t('booking.refusal.outsideHours', { time: formatInlineSpan(refused.open) });
       case 'timeOff':
         return t('booking.refusal.timeOff', timeOff(refused.timeOff));
       case 'overlap': {
         const client = findRow(store.getState().salon, 'clients', refused.booking.clientId);
         const name = client?.name ?? t('common.deletedClient');
-        return t('booking.refusal.overlap', { name, time: span(spanOf(refused.booking)) });
+        return t('booking.refusal.overlap', { name, time: formatInlineSpan(spanOf(refused.booking)) });
       }
       default:
         return t(`booking.refusal.${refused.code}`);
@@ -45,5 +51,5 @@ export function useScheduleText() {
   }
 
   const moment = (when: LocalTime) => `${day(dayOf(when))} · ${formats.time(minuteOf(when))}`;
-  return { day, span, moment, timeOff, refusal };
+  return { day, formatDayRange, span, moment, timeOff, refusal };
 }

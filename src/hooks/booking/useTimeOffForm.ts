@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { type TimeOffDetails, timeOffFault } from '@/rules/booking/timeOff';
 import type { TimeOff } from '@/types/booking';
 import type { Day } from '@/types/primitives';
+import { clockTimeOf, minuteOf } from '@/utils/minutes';
 
 import { useZodForm } from '../useZodForm';
 
@@ -70,6 +71,13 @@ export function useTimeOffForm(day: Day, timeOff?: TimeOff) {
   useEffect(() => {
     if (getValues('timing.lastDay') < timing.firstDay) setValue('timing.lastDay', timing.firstDay);
   }, [timing.firstDay, getValues, setValue]);
+
+  // Moving the start past the end moves the end too, to one hour after the start.
+  useEffect(() => {
+    if (getValues('timing.to') > timing.from) return;
+    const endMinute = Math.min(minuteOf(timing.from) + 60, minuteOf(WHOLE_DAY.to));
+    setValue('timing.to', clockTimeOf(endMinute));
+  }, [timing.from, getValues, setValue]);
 
   // An error shown on one field can be put right in another.
   useEffect(() => {

@@ -5,31 +5,53 @@ import { dayOf } from '@/utils/days';
 
 import { openSpanOn } from '../hours';
 import { overlaps, type Span } from '../slots';
-import { freeStretchesOn, hasElapsed, type Schedule } from './availability';
+import { freeSlotsOn, freeStretchesOn, hasElapsed, type Schedule } from './availability';
 import { bookingsOn, holdsTime, spanOf } from './diary';
 import { timeOffOn, timeOffSpan } from './timeOff';
 
-/** Anything shorter is a breather between clients. */
+/** Shorter free ranges are not offered for booking. */
 const SHORTEST_GAP_MIN = 15;
 
 export type AgendaEntry = { key: string; span: Span } & (
-  { kind: 'booking'; booking: Booking } | { kind: 'timeOff'; timeOff: TimeOff } | { kind: 'free' }
+  | { kind: 'booking'; booking: Booking }
+  | { kind: 'timeOff'; timeOff: TimeOff }
+  | { kind: 'free'; hasSlots: boolean }
+  | { kind: 'slot' }
 );
 
-/** A day's time off, bookings and free stretches, in time order. */
-export function agendaOn(salon: Schedule, day: Day): AgendaEntry[] {
-  const entries: AgendaEntry[] = [];
+/** The free ranges of `day`, each with the slots of `durationMin` that start within it. */
+export function getFreeRanges(salon: Schedule, day: Day, durationMin: number) {
+  const slotMinutes = freeSlotsOn(salon, day, durationMin);
+  return freeStretchesOn(salon, day)
+    .filter(({ start, end }) => end - start >= Math.min(SHORTEST_GAP_MIN, durationMin))
+    .map((span) => ({
+      span,
+      startMinutes: slotMinutes.filter((minute) => minute >= span.start && minute < span.end),
+    }));
+}
+
+/**
+ * The time off, bookings, free ranges and slots of `day`, in time order. Keys repeat from day to
+ * day, so changing the day updates the mounted rows instead of replacing them.
+ */
+export function getAgenda(salon: Schedule, day: Day, durationMin: number): AgendaEntry[] {
+  // Each group stays together, so a cancelled booking never splits the slots of a free range.
+  const groups: [AgendaEntry, ...AgendaEntry[]][] = [];
   for (const timeOff of timeOffOn(salon, day)) {
-    entries.push({ kind: 'timeOff', key: timeOff.id, span: timeOffSpan(timeOff), timeOff });
+    groups.push([{ kind: 'timeOff', key: timeOff.id, span: timeOffSpan(timeOff), timeOff }]);
   }
-  for (const booking of bookingsOn(salon, day)) {
-    entries.push({ kind: 'booking', key: booking.id, span: spanOf(booking), booking });
+  for (const [index, booking] of bookingsOn(salon, day).entries()) {
+    groups.push([{ kind: 'booking', key: `booking-${index}`, span: spanOf(booking), booking }]);
   }
-  for (const span of freeStretchesOn(salon, day)) {
-    if (span.end - span.start < SHORTEST_GAP_MIN) continue;
-    entries.push({ kind: 'free', key: `free-${span.start}`, span });
+  for (const [index, { span, startMinutes }] of getFreeRanges(salon, day, durationMin).entries()) {
+    const slots = startMinutes.map((start): AgendaEntry => ({
+      kind: 'slot',
+      key: `slot-${start}`,
+      span: { start, end: start + durationMin },
+    }));
+    groups.push([{ kind: 'free', key: `free-${index}`, span, hasSlots: slots.length > 0 }, ...slots]);
   }
-  return entries.sort((a, b) => a.span.start - b.span.start);
+  return groups.sort(([a], [b]) => a.span.start - b.span.start).flat();
 }
 
 /** A week's column has room for one block at a time, so a released booking gives way. */

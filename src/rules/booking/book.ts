@@ -47,35 +47,38 @@ function checkDetails(salon: Salon, request: BookingRequest, booking?: Booking) 
   const isAmount = Number.isInteger(price) && price >= 0 && price <= MAX_AMOUNT;
   if (!isAmount || note.length > TEXT_LIMITS.note) return refuse({ code: 'invalidDetails' });
 
-  const conflict = conflictOfPlacing(salon, { start, durationMin }, booking);
+  const conflict = findPlacementConflict(salon, { start, durationMin }, booking);
   if (conflict) return refuse(conflict);
   const presetIds = services.flatMap((line) => line.presetId ?? []);
   const details = { clientId, start, durationMin, presetIds, services, price, note };
   return { ok: true as const, details };
 }
 
-/** Time that a booking already holds stays its own, even if hours or time off have since changed. */
-export function conflictOfPlacing(salon: Schedule, wanted: Placement, booking?: Booking) {
-  const staysPut =
+/** `booking` keeps the time that it already holds, even if hours or time off have since changed. */
+export function findPlacementConflict(salon: Schedule, placement: Placement, booking?: Booking) {
+  const conflict = findConflict(salon, { id: booking?.id, ...placement });
+  const isWithinCurrentTime =
     booking &&
     holdsTime(booking) &&
-    dayOf(booking.start) === dayOf(wanted.start) &&
-    contains(spanOf(booking), spanOf(wanted));
-  return staysPut ? undefined : findConflict(salon, { ...wanted, id: booking?.id });
+    dayOf(booking.start) === dayOf(placement.start) &&
+    contains(spanOf(booking), spanOf(placement));
+  return isWithinCurrentTime && conflict?.code !== 'invalidTime' ? undefined : conflict;
 }
 
 /** A reminder that named the old time no longer counts as sent. */
 export const startingAt = (booking: Booking, start: LocalTime): Partial<Booking> =>
   start === booking.start ? {} : { start, remindedAt: undefined };
 
-export const createBooking: Rule<BookingRequest, Booking, BookingRefusal> = (
+/** `newBookingId` is a fresh id, for a caller that must know it before the booking is saved. */
+export const createBooking: Rule<BookingRequest & { newBookingId?: string }, Booking, BookingRefusal> = (
   salon,
   request,
   { newId },
 ) => {
   const checked = checkDetails(salon, request);
   if (!checked.ok) return checked;
-  const booking: Booking = { id: newId(), ...checked.details, status: 'booked' };
+  const id = request.newBookingId ?? newId();
+  const booking: Booking = { id, ...checked.details, status: 'booked' };
   return accept('booked', [addRow('bookings', booking)], booking);
 };
 
@@ -101,7 +104,7 @@ export const moveBooking: Rule<{ bookingId: string; start: LocalTime }, Booking,
   const found = findBooked(salon, bookingId);
   if (!found.ok) return found;
   const { booking } = found;
-  const conflict = conflictOfPlacing(salon, { ...booking, start }, booking);
+  const conflict = findPlacementConflict(salon, { ...booking, start }, booking);
   if (conflict) return refuse(conflict);
   const move = updateRow('bookings', booking, startingAt(booking, start));
   return accept('bookingMoved', [move], booking);

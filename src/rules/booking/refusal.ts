@@ -15,6 +15,7 @@ export type BookingRefusal =
         | 'noServices'
         | 'invalidDetails'
         | 'clientFixed'
+        | 'alreadyBooked'
         | 'nothingFree';
     };
 

@@ -9,7 +9,7 @@ import { addRow, updateRow } from '../salon/changes';
 import { findRow } from '../salon/queries';
 import { accept, refuse, type Rule } from '../salon/rule';
 import type { Schedule } from './availability';
-import { type Conflict, findConflict } from './conflicts';
+import { findConflict } from './conflicts';
 import { bookingsOn, holdsTime } from './diary';
 import { nearestThatDay } from './nearest';
 import { type BookingRefusal, findBooked } from './refusal';
@@ -26,8 +26,8 @@ export interface RepeatPattern {
 }
 
 export interface Occurrence {
-  wanted: LocalTime;
-  conflict?: Conflict;
+  requestedStart: LocalTime;
+  conflict?: BookingRefusal;
   /** Absent when the date is skipped. */
   start?: LocalTime;
 }
@@ -47,23 +47,22 @@ export function planRepeat(
   { everyWeeks, count, shiftsClashes }: RepeatPattern,
   now: LocalTime,
 ): Occurrence[] {
-  const interval = everyWeeks * 7;
-  const firstTurn = Math.max(
-    1,
-    Math.ceil(daysBetween(dayOf(booking.start), dayOf(now)) / interval),
-  );
-  return Array.from({ length: count }, (_, turn) => {
-    const day = addDays(dayOf(booking.start), (firstTurn + turn) * interval);
-    const wanted = localTimeOf(day, minuteOf(booking.start));
-    const placement = { start: wanted, durationMin: booking.durationMin };
-    const conflict = findConflict(salon, placement);
-    if (!conflict) return { wanted, start: wanted };
-    // Repeating twice must not bring the client in twice on one day.
-    const isAlreadyIn = bookingsOn(salon, day).some(
+  const intervalDays = everyWeeks * 7;
+  const elapsedDays = daysBetween(dayOf(booking.start), dayOf(now));
+  const firstIndex = Math.max(1, Math.ceil(elapsedDays / intervalDays));
+  return Array.from({ length: count }, (_, index): Occurrence => {
+    const day = addDays(dayOf(booking.start), (firstIndex + index) * intervalDays);
+    const requestedStart = localTimeOf(day, minuteOf(booking.start));
+    const isClientBooked = bookingsOn(salon, day).some(
       (other) => other.clientId === booking.clientId && holdsTime(other),
     );
-    const shifts = shiftsClashes && !isAlreadyIn;
-    return { wanted, conflict, start: shifts ? nearestThatDay(salon, placement, now) : undefined };
+    if (isClientBooked) return { requestedStart, conflict: { code: 'alreadyBooked' } };
+
+    const placement = { start: requestedStart, durationMin: booking.durationMin };
+    const conflict = findConflict(salon, placement);
+    if (!conflict) return { requestedStart, start: requestedStart };
+    const start = shiftsClashes ? nearestThatDay(salon, placement, now) : undefined;
+    return { requestedStart, conflict, start };
   });
 }
 

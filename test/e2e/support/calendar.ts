@@ -1,5 +1,5 @@
-/** Free slots in the calendar's day view. Each is named by its start time, such as `19:30`. */
-export const getSlotButtons = (page) => page.getByRole('button', { name: /^\d\d:\d\d$/ });
+/** Upcoming free slots in the calendar's day view, named like `19:30 – 21:00`. */
+export const getSlotButtons = (page) => page.getByRole('button', { name: /^[\d:]+ – [\d:]+$/ });
 
 export const getServiceCheckbox = (page, name) =>
   page.getByRole('checkbox', { name: new RegExp(name) }).last();

@@ -16,7 +16,9 @@ import { ActionWell } from '../../common/ActionWell';
 import { Button } from '../../common/Button';
 import type { BookingPartProps } from './BookingSheets';
 
-function messageKindOf(booking: Booking, today: Day): MessageKind | undefined {
+const ROW_BUTTON = { compact: true, variant: 'tinted', className: 'flex-1' } as const;
+
+function getMessageKind(booking: Booking, today: Day): MessageKind | undefined {
   if (booking.status === 'completed' && isTimed(booking)) return 'thanks';
   const daysAway = daysBetween(today, dayOf(booking.start));
   if (booking.status !== 'booked' || daysAway < 0) return undefined;
@@ -27,18 +29,17 @@ function ReleaseButtons({ booking, onOpen }: BookingPartProps) {
   const { t } = useTranslation();
   const { markNoShow, cancel } = useBookingActions(booking.id);
   const hasLater = useSalon((salon) => laterInSeries(salon, booking).length > 0);
-  const look = { compact: true, variant: 'tinted', className: 'flex-1' } as const;
   return (
     <View className="flex-row gap-2">
       <Button
-        {...look}
+        {...ROW_BUTTON}
         tone="danger"
         icon="account-off-outline"
         label={t('booking.status.noShow')}
         onPress={markNoShow}
       />
       <Button
-        {...look}
+        {...ROW_BUTTON}
         tone="neutral"
         icon="close-circle-outline"
         label={t('booking.actions.cancel')}
@@ -52,43 +53,50 @@ export function BookingActions({ booking, client, onOpen }: BookingPartProps) {
   const { t } = useTranslation();
   const { device } = useServices();
   const today = useToday();
-  const isBooked = booking.status === 'booked';
   const phone = client?.phone;
+  const messageAction = {
+    icon: 'message-text-outline',
+    tone: 'info',
+    label: t('booking.actions.message'),
+    onPress: () => onOpen({ name: 'message', kind: getMessageKind(booking, today) }),
+  } as const;
+  const callAction = phone
+    ? ({
+        icon: 'phone-outline',
+        tone: 'success',
+        label: t('booking.actions.call'),
+        onPress: () => device.call(phone),
+      } as const)
+    : undefined;
+
+  if (booking.status !== 'booked') {
+    if (!client) return null;
+    return (
+      <View className="flex-row gap-2">
+        <Button {...ROW_BUTTON} {...messageAction} />
+        {callAction && <Button {...ROW_BUTTON} {...callAction} />}
+      </View>
+    );
+  }
   return (
     <>
       {client && (
         <View className="flex-row">
+          <ActionWell {...messageAction} />
+          {callAction && <ActionWell {...callAction} />}
           <ActionWell
-            icon="message-text-outline"
-            tone="info"
-            label={t('booking.actions.message')}
-            onPress={() => onOpen({ name: 'message', kind: messageKindOf(booking, today) })}
+            icon="calendar-arrow-right"
+            label={t('booking.actions.move')}
+            onPress={() => onOpen({ name: 'move' })}
           />
-          {!!phone && (
-            <ActionWell
-              icon="phone-outline"
-              tone="success"
-              label={t('booking.actions.call')}
-              onPress={() => device.call(phone)}
-            />
-          )}
-          {isBooked && (
-            <>
-              <ActionWell
-                icon="calendar-arrow-right"
-                label={t('booking.actions.move')}
-                onPress={() => onOpen({ name: 'move' })}
-              />
-              <ActionWell
-                icon="repeat"
-                label={t('booking.actions.repeat')}
-                onPress={() => onOpen({ name: 'repeat' })}
-              />
-            </>
-          )}
+          <ActionWell
+            icon="repeat"
+            label={t('booking.actions.repeat')}
+            onPress={() => onOpen({ name: 'repeat' })}
+          />
         </View>
       )}
-      {isBooked && <ReleaseButtons booking={booking} onOpen={onOpen} />}
+      <ReleaseButtons booking={booking} onOpen={onOpen} />
     </>
   );
 }

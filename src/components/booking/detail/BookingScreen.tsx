@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRow } from '@/hooks/useSalon';
@@ -14,13 +14,14 @@ import { BookingPhotos } from '../../portfolio/BookingPhotos';
 import { BookingActions } from './BookingActions';
 import { type BookingSheet, BookingSheets } from './BookingSheets';
 import { BookingSummary } from './BookingSummary';
+import { ConflictBanner } from './ConflictBanner';
 import { MainAction } from './MainAction';
 import { NextStep } from './NextStep';
 
 interface Arrival {
-  /** She came by a card's Complete button. */
+  /** Opened by a card's Complete button. */
   opensCheckout: boolean;
-  /** She came from saving the form. */
+  /** Opened by saving the booking form. */
   isNew: boolean;
 }
 
@@ -31,6 +32,9 @@ function FoundBooking({ booking, opensCheckout, isNew }: Arrival & { booking: Bo
   const [sheet, setSheet] = useState<BookingSheet | undefined>(
     opensCheckout && isBooked ? { name: 'checkout' } : undefined,
   );
+  const isCompleted = booking.status === 'completed';
+  // These sections start below the fold, so they mount after the first paint.
+  const areSectionsMounted = useDeferredValue(true, false);
   const part = { booking, client, onOpen: setSheet };
   const edit = () =>
     isBooked ? router.push(`/booking/${booking.id}/edit`) : setSheet({ name: 'note' });
@@ -50,11 +54,17 @@ function FoundBooking({ booking, opensCheckout, isNew }: Arrival & { booking: Bo
       footer={(isBooked || client) && <MainAction {...part} />}
     >
       <BookingSummary booking={booking} client={client} />
+      {isBooked && <ConflictBanner booking={booking} />}
+      {isCompleted && <BookingMoney booking={booking} />}
       <NextStep {...part} isNew={isNew} />
       <BookingActions {...part} />
-      <BookingMoney booking={booking} />
-      <BookingNails booking={booking} />
-      <BookingPhotos booking={booking} />
+      {areSectionsMounted && (
+        <>
+          {!isCompleted && <BookingMoney booking={booking} />}
+          <BookingNails booking={booking} />
+          <BookingPhotos booking={booking} />
+        </>
+      )}
       {sheet && (
         <BookingSheets
           sheet={sheet}

@@ -7,6 +7,8 @@ import { useScheduleText } from '@/hooks/booking/useScheduleText';
 import { useToday } from '@/hooks/useClock';
 import { useFormats } from '@/hooks/useFormats';
 import { holdsTime, isTimed, spanOf } from '@/rules/booking/diary';
+import { useSalon } from '@/hooks/useSalon';
+import { isStandingSale, paymentsOfBooking } from '@/rules/ledger/payments';
 import type { Booking } from '@/types/booking';
 import type { Client } from '@/types/client';
 import { dayOf } from '@/utils/days';
@@ -17,7 +19,7 @@ import { AmountRow } from '../../common/AmountRow';
 import { Badge } from '../../common/Badge';
 import { Card } from '../../common/Card';
 import { Icon, type IconName } from '../../common/Icon';
-import { IconWell } from '../../common/IconWell';
+import { Touchable } from '../../common/Touchable';
 import { ListRow } from '../../common/Rows';
 import { Text } from '../../common/Text';
 import { WASH } from '../../common/tones';
@@ -26,26 +28,54 @@ import { statusLookOf } from '../statusLook';
 
 function Pill({ icon, caption, value }: { icon: IconName; caption: string; value: string }) {
   return (
-    <View className="max-w-full grow flex-row items-center gap-2 rounded-button bg-deep p-2">
-      <IconWell icon={icon} size={30} />
-      <View className="shrink">
+    <View className="max-w-full grow gap-0.5 rounded-button bg-deep px-2.5 py-2">
+      <View className="flex-row items-center gap-1">
+        <Icon name={icon} size={16} color="gold" />
         <Text size="caption" color="muted">
           {caption}
         </Text>
-        <Text bold size="label">
-          {value}
-        </Text>
       </View>
+      <Text bold size="label">
+        {value}
+      </Text>
     </View>
+  );
+}
+
+function BookedServices({ booking }: { booking: Booking }) {
+  const { t } = useTranslation();
+  const { money } = useFormats();
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-1.5">
+        {booking.services.map(({ name, price }, index) => (
+          <View key={index} className="max-w-full rounded-button bg-deep px-2.5 py-1.5">
+            <Text bold size="caption">
+              {`${name}  `}
+              <Text bold size="caption" color="success">
+                {money(price)}
+              </Text>
+            </Text>
+          </View>
+        ))}
+      </View>
+      <AmountRow
+        label={t('common.total')}
+        amount={booking.price}
+        tone={holdsTime(booking) ? 'success' : 'neutral'}
+      />
+    </>
   );
 }
 
 /** The full appointment card: status, when, who, what and how much. */
 export function BookingSummary({ booking, client }: { booking: Booking; client?: Client }) {
   const { t } = useTranslation();
-  const { money, duration } = useFormats();
+  const { duration } = useFormats();
   const text = useScheduleText();
   const { tone, icon, labelKey } = statusLookOf(booking, useToday());
+  // After checkout the payment section lists the services and the total.
+  const isPaid = useSalon((salon) => paymentsOfBooking(salon, booking).some(isStandingSale));
   return (
     <Card className="gap-2.5">
       <View
@@ -73,37 +103,16 @@ export function BookingSummary({ booking, client }: { booking: Booking; client?:
       </View>
       <View className="rounded-row border border-line bg-inset">
         {client ? (
-          <BookedClient
-            client={client}
-            detail={client.phone}
-            onPress={() => router.push(`/client/${client.id}`)}
-          />
+<Touchable onPress={() => router.push(`/client/${client.id}`)}>
+<BookedClient client={client} detail={client.phone} trailing={<Icon name="chevron-right" />} />
+</Touchable>
         ) : (
           <ListRow leading={<Avatar />} title={t('common.deletedClient')} />
         )}
       </View>
       {client && <CautionBand client={client} />}
-      {booking.services.length > 0 && (
-        <View className="flex-row flex-wrap gap-1.5">
-          {booking.services.map(({ name, price }, position) => (
-            <View key={position} className="max-w-full rounded-button bg-deep px-2.5 py-1.5">
-              <Text bold size="caption">
-                {`${name}  `}
-                <Text bold size="caption" color="success">
-                  {money(price)}
-                </Text>
-              </Text>
-            </View>
-          ))}
-        </View>
-      )}
-      {isTimed(booking) ? (
-        <AmountRow
-          label={t('common.total')}
-          amount={booking.price}
-          tone={holdsTime(booking) ? 'success' : 'neutral'}
-        />
-      ) : (
+      {isTimed(booking) && !isPaid && <BookedServices booking={booking} />}
+      {!isTimed(booking) && (
         <Text size="label" color="muted">
           {t('booking.importedHint')}
         </Text>

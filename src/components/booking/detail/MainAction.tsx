@@ -11,6 +11,7 @@ import { suggestRebooking } from '@/rules/booking/nearest';
 import { futureBookingsOf } from '@/rules/visits';
 import type { Booking } from '@/types/booking';
 import type { Client } from '@/types/client';
+import { dayOf } from '@/utils/days';
 
 import { Button } from '../../common/Button';
 import { Text } from '../../common/Text';
@@ -62,11 +63,14 @@ function Reinstate({ booking, onOpen }: BookingPartProps) {
 
 export function MainAction({ booking, client, onOpen }: BookingPartProps) {
   const { t } = useTranslation();
+  const isFutureDay = dayOf(booking.start) > useToday();
   if (booking.status === 'completed') return client && <Rebook booking={booking} client={client} />;
   if (booking.status !== 'booked') return <Reinstate booking={booking} onOpen={onOpen} />;
   return (
     <Button
       icon="check"
+      variant={isFutureDay ? 'tinted' : 'primary'}
+      tone="success"
       label={t('booking.actions.complete')}
       onPress={() => onOpen({ name: 'checkout' })}
     />

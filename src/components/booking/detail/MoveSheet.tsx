@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useBookingActions } from '@/hooks/booking/useBookingActions';
 import { useSalon } from '@/hooks/useSalon';
-import { conflictOfPlacing } from '@/rules/booking/book';
+import { findPlacementConflict } from '@/rules/booking/book';
 import type { Booking } from '@/types/booking';
-import type { LocalTime } from '@/types/primitives';
 
 import { Button } from '../../common/Button';
 import { Sheet } from '../../common/Sheet';
@@ -16,16 +15,17 @@ import { TimePicker } from '../time/TimePicker';
 export function MoveSheet({ booking, onClose }: { booking: Booking; onClose: () => void }) {
   const { t } = useTranslation();
   const { move, reinstate } = useBookingActions(booking.id);
-  const [start, setStart] = useState<LocalTime | undefined>(booking.start);
+  const [start, setStart] = useState(booking.start);
   const [isBooked] = useState(booking.status === 'booked');
   const { durationMin } = booking;
-  const fits = useSalon(
-    (salon) => !!start && !conflictOfPlacing(salon, { start, durationMin }, booking),
+  const isFree = useSalon(
+    (salon) => !findPlacementConflict(salon, { start, durationMin }, booking),
   );
-  const choice = { start, durationMin, booking, onChange: setStart };
+  const choice = { start, durationMin, booking, bookingId: booking.id, onChange: setStart };
 
-  async function confirm() {
-    if (start && (await (isBooked ? move : reinstate)(start))) onClose();
+  async function saveStart() {
+    const isSaved = isBooked ? await move(start) : await reinstate(start);
+    if (isSaved) onClose();
   }
 
   return (
@@ -38,8 +38,8 @@ export function MoveSheet({ booking, onClose }: { booking: Booking; onClose: () 
           <ChosenTime {...choice} />
           <Button
             label={t(isBooked ? 'booking.move.confirm' : 'booking.actions.reinstate')}
-            disabled={!fits || (isBooked && start === booking.start)}
-            onPress={confirm}
+            disabled={!isFree || (isBooked && start === booking.start)}
+            onPress={saveStart}
           />
         </>
       }

@@ -24,21 +24,21 @@ import { ListRow, RowGroup, SwitchRow } from '../../common/Rows';
 import { Sheet } from '../../common/Sheet';
 import { CountStepper } from './CountStepper';
 
-const FATES = {
+const RESULT_BADGES = {
   free: { tone: 'success', icon: 'check' },
   shifted: { tone: 'warning', icon: 'swap-vertical' },
   skipped: { tone: 'danger', icon: 'close' },
 } as const;
 
-function OccurrenceRow({ wanted, conflict, start }: Occurrence) {
+function OccurrenceRow({ requestedStart, conflict, start }: Occurrence) {
   const { t } = useTranslation();
   const text = useScheduleText();
-  const fate = conflict ? (start ? 'shifted' : 'skipped') : 'free';
+  const result = conflict ? (start ? 'shifted' : 'skipped') : 'free';
   return (
     <ListRow
-      title={text.moment(start ?? wanted)}
+      title={text.moment(start ?? requestedStart)}
       detail={conflict && text.refusal(conflict)}
-      trailing={<Badge {...FATES[fate]} label={t(`booking.repeat.${fate}`)} />}
+      trailing={<Badge {...RESULT_BADGES[result]} label={t(`booking.repeat.${result}`)} />}
     />
   );
 }
@@ -106,7 +106,7 @@ export function RepeatSheet({ booking, onClose }: { booking: Booking; onClose: (
       )}
       <RowGroup>
         {plan.map((occurrence) => (
-          <OccurrenceRow key={occurrence.wanted} {...occurrence} />
+          <OccurrenceRow key={occurrence.requestedStart} {...occurrence} />
         ))}
       </RowGroup>
     </Sheet>

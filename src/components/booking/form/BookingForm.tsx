@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBookingRule } from '@/hooks/booking/useBookingActions';
@@ -6,6 +7,7 @@ import { type BookingDraft, useBookingForm } from '@/hooks/booking/useBookingFor
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormats } from '@/hooks/useFormats';
+import { useServices } from '@/hooks/useServices';
 import { createBooking, editBooking } from '@/rules/booking/book';
 import { durationOf, listPriceOf, serviceKeyOf } from '@/rules/booking/services';
 import type { Booking } from '@/types/booking';
@@ -31,7 +33,7 @@ interface BookingFormProps {
   booking?: Booking;
 }
 
-function Problem({ of: error }: { of?: { message?: string } }) {
+function FieldError({ error }: { error?: { message?: string } }) {
   if (!error) return null;
   return (
     <Text size="caption" color="danger">
@@ -49,8 +51,13 @@ export function BookingForm({ draft, firstDay, booking }: BookingFormProps) {
   const { errors, isDirty } = form.formState;
   const allowLeaving = useDiscardGuard(isDirty);
   const { clientId, services, start } = values;
+  // Known before saving, or the form would report an overlap with the booking that it just saved.
+  const [newBookingId] = useState(useServices().newId);
+  // The time picker starts below the fold, so it mounts after the first paint.
+  const isTimePickerMounted = useDeferredValue(true, false);
   const time = {
     start,
+    bookingId: booking?.id ?? newBookingId,
     booking,
     durationMin: durationOf(services),
     onChange: chooseStart,
@@ -61,7 +68,7 @@ export function BookingForm({ draft, firstDay, booking }: BookingFormProps) {
       const request = { ...entered, presetIds: lines.map(serviceKeyOf) };
       const outcome = booking
         ? await run(editBooking, { ...request, bookingId: booking.id })
-        : await run(createBooking, request);
+        : await run(createBooking, { ...request, newBookingId });
       if (!outcome.ok) return;
       allowLeaving();
       showSuccess(t('common.saved'));
@@ -87,11 +94,11 @@ export function BookingForm({ draft, firstDay, booking }: BookingFormProps) {
       }
     >
       <Section title={t('booking.form.client')}>
-        <Problem of={errors.clientId} />
+        <FieldError error={errors.clientId} />
         <ClientChoice
           clientId={clientId}
           day={start ? dayOf(start) : firstDay}
-          bookingId={booking?.id}
+          bookingId={time.bookingId}
           onChange={chooseClient}
         />
       </Section>
@@ -105,13 +112,13 @@ export function BookingForm({ draft, firstDay, booking }: BookingFormProps) {
           )
         }
       >
-        <Problem of={errors.services} />
+        <FieldError error={errors.services} />
         <ServiceTiles value={services} booked={booking?.services} onChange={chooseServices} />
       </Section>
       <MoneyField control={form.control} name="price" label={t('booking.form.price')} />
       <Section title={t('booking.form.when')}>
-        <Problem of={errors.start} />
-        <TimePicker {...time} firstDay={firstDay} />
+        <FieldError error={errors.start} />
+        {isTimePickerMounted && <TimePicker {...time} firstDay={firstDay} />}
       </Section>
       <TextField control={form.control} name="note" label={t('common.note')} multiline />
     </Screen>

@@ -6,7 +6,7 @@ import { useSchedule } from '@/hooks/booking/useSchedule';
 import { useScheduleText } from '@/hooks/booking/useScheduleText';
 import { useNow } from '@/hooks/useClock';
 import { useFormats } from '@/hooks/useFormats';
-import { conflictOfPlacing } from '@/rules/booking/book';
+import { findPlacementConflict } from '@/rules/booking/book';
 import { spanOf } from '@/rules/booking/diary';
 import { nearestThatDay } from '@/rules/booking/nearest';
 import { dayOf } from '@/utils/days';
@@ -22,8 +22,8 @@ const PANEL = 'flex-row items-center gap-2.5 overflow-hidden rounded-panel borde
 // It sits in a footer, which must leave room for the form above it.
 const CAPPED = { maxFontSizeMultiplier: 1.3 };
 
-/** The time she has chosen or, if it will not do, why not and the nearest one that will. */
-export function ChosenTime({ start, durationMin, booking, onChange }: TimeChoice) {
+/** The selected time or, if it conflicts, the reason and the nearest free slot of that day. */
+export function ChosenTime({ start, durationMin, bookingId, booking, onChange }: TimeChoice) {
   const { t } = useTranslation();
   const { time, duration } = useFormats();
   const text = useScheduleText();
@@ -32,10 +32,10 @@ export function ChosenTime({ start, durationMin, booking, onChange }: TimeChoice
   if (!start) return null;
 
   // With no service yet, only the first minute can be known to be taken.
-  const wanted = { id: booking?.id, start, durationMin: durationMin || 1 };
-  const conflict = conflictOfPlacing(schedule, wanted, booking);
+  const placement = { id: bookingId, start, durationMin: durationMin || 1 };
+  const conflict = findPlacementConflict(schedule, placement, booking);
   if (conflict) {
-    const nearest = durationMin > 0 && nearestThatDay(schedule, wanted, now);
+    const nearest = durationMin > 0 && nearestThatDay(schedule, placement, now);
     return (
       <View className={clsx(PANEL, WASH.danger)}>
         <Icon name="alert-circle" color="danger" />
@@ -67,7 +67,7 @@ export function ChosenTime({ start, durationMin, booking, onChange }: TimeChoice
           {text.day(dayOf(start)) + (durationMin > 0 ? ` · ${duration(durationMin)}` : '')}
         </Text>
         <Text {...CAPPED} bold size="heading">
-          {durationMin > 0 ? text.span(spanOf(wanted)) : time(minuteOf(start))}
+          {durationMin > 0 ? text.span(spanOf(placement)) : time(minuteOf(start))}
         </Text>
       </View>
     </View>

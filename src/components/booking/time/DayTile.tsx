@@ -36,23 +36,26 @@ export const DayTile = memo(function DayTile(props: DayTileProps) {
     isWorking: workingSpansOn(salon, day).length > 0,
     count: bookingsOn(salon, day).filter(holdsTime).length,
   }));
-  const absence = isWorking ? '' : t(isOpen ? 'calendar.off' : 'calendar.closed');
-  const spoken = [longDate(day), absence, count > 0 && t('calendar.bookings', { count })];
+  const weekdayText = isToday ? t('common.today') : shortWeekday(weekdayOf(day));
+  const dayOfMonth = Number(day.slice(-2));
+  const caption = isWorking ? shortMonth(day) : t(isOpen ? 'calendar.off' : 'calendar.closed');
+  const visibleText = `${weekdayText} ${dayOfMonth} ${caption}`;
 
   return (
     <Tile
       selected={selected}
       disabled={disablesClosed && !isWorking}
-      aria-label={spoken.filter(Boolean).join(', ')}
+      aria-label={count > 0 ? `${visibleText}, ${t('calendar.bookings', { count })}` : visibleText}
+      accessibilityHint={longDate(day)}
       className="items-center px-0.5 py-1.5"
       style={{ width: DAY_TILE_WIDTH }}
       onPress={() => onSelect(day)}
     >
       <Text {...ONE_LINE} bold={isToday} size="caption" color={isToday ? 'gold' : 'muted'}>
-        {isToday ? t('common.today') : shortWeekday(weekdayOf(day))}
+        {weekdayText}
       </Text>
       <Text {...ONE_LINE} bold size="title" color={isWorking ? 'main' : 'danger'}>
-        {Number(day.slice(-2))}
+        {dayOfMonth}
       </Text>
       <View className="max-w-full flex-row items-center gap-0.5">
         <Text
@@ -61,7 +64,7 @@ export const DayTile = memo(function DayTile(props: DayTileProps) {
           color={isWorking ? 'muted' : 'danger'}
           className="shrink"
         >
-          {absence || shortMonth(day)}
+          {caption}
         </Text>
         {count > 0 && <Icon name="calendar-check" size={14} color="info" />}
       </View>

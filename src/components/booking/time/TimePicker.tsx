@@ -21,9 +21,11 @@ import { SlotGrid } from './SlotGrid';
 
 export interface TimeChoice {
   start: LocalTime | undefined;
-  /** 0 until she has chosen a service. */
+  /** 0 until a service is selected. */
   durationMin: number;
-  /** The booking being changed, which is never in its own way. */
+  /** Excluded from overlap checks. */
+  bookingId: string;
+  /** The stored booking. Absent for a new one. */
   booking?: Booking;
   onChange: (start: LocalTime) => void;
 }
@@ -54,14 +56,14 @@ function Other(props: OtherProps) {
 
 /** Slots only suggest: any day and any minute can be entered. Changing the day keeps the time. */
 export function TimePicker(props: TimeChoice & { firstDay?: Day }) {
-  const { start, booking, firstDay, onChange } = props;
+  const { start, bookingId, firstDay, onChange } = props;
   const { t } = useTranslation();
   const { duration } = useFormats();
   const today = useToday();
   const [browsedDay, setBrowsedDay] = useState(firstDay ?? today);
   const day = start ? dayOf(start) : browsedDay;
   const durationMin = props.durationMin || DEFAULT_DURATION_MIN;
-  const starts = useSalon((salon) => freeSlotsOn(salon, day, durationMin, booking?.id));
+  const starts = useSalon((salon) => freeSlotsOn(salon, day, durationMin, bookingId));
   const chooseDay = (chosen: Day) =>
     start ? onChange(localTimeOf(chosen, minuteOf(start))) : setBrowsedDay(chosen);
 
@@ -78,12 +80,11 @@ export function TimePicker(props: TimeChoice & { firstDay?: Day }) {
       </View>
       {starts.length > 0 ? (
         <SlotGrid
-          role="radio"
           day={day}
-          starts={starts}
+          startMinutes={starts}
           durationMin={durationMin}
-          chosen={start}
-          onPress={onChange}
+          value={start}
+          onChange={onChange}
         />
       ) : (
         <Text color="muted" className="py-3 text-center">

@@ -1,12 +1,12 @@
 import { clsx } from 'clsx';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { useAppearance } from '@/hooks/useAppearance';
 import { useClientName } from '@/hooks/useClientName';
 import { useFormats } from '@/hooks/useFormats';
 import { spanOf } from '@/rules/booking/diary';
-import type { Span } from '@/rules/slots';
 import type { Booking } from '@/types/booking';
 import type { Day } from '@/types/primitives';
 import { dayOf } from '@/utils/days';
@@ -14,53 +14,56 @@ import { dayOf } from '@/utils/days';
 import { statusLookOf } from '../../booking/statusLook';
 import { Icon } from '../../common/Icon';
 import { Text } from '../../common/Text';
-import { FILL, WASH } from '../../common/tones';
+import { WASH } from '../../common/tones';
 import { Touchable } from '../../common/Touchable';
-import { frameOf, SMALL_TEXT } from './geometry';
+import { SMALL_TEXT } from './geometry';
 
-const LINE_HEIGHT = 17;
-const PADDING = 6;
+const LINE_HEIGHT = 18;
+const VERTICAL_PADDING = 4;
+
+/** One word per line, because a column is too narrow to wrap without splitting words. */
+function formatNameLines(name: string, lineCount: number, locale: string): string {
+  const words = name.split(/\s+/);
+  // Vietnamese names end with the given name, and a few family names cover most people.
+  const visibleWords = locale.startsWith('vi') ? words.slice(-lineCount) : words.slice(0, lineCount);
+  return visibleWords.join('\n');
+}
 
 interface BookingBlockProps {
   booking: Booking;
-  hours: Span;
+  top: number;
+  height: number;
   today: Day;
 }
 
-export function BookingBlock({ booking, hours, today }: BookingBlockProps) {
+export const BookingBlock = memo(function BookingBlock(props: BookingBlockProps) {
+  const { booking, top, height, today } = props;
   const { t } = useTranslation();
-  const { weekdayDate, timeRange } = useFormats();
+  const { colors } = useAppearance();
+  const { locale, weekdayDate, timeRange } = useFormats();
   const name = useClientName(booking.clientId);
   const { tone, icon, labelKey } = statusLookOf(booking, today);
-  const span = spanOf(booking);
-  const frame = frameOf(span, hours);
-  const lines = Math.floor((frame.height - PADDING) / LINE_HEIGHT);
-  const when = `${weekdayDate(dayOf(booking.start))} ${timeRange(span.start, span.end)}`;
+  const { start, end } = spanOf(booking);
+  const hasIcon = labelKey !== 'booking.status.booked';
+  const lineCount = Math.floor((height - VERTICAL_PADDING) / LINE_HEIGHT);
+  const nameLineCount = Math.max(1, hasIcon ? lineCount - 1 : lineCount);
+  const timeText = `${weekdayDate(dayOf(booking.start))} ${timeRange(start, end)}`;
   return (
     <Touchable
-      aria-label={`${name}, ${when}, ${t(labelKey)}`}
-      className="absolute inset-x-0 p-px"
-      style={frame}
+      aria-label={`${name}, ${timeText}, ${t(labelKey)}`}
+      className={clsx(
+        'absolute inset-x-0 overflow-hidden rounded-bar border border-l-2 pl-0.5',
+        lineCount < 2 ? 'flex-row items-center' : 'pt-0.5',
+        WASH[tone],
+      )}
+      style={{ top, height: height - 1, borderLeftColor: colors[`${tone}Fill`] }}
       onPress={() => router.push(`/booking/${booking.id}`)}
     >
-      <View
-        className={clsx(
-          'flex-1 overflow-hidden rounded-bar border pl-1 pt-0.5',
-          lines < 2 && 'flex-row items-center',
-          WASH[tone],
-        )}
-      >
-        <View className={clsx('absolute inset-y-0 left-0 w-0.5', FILL[tone])} />
-        <Icon name={icon} size={12} color={tone} />
-        <Text
-          {...SMALL_TEXT}
-          color={tone}
-          className="shrink"
-          numberOfLines={Math.max(1, lines - 1)}
-        >
-          {name}
-        </Text>
-      </View>
+      {hasIcon && <Icon name={icon} size={12} color={tone} />}
+      {/* Wider than the block, so a long word is clipped instead of wrapped. */}
+      <Text {...SMALL_TEXT} color={tone} className="w-40 shrink-0">
+        {formatNameLines(name, nameLineCount, locale)}
+      </Text>
     </Touchable>
   );
-}
+});

@@ -1,62 +1,42 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useSchedule } from '@/hooks/booking/useSchedule';
-import { useNow, useToday } from '@/hooks/useClock';
 import { useFormats } from '@/hooks/useFormats';
-import { blocksOn } from '@/rules/booking/agenda';
-import { freeSlotsOn, freeStretchesOn, workingSpansOn } from '@/rules/booking/availability';
+import { blocksOn, getFreeRanges } from '@/rules/booking/agenda';
+import { hasElapsed, type Schedule, workingSpansOn } from '@/rules/booking/availability';
+import { spanOf } from '@/rules/booking/diary';
 import { timeOffOn, timeOffSpan } from '@/rules/booking/timeOff';
 import { openSpanOn } from '@/rules/hours';
 import { overlaps, type Span, spansLeft } from '@/rules/slots';
 import type { Day, LocalTime } from '@/types/primitives';
+import { dayOf } from '@/utils/days';
 import { localTimeOf, minuteOf } from '@/utils/minutes';
+import { memo } from 'react';
 
 import { Icon } from '../../common/Icon';
-import { Touchable } from '../../common/Touchable';
 import { BookingBlock } from './BookingBlock';
+import { FreeArea } from './FreeArea';
 import { frameOf, MINUTE_HEIGHT } from './geometry';
 
-interface WeekColumnProps {
-  day: Day;
-  hours: Span;
-  durationMin: number;
-  onBook: (start: LocalTime) => void;
+interface UnavailableAreaProps {
+  top: number;
+  height: number;
+  isTimeOff: boolean;
 }
 
-/** A tap books the slot under her finger, or the start of a stretch that has none. */
-function FreeArea(props: WeekColumnProps & { span: Span; slots: number[]; isPast: boolean }) {
-  const { day, hours, span, slots, isPast, onBook } = props;
-  const { t } = useTranslation();
-  const { weekdayDate, timeRange } = useFormats();
-  const touchedAt = useRef(span.start);
-  const starts = slots.filter((start) => start >= span.start && start < span.end);
-  const startTouched = () =>
-    starts.findLast((start) => start <= touchedAt.current) ?? starts[0] ?? span.start;
+const UnavailableArea = memo(function UnavailableArea(props: UnavailableAreaProps) {
+  const { isTimeOff, ...frame } = props;
   return (
-    <Touchable
-      aria-label={t('calendar.bookAt', {
-        time: `${weekdayDate(day)} ${timeRange(span.start, span.end)}`,
-      })}
-      className="absolute inset-x-0"
-      style={frameOf(span, hours)}
-      onPressIn={({ nativeEvent }) => {
-        touchedAt.current = span.start + nativeEvent.locationY / MINUTE_HEIGHT;
-      }}
-      onPress={() => onBook(localTimeOf(day, startTouched()))}
+    <View
+      className="absolute inset-x-0 items-center overflow-hidden border-b border-line bg-deep pt-1.5"
+      style={frame}
     >
-      {starts.length > 0 && !isPast && (
-        <View className="pointer-events-none items-center pt-2">
-          <Icon name="plus" size={16} color="success" />
-        </View>
-      )}
-    </Touchable>
+      <Icon name={isTimeOff ? 'coffee-outline' : 'lock-outline'} size={16} />
+    </View>
   );
-}
+});
 
-function NowLine({ hours }: { hours: Span }) {
-  const minute = minuteOf(useNow());
+function NowLine({ hours, minute }: { hours: Span; minute: number }) {
   if (minute < hours.start || minute > hours.end) return null;
   return (
     <View
@@ -68,36 +48,53 @@ function NowLine({ hours }: { hours: Span }) {
   );
 }
 
-export function WeekColumn(props: WeekColumnProps) {
-  const { day, hours, durationMin } = props;
-  const schedule = useSchedule();
-  const today = useToday();
-  const slots = freeSlotsOn(schedule, day, durationMin);
+interface WeekColumnProps {
+  schedule: Schedule;
+  now: LocalTime;
+  day: Day;
+  hours: Span;
+  durationMin: number;
+  onBook: (start: LocalTime) => void;
+}
+
+/** Children are keyed by index, so changing week updates their views instead of remounting them. */
+export function WeekColumn({ schedule, now, day, hours, durationMin, onBook }: WeekColumnProps) {
+  const { t } = useTranslation();
+  const { weekdayDate, timeRange } = useFormats();
+  const today = dayOf(now);
   const isOpen = !!openSpanOn(schedule.settings.hours, day);
-  const breaks = isOpen ? timeOffOn(schedule, day).map(timeOffSpan) : [];
+  const timeOffSpans = isOpen ? timeOffOn(schedule, day).map(timeOffSpan) : [];
   return (
     <View className="flex-1 border-l border-line">
-      {spansLeft(hours, workingSpansOn(schedule, day)).map((span) => (
-        <View
-          key={span.start}
-          className="absolute inset-x-0 items-center overflow-hidden border-b border-line bg-deep"
-          style={frameOf(span, hours)}
-        >
-          <View className="pt-1.5">
-            <Icon
-              name={breaks.some((off) => overlaps(off, span)) ? 'coffee-outline' : 'lock-outline'}
-              size={16}
-            />
-          </View>
-        </View>
+      {spansLeft(hours, workingSpansOn(schedule, day)).map((span, index) => (
+        <UnavailableArea
+          key={index}
+          {...frameOf(span, hours)}
+          isTimeOff={timeOffSpans.some((other) => overlaps(other, span))}
+        />
       ))}
-      {freeStretchesOn(schedule, day).map((span) => (
-        <FreeArea key={span.start} {...props} span={span} slots={slots} isPast={day < today} />
+      {getFreeRanges(schedule, day, durationMin).map(({ span, startMinutes }, index) => (
+        <FreeArea
+          key={index}
+          label={t('calendar.bookAt', {
+            time: `${weekdayDate(day)} ${timeRange(span.start, span.end)}`,
+          })}
+          span={span}
+          hours={hours}
+          startMinutes={startMinutes}
+          hasUpcomingSlot={startMinutes.some((minute) => !hasElapsed(day, minute, now))}
+          onBook={(minute) => onBook(localTimeOf(day, minute))}
+        />
       ))}
-      {blocksOn(schedule, day).map((booking) => (
-        <BookingBlock key={booking.id} booking={booking} hours={hours} today={today} />
+      {blocksOn(schedule, day).map((booking, index) => (
+        <BookingBlock
+          key={index}
+          {...frameOf(spanOf(booking), hours)}
+          booking={booking}
+          today={today}
+        />
       ))}
-      {day === today && <NowLine hours={hours} />}
+      {day === today && <NowLine hours={hours} minute={minuteOf(now)} />}
     </View>
   );
 }

@@ -7,18 +7,23 @@ import type { Day } from '@/types/primitives';
 
 import { Text } from '../../common/Text';
 import { Touchable } from '../../common/Touchable';
-import { daysFrom, HOUR_GUTTER, SMALL_TEXT } from './geometry';
+import { HOUR_GUTTER, SMALL_TEXT } from './geometry';
 
-export function WeekHeader({ monday, onOpenDay }: { monday: Day; onOpenDay: (day: Day) => void }) {
+interface WeekHeaderProps {
+  days: readonly Day[];
+  onOpenDay: (day: Day) => void;
+}
+
+export function WeekHeader({ days, onOpenDay }: WeekHeaderProps) {
   const { longDate, shortWeekday } = useFormats();
   const today = useToday();
   return (
     <View className="flex-row border-b border-line bg-screen pr-1">
       <View className={HOUR_GUTTER} />
-      {daysFrom(monday).map((day, weekday) => (
+      {days.map((day, weekday) => (
         <Touchable
           key={weekday}
-          aria-label={longDate(day)}
+          accessibilityHint={longDate(day)}
           className="flex-1 items-center py-1"
           onPress={() => onOpenDay(day)}
         >

@@ -1,6 +1,4 @@
 import type { Span } from '@/rules/slots';
-import type { Day } from '@/types/primitives';
-import { daysIn, rangeAround } from '@/utils/days';
 
 export const MINUTE_HEIGHT = 1;
 
@@ -9,8 +7,6 @@ export const HOUR_GUTTER = 'w-12';
 
 /** Seven columns have no room to grow. The day view has the same at full size. */
 export const SMALL_TEXT = { size: 'caption', maxFontSizeMultiplier: 1.1 } as const;
-
-export const daysFrom = (monday: Day): Day[] => daysIn(rangeAround(monday, 'week'));
 
 /** Where a span sits in a column that shows `hours`. */
 export function frameOf(span: Span, hours: Span) {

@@ -65,6 +65,7 @@ export default {
     nothingFree: 'None of these dates is free.',
     clientFixed:
       'This booking has money, photos or a nail chart, so its client can’t change. Cancel it and make a new one.',
+    alreadyBooked: 'This client is already booked that day.',
   },
   move: {
     title: 'Move booking',

@@ -66,6 +66,7 @@ export default {
     nothingFree: '予約できる日がありません。',
     clientFixed:
       '入金・写真・カルテのある予約はお客様を変更できません。キャンセルして新しく予約してください。',
+    alreadyBooked: 'この日はすでにこのお客様のご予約があります。',
   },
   move: {
     title: '予約の日時変更',

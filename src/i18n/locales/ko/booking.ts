@@ -66,6 +66,7 @@ export default {
     nothingFree: '예약할 수 있는 날짜가 없어요.',
     clientFixed:
       '결제나 사진, 네일 차트가 있는 예약은 고객을 바꿀 수 없어요. 취소하고 새로 예약해 주세요.',
+    alreadyBooked: '그날은 이미 이 고객의 예약이 있어요.',
   },
   move: {
     title: '예약 시간 변경',

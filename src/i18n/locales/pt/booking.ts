@@ -68,6 +68,7 @@ export default {
     nothingFree: 'Nenhuma dessas datas está livre.',
     clientFixed:
       'Este agendamento já tem valores, fotos ou ficha das unhas, então a cliente não pode mudar. Cancele e crie outro.',
+    alreadyBooked: 'Esta cliente já tem horário nesse dia.',
   },
   move: {
     title: 'Remarcar horário',

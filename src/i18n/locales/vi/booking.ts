@@ -66,6 +66,7 @@ export default {
     nothingFree: 'Không có ngày nào còn trống.',
     clientFixed:
       'Lịch hẹn đã có tiền, ảnh hoặc sơ đồ móng nên không thể đổi khách. Hãy hủy và tạo lịch mới.',
+    alreadyBooked: 'Khách này đã có lịch hẹn vào ngày đó.',
   },
   move: {
     title: 'Dời lịch hẹn',
