@@ -70,7 +70,7 @@ test('onboard, add a client, book, check out, and find everything after a restar
     await expect(getSlotButtons(page).nth(1)).toHaveAccessibleName('11:30 – 12:30');
     await app.tap(/10:00 – 11:30.*Minji Kim/);
     await expect(page.getByRole('button', { name: 'Rebook' })).toBeVisible();
-    await expect(page.getByRole('group', { name: /Card.*£42\.50/ })).toBeVisible();
+    await expect(page.getByRole('group', { name: 'Paid £42.50' })).toBeVisible();
     await app.tap('Back');
   });
 

@@ -1,5 +1,5 @@
-import { createBooking } from '@/rules/booking/book';
 import { freeSlotsOn } from '@/rules/booking/availability';
+import { createBooking } from '@/rules/booking/book';
 import { clockTimeOf } from '@/utils/minutes';
 
 import { createSalon } from './salon';

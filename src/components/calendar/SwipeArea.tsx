@@ -19,21 +19,25 @@ interface SwipeAreaProps {
 export function SwipeArea({ onSwipe, children }: SwipeAreaProps) {
   const offsetX = useSharedValue(0);
   const style = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
-  const pan = useMemo(() => Gesture.Pan()
-    .activeOffsetX([-SLOP, SLOP])
-    .failOffsetY([-SLOP, SLOP])
-    .onUpdate(({ translationX }) => {
-      offsetX.set(translationX / 2);
-    })
-    .onEnd(({ translationX, velocityX }, wasReleased) => {
-      const projectedX = translationX + velocityX * FLICK_SECONDS;
-      if (wasReleased && Math.abs(projectedX) > SWIPE_DISTANCE) {
-        const direction = -Math.sign(projectedX);
-        offsetX.set(direction * SWIPE_DISTANCE);
-        scheduleOnRN(onSwipe, direction);
-      }
-      offsetX.set(withTiming(0, { duration: durations.reveal }));
-    }), [offsetX, onSwipe]);
+  const pan = useMemo(
+    () =>
+      Gesture.Pan()
+        .activeOffsetX([-SLOP, SLOP])
+        .failOffsetY([-SLOP, SLOP])
+        .onUpdate(({ translationX }) => {
+          offsetX.set(translationX / 2);
+        })
+        .onEnd(({ translationX, velocityX }, wasReleased) => {
+          const projectedX = translationX + velocityX * FLICK_SECONDS;
+          if (wasReleased && Math.abs(projectedX) > SWIPE_DISTANCE) {
+            const direction = -Math.sign(projectedX);
+            offsetX.set(direction * SWIPE_DISTANCE);
+            scheduleOnRN(onSwipe, direction);
+          }
+          offsetX.set(withTiming(0, { duration: durations.reveal }));
+        }),
+    [offsetX, onSwipe],
+  );
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <Animated.View style={style}>{children}</Animated.View>

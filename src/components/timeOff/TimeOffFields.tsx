@@ -19,7 +19,12 @@ export function TimeOffFields({ form, timing }: Pick<TimeOffForm, 'form' | 'timi
   const { kind, weekdays, hasEnd } = timing;
 
   const renderField = (name: keyof typeof FIELD_MODES, label: string = t(`timeOff.${name}`)) => (
-    <DateTimeField control={control} name={`timing.${name}`} mode={FIELD_MODES[name]} label={label} />
+    <DateTimeField
+      control={control}
+      name={`timing.${name}`}
+      mode={FIELD_MODES[name]}
+      label={label}
+    />
   );
   const timeFields = (
     <View className="flex-row gap-2">
@@ -56,7 +61,10 @@ export function TimeOffFields({ form, timing }: Pick<TimeOffForm, 'form' | 'timi
       )}
       {kind === 'weekly' && (
         <>
-          <Labelled label={t('timeOff.weekdays')} error={formState.errors.timing?.weekdays?.message}>
+          <Labelled
+            label={t('timeOff.weekdays')}
+            error={formState.errors.timing?.weekdays?.message}
+          >
             <WeekdayPicker
               value={weekdays}
               onChange={(value) => setValue('timing.weekdays', value, { shouldDirty: true })}

@@ -62,26 +62,27 @@ export function TimeOffSheet({ timeOff, day, onClose }: TimeOffSheetProps) {
       onClose={onClose}
       footer={
         <>
-        {clashes.length > 0 && (
-          <Text role="alert" bold size="label" color="warning" className="text-center">
-            {t('timeOff.clashes', { count: clashes.length })}
-          </Text>
-        )}
-        <View className="flex-row gap-2">
-          {timeOff && (
-            <Button
-              variant="tinted"
-              tone="danger"
-              label={t('common.delete')}
-              onPress={() => remove(timeOff)}
-            />
+          {clashes.length > 0 && (
+            <Text role="alert" bold size="label" color="warning" className="text-center">
+              {t('timeOff.clashes', { count: clashes.length })}
+            </Text>
           )}
-          <Button
-            className="flex-1"
-            label={t(clashes.length > 0 ? 'timeOff.saveAnyway' : 'common.save')}
-            onPress={save}
-          />
-        </View></>
+          <View className="flex-row gap-2">
+            {timeOff && (
+              <Button
+                variant="tinted"
+                tone="danger"
+                label={t('common.delete')}
+                onPress={() => remove(timeOff)}
+              />
+            )}
+            <Button
+              className="flex-1"
+              label={t(clashes.length > 0 ? 'timeOff.saveAnyway' : 'common.save')}
+              onPress={save}
+            />
+          </View>
+        </>
       }
     >
       <TimeOffFields form={form} timing={timing} />

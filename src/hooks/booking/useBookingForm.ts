@@ -5,12 +5,12 @@ import { z } from 'zod';
 
 import { lastServicesOf, listPriceOf } from '@/rules/booking/services';
 import { priceAfterChange } from '@/rules/ledger/bill';
-import { parseMoney } from '@/utils/money';
-import { useSetting } from '../useSalon';
 import type { Booking } from '@/types/booking';
 import { type ServiceLine, serviceLineSchema } from '@/types/preset';
+import { parseMoney } from '@/utils/money';
 
 import { useFormats } from '../useFormats';
+import { useSetting } from '../useSalon';
 import { useAppStore } from '../useStore';
 import { useZodForm } from '../useZodForm';
 

@@ -43,7 +43,10 @@ export function useScheduleText() {
       case 'overlap': {
         const client = findRow(store.getState().salon, 'clients', refused.booking.clientId);
         const name = client?.name ?? t('common.deletedClient');
-        return t('booking.refusal.overlap', { name, time: formatInlineSpan(spanOf(refused.booking)) });
+        return t('booking.refusal.overlap', {
+          name,
+          time: formatInlineSpan(spanOf(refused.booking)),
+        });
       }
       default:
         return t(`booking.refusal.${refused.code}`);

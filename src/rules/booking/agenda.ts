@@ -49,7 +49,10 @@ export function getAgenda(salon: Schedule, day: Day, durationMin: number): Agend
       key: `slot-${start}`,
       span: { start, end: start + durationMin },
     }));
-    groups.push([{ kind: 'free', key: `free-${index}`, span, hasSlots: slots.length > 0 }, ...slots]);
+    groups.push([
+      { kind: 'free', key: `free-${index}`, span, hasSlots: slots.length > 0 },
+      ...slots,
+    ]);
   }
   return groups.sort(([a], [b]) => a.span.start - b.span.start).flat();
 }

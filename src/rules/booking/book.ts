@@ -70,11 +70,11 @@ export const startingAt = (booking: Booking, start: LocalTime): Partial<Booking>
   start === booking.start ? {} : { start, remindedAt: undefined };
 
 /** `newBookingId` is a fresh id, for a caller that must know it before the booking is saved. */
-export const createBooking: Rule<BookingRequest & { newBookingId?: string }, Booking, BookingRefusal> = (
-  salon,
-  request,
-  { newId },
-) => {
+export const createBooking: Rule<
+  BookingRequest & { newBookingId?: string },
+  Booking,
+  BookingRefusal
+> = (salon, request, { newId }) => {
   const checked = checkDetails(salon, request);
   if (!checked.ok) return checked;
   const id = request.newBookingId ?? newId();

@@ -17,7 +17,9 @@ describe('the day agenda', () => {
     fixture.run(addTimeOff, { label: '', firstDay: DAY, lastDay: DAY, hours });
     fixture.createBooking(`${DAY}T11:00`);
     expect(formatAgenda(fixture)).toEqual([
-      'free 09:30–11:00', 'slot 09:30–10:30', 'slot 10:00–11:00',
+      'free 09:30–11:00',
+      'slot 09:30–10:30',
+      'slot 10:00–11:00',
       'booking 11:00–12:00',
       'timeOff 12:00–13:00',
       'free 13:00–13:30',

@@ -1,6 +1,6 @@
 import { changeBookingNote, createBooking, editBooking } from '@/rules/booking/book';
-import { addRow } from '@/rules/salon/changes';
 import { removePreset, savePreset } from '@/rules/presets/edit';
+import { addRow } from '@/rules/salon/changes';
 import { changeHours } from '@/rules/settings/hours';
 
 import { createBookingFixture, createHours } from '../../support/bookings';

@@ -16,7 +16,7 @@ import { ActionWell } from '../../common/ActionWell';
 import { Button } from '../../common/Button';
 import type { BookingPartProps } from './BookingSheets';
 
-const ROW_BUTTON = { compact: true, variant: 'tinted', className: 'flex-1' } as const;
+const ROW_BUTTON = { compact: true, variant: 'tinted', className: 'shrink grow' } as const;
 
 function getMessageKind(booking: Booking, today: Day): MessageKind | undefined {
   if (booking.status === 'completed' && isTimed(booking)) return 'thanks';

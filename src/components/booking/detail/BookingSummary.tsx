@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { useScheduleText } from '@/hooks/booking/useScheduleText';
 import { useToday } from '@/hooks/useClock';
 import { useFormats } from '@/hooks/useFormats';
-import { holdsTime, isTimed, spanOf } from '@/rules/booking/diary';
 import { useSalon } from '@/hooks/useSalon';
+import { holdsTime, isTimed, spanOf } from '@/rules/booking/diary';
 import { isStandingSale, paymentsOfBooking } from '@/rules/ledger/payments';
 import type { Booking } from '@/types/booking';
 import type { Client } from '@/types/client';
@@ -19,10 +19,10 @@ import { AmountRow } from '../../common/AmountRow';
 import { Badge } from '../../common/Badge';
 import { Card } from '../../common/Card';
 import { Icon, type IconName } from '../../common/Icon';
-import { Touchable } from '../../common/Touchable';
 import { ListRow } from '../../common/Rows';
 import { Text } from '../../common/Text';
 import { WASH } from '../../common/tones';
+import { Touchable } from '../../common/Touchable';
 import { BookedClient } from '../BookedClient';
 import { statusLookOf } from '../statusLook';
 
@@ -103,9 +103,13 @@ export function BookingSummary({ booking, client }: { booking: Booking; client?:
       </View>
       <View className="rounded-row border border-line bg-inset">
         {client ? (
-<Touchable onPress={() => router.push(`/client/${client.id}`)}>
-<BookedClient client={client} detail={client.phone} trailing={<Icon name="chevron-right" />} />
-</Touchable>
+          <Touchable onPress={() => router.push(`/client/${client.id}`)}>
+            <BookedClient
+              client={client}
+              detail={client.phone}
+              trailing={<Icon name="chevron-right" />}
+            />
+          </Touchable>
         ) : (
           <ListRow leading={<Avatar />} title={t('common.deletedClient')} />
         )}

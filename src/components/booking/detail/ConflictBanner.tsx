@@ -1,5 +1,5 @@
-import { useScheduleText } from '@/hooks/booking/useScheduleText';
 import { useSchedule } from '@/hooks/booking/useSchedule';
+import { useScheduleText } from '@/hooks/booking/useScheduleText';
 import { useToday } from '@/hooks/useClock';
 import { findConflict } from '@/rules/booking/conflicts';
 import type { Booking } from '@/types/booking';

@@ -25,7 +25,9 @@ const VERTICAL_PADDING = 4;
 function formatNameLines(name: string, lineCount: number, locale: string): string {
   const words = name.split(/\s+/);
   // Vietnamese names end with the given name, and a few family names cover most people.
-  const visibleWords = locale.startsWith('vi') ? words.slice(-lineCount) : words.slice(0, lineCount);
+  const visibleWords = locale.startsWith('vi')
+    ? words.slice(-lineCount)
+    : words.slice(0, lineCount);
   return visibleWords.join('\n');
 }
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,7 +12,6 @@ import { overlaps, type Span, spansLeft } from '@/rules/slots';
 import type { Day, LocalTime } from '@/types/primitives';
 import { dayOf } from '@/utils/days';
 import { localTimeOf, minuteOf } from '@/utils/minutes';
-import { memo } from 'react';
 
 import { Icon } from '../../common/Icon';
 import { BookingBlock } from './BookingBlock';
