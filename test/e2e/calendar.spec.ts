@@ -21,12 +21,20 @@ const getBookedStarts = async (app) =>
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
+/** Playwright's touchscreen can only tap, so the touch events go through the DevTools protocol. */
 async function swipeHorizontally(page, fromX, toX) {
-  await page.mouse.move(fromX, 520);
-  await page.mouse.down();
-  await page.mouse.move(toX, 520, { steps: 8 });
-  await page.mouse.up();
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const stepCount = 8;
+  await dispatchTouch('touchStart', [{ x: fromX, y: 520 }]);
+  for (let step = 1; step <= stepCount; step++) {
+    await dispatchTouch('touchMove', [{ x: fromX + ((toX - fromX) * step) / stepCount, y: 520 }]);
+  }
+  await dispatchTouch('touchEnd', []);
 }
+
+test.use({ hasTouch: true });
 
 test.describe('navigation', () => {
   test('a swipe to the left shows the next day', async ({ app, page }) => {

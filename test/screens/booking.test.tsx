@@ -1,3 +1,5 @@
+import { act, fireEvent, within } from 'expo-router/testing-library';
+
 import { addTimeOff } from '@/rules/booking/timeOff';
 import { removeRow } from '@/rules/salon/changes';
 import { allRows } from '@/rules/salon/queries';
@@ -69,7 +71,10 @@ describe('the booking form', () => {
     expect(screen.getByText('Overlaps Minji Kim, 10:00 – 11:00.')).toBeOnTheScreen();
     await tap('Use 11:00');
     await tap('Save');
-    expect(await getStoredBookings()).toMatchObject([{ start: START }, { start: `${TODAY}T11:00` }]);
+    expect(await getStoredBookings()).toMatchObject([
+      { start: START },
+      { start: `${TODAY}T11:00` },
+    ]);
   });
 
   test('reports no overlap with its own booking while the write is pending', async () => {
@@ -124,7 +129,8 @@ describe('the booking screen', () => {
     const { getStoredBookings } = await renderBooking({ status: 'cancelled' }, fixture);
     await tap('Reinstate');
     await tap('14:00 – 15:00', 'radio');
-    await tap('Reinstate');
+    const sheet = within(screen.getByLabelText('Move booking'));
+    await act(async () => fireEvent.press(sheet.getByRole('button', { name: 'Reinstate' })));
     const expected = { status: 'booked', start: `${TODAY}T14:00` };
     expect((await getStoredBookings()).at(-1)).toMatchObject(expected);
   });

@@ -23,14 +23,15 @@ import { statusLookOf } from './statusLook';
 
 interface AppointmentCardProps {
   booking: Booking;
-  compact?: boolean;
+  /** Omits the name and cautions, for a list on the client's own page. */
+  hidesClient?: boolean;
   /** For a list that spans several days. */
   showDate?: boolean;
 }
 
 /** A booking in a list. Every status but upcoming has a badge. */
 export const AppointmentCard = memo(function AppointmentCard(props: AppointmentCardProps) {
-  const { booking, showDate } = props;
+  const { booking, showDate, hidesClient } = props;
   const { t } = useTranslation();
   const { money } = useFormats();
   const text = useScheduleText();
@@ -63,9 +64,11 @@ export const AppointmentCard = memo(function AppointmentCard(props: AppointmentC
             </Text>
             {!isUpcoming && <Badge tone={tone} icon={icon} label={t(labelKey)} />}
           </View>
-          <Text bold color={client ? 'main' : 'muted'} numberOfLines={2}>
-            {name}
-          </Text>
+          {!hidesClient && (
+            <Text bold color={client ? 'main' : 'muted'} numberOfLines={2}>
+              {name}
+            </Text>
+          )}
           {booking.services.length > 0 && (
             <Text size="caption" color="muted">
               {`${booking.services.map((line) => line.name).join(' + ')} · `}
@@ -74,7 +77,7 @@ export const AppointmentCard = memo(function AppointmentCard(props: AppointmentC
               </Text>
             </Text>
           )}
-          {isBooked && !!client?.cautionTags.length && (
+          {!hidesClient && isBooked && !!client?.cautionTags.length && (
             <Badge tone="danger" icon="alert" label={client.cautionTags.join(' · ')} />
           )}
         </View>

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -19,7 +20,8 @@ interface ServiceTilesProps {
   onChange: (lines: ServiceLine[]) => void;
 }
 
-export function ServiceTiles({ value, booked = [], onChange }: ServiceTilesProps) {
+export const ServiceTiles = memo(function ServiceTiles(props: ServiceTilesProps) {
+  const { value, booked = [], onChange } = props;
   const { t } = useTranslation();
   const { money, duration } = useFormats();
   const menu = useSalon((salon) => activePresets(salon.presets)).map(lineOf);
@@ -59,4 +61,4 @@ export function ServiceTiles({ value, booked = [], onChange }: ServiceTilesProps
       })}
     </View>
   );
-}
+});

@@ -13,6 +13,7 @@ import { useFormats } from '../useFormats';
 import { useSetting } from '../useSalon';
 import { useAppStore } from '../useStore';
 import { useZodForm } from '../useZodForm';
+import { useStableCallback } from './useStableCallback';
 
 export type BookingDraft = Partial<
   Pick<Booking, 'clientId' | 'start' | 'services' | 'price' | 'note'>
@@ -26,7 +27,7 @@ export function useBookingForm(draft: BookingDraft) {
   const getLastServices = (clientId: string) => lastServicesOf(store.getState().salon, clientId);
   // Until the user selects services, they default to the selected client's last ones.
   const [hasOwnServices, setHasOwnServices] = useState(draft.services !== undefined);
-  const firstServices = draft.services ?? getLastServices(draft.clientId ?? '');
+  const initialServices = draft.services ?? getLastServices(draft.clientId ?? '');
 
   const form = useZodForm(
     (fields) =>
@@ -39,8 +40,8 @@ export function useBookingForm(draft: BookingDraft) {
       }),
     {
       clientId: draft.clientId ?? '',
-      services: firstServices,
-      price: editableMoney(draft.price ?? listPriceOf(firstServices)),
+      services: initialServices,
+      price: editableMoney(draft.price ?? listPriceOf(initialServices)),
       start: draft.start ?? '',
       note: draft.note ?? '',
     },
@@ -50,26 +51,26 @@ export function useBookingForm(draft: BookingDraft) {
     control,
     name: ['clientId', 'services', 'start'],
   });
-  const asEdit = { shouldDirty: true, shouldValidate: formState.isSubmitted };
+  const editOptions = { shouldDirty: true, shouldValidate: formState.isSubmitted };
 
   function setServices(lines: ServiceLine[]) {
     const current = { services, price: parseMoney(getValues('price'), currency) };
     const price = services.length > 0 ? priceAfterChange(current, lines) : listPriceOf(lines);
-    setValue('services', lines, asEdit);
-    setValue('price', editableMoney(price), asEdit);
+    setValue('services', lines, editOptions);
+    setValue('price', editableMoney(price), editOptions);
   }
 
   return {
     form,
     values: { clientId, services, start: start || undefined },
-    chooseStart: (chosen: string) => setValue('start', chosen, asEdit),
-    chooseClient(chosenId: string) {
-      setValue('clientId', chosenId, asEdit);
-      if (!hasOwnServices && chosenId !== clientId) setServices(getLastServices(chosenId));
-    },
-    chooseServices(lines: ServiceLine[]) {
+    chooseStart: useStableCallback((newStart: string) => setValue('start', newStart, editOptions)),
+    chooseClient: useStableCallback((newClientId: string) => {
+      setValue('clientId', newClientId, editOptions);
+      if (!hasOwnServices && newClientId !== clientId) setServices(getLastServices(newClientId));
+    }),
+    chooseServices: useStableCallback((lines: ServiceLine[]) => {
       setHasOwnServices(lines.length > 0);
       setServices(lines);
-    },
+    }),
   };
 }

@@ -14,7 +14,9 @@ import { useToday } from '../useClock';
 import { useFormats } from '../useFormats';
 import { useAppStore } from '../useStore';
 
-/** The wording of when things are, and of why a time will not do. */
+const preventLineBreaks = (text: string) => text.replace(/\s/g, '\u00A0');
+
+/** Localised text for dates, time ranges and booking refusals. */
 export function useScheduleText() {
   const { t } = useTranslation();
   const formats = useFormats();
@@ -24,11 +26,11 @@ export function useScheduleText() {
   const day = (when: Day) => formats[when.startsWith(thisYear) ? 'weekdayDate' : 'date'](when);
   const formatDayRange = ({ from, to }: DayRange) =>
     from.startsWith(thisYear) && to.startsWith(thisYear)
-      ? `${formats.shortDate(from)} – ${formats.shortDate(to)}`
+      ? [from, to].map((each) => preventLineBreaks(formats.shortDate(each))).join(' – ')
       : formats.dayRange({ from, to });
   const span = ({ start, end }: Span) => formats.timeRange(start, end);
   // Within a sentence, a range wraps as a whole instead of between `5:00` and `PM`.
-  const formatInlineSpan = (range: Span) => span(range).replace(/\s/g, '\u00A0');
+  const formatInlineSpan = (range: Span) => preventLineBreaks(span(range));
   const timeOff = (off: TimeOff) => ({
     name: off.label || t('timeOff.unnamed'),
     time: off.hours ? span(timeOffSpan(off)) : t('timeOff.allDay'),

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useBookingActions } from '@/hooks/booking/useBookingActions';
+import { useCallPhone } from '@/hooks/client/useCallPhone';
 import { useToday } from '@/hooks/useClock';
 import { useSalon } from '@/hooks/useSalon';
-import { useServices } from '@/hooks/useServices';
 import { isTimed } from '@/rules/booking/diary';
 import { laterInSeries } from '@/rules/booking/status';
 import type { Booking } from '@/types/booking';
@@ -51,7 +51,7 @@ function ReleaseButtons({ booking, onOpen }: BookingPartProps) {
 
 export function BookingActions({ booking, client, onOpen }: BookingPartProps) {
   const { t } = useTranslation();
-  const { device } = useServices();
+  const callPhone = useCallPhone();
   const today = useToday();
   const phone = client?.phone;
   const messageAction = {
@@ -65,7 +65,7 @@ export function BookingActions({ booking, client, onOpen }: BookingPartProps) {
         icon: 'phone-outline',
         tone: 'success',
         label: t('booking.actions.call'),
-        onPress: () => device.call(phone),
+        onPress: () => callPhone(phone),
       } as const)
     : undefined;
 

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,7 +23,7 @@ interface ClientChoiceProps {
   clientId: string;
   /** The day being booked, which decides who is due. */
   day?: Day;
-  /** The booking being edited. */
+  /** The form's own booking. */
   bookingId?: string;
   onChange: (clientId: string) => void;
 }
@@ -40,7 +40,7 @@ function Suggestions({ day, onChange }: Pick<ClientChoiceProps, 'day' | 'onChang
   return (
     <View className="-m-1 flex-row flex-wrap">
       {suggestions.map((suggestion) => (
-        <View key={suggestion.client.id} className="w-1/2 p-1">
+        <View key={suggestion.client.id} className="w-1/2 grow p-1">
           <Touchable
             className="grow flex-row items-center gap-2 rounded-row border border-line bg-card p-2"
             onPress={() => onChange(suggestion.client.id)}
@@ -63,7 +63,7 @@ function Suggestions({ day, onChange }: Pick<ClientChoiceProps, 'day' | 'onChang
   );
 }
 
-/** Says if she is booked already, so that she is not booked twice by mistake. */
+/** Shows the client's next booking, to prevent an accidental second one. */
 function ChosenClient(props: { client: Client; bookingId?: string; onChange: () => void }) {
   const { client, bookingId, onChange } = props;
   const { t } = useTranslation();
@@ -92,7 +92,8 @@ function ChosenClient(props: { client: Client; bookingId?: string; onChange: () 
   );
 }
 
-export function ClientChoice({ clientId, day, bookingId, onChange }: ClientChoiceProps) {
+export const ClientChoice = memo(function ClientChoice(props: ClientChoiceProps) {
+  const { clientId, day, bookingId, onChange } = props;
   const { t } = useTranslation();
   const client = useRow('clients', clientId);
   const [isPicking, setIsPicking] = useState(false);
@@ -125,4 +126,4 @@ export function ClientChoice({ clientId, day, bookingId, onChange }: ClientChoic
       )}
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
@@ -10,12 +10,16 @@ import { addDays, daysBetween } from '@/utils/days';
 
 import { DAY_TILE_WIDTH, DayTile } from './DayTile';
 
-const PITCH = DAY_TILE_WIDTH + 7;
-const REACH_DAYS = 120;
+const ITEM_WIDTH = DAY_TILE_WIDTH + 7;
+const RADIUS_DAYS = 120;
 const MARGIN_DAYS = 7;
-const OFFSETS = Array.from({ length: REACH_DAYS * 2 + 1 }, (_, index) => index - REACH_DAYS);
+const OFFSETS = Array.from({ length: RADIUS_DAYS * 2 + 1 }, (_, index) => index - RADIUS_DAYS);
 
-const layoutAt = (_: unknown, index: number) => ({ index, length: PITCH, offset: index * PITCH });
+const getItemLayout = (_: unknown, index: number) => ({
+  index,
+  length: ITEM_WIDTH,
+  offset: index * ITEM_WIDTH,
+});
 
 interface DayStripProps {
   value: Day;
@@ -24,36 +28,36 @@ interface DayStripProps {
   onChange: (day: Day) => void;
 }
 
-/** Keeps the chosen day in the middle. This list, unlike others, also scrolls inside a sheet. */
-export function DayStrip({ value, disablesClosed, onChange }: DayStripProps) {
+/** Centres the selected day. Gesture Handler's FlatList is the one that scrolls inside a sheet. */
+export const DayStrip = memo(function DayStrip({ value, disablesClosed, onChange }: DayStripProps) {
   const { t } = useTranslation();
   const list = useRef<FlatList<number>>(null);
   const animated = !useReducedMotion();
-  const [middle, setMiddle] = useState(value);
-  const distance = daysBetween(middle, value);
-  if (Math.abs(distance) > REACH_DAYS - MARGIN_DAYS) setMiddle(value);
-  const offset = (REACH_DAYS + distance + 0.5) * PITCH - useColumnWidth() / 2;
+  const [anchorDay, setAnchorDay] = useState(value);
+  const distance = daysBetween(anchorDay, value);
+  if (Math.abs(distance) > RADIUS_DAYS - MARGIN_DAYS) setAnchorDay(value);
+  const offset = (RADIUS_DAYS + distance + 0.5) * ITEM_WIDTH - useColumnWidth() / 2;
 
   useEffect(() => list.current?.scrollToOffset({ offset, animated }), [offset, animated]);
 
   return (
     <View role="radiogroup" aria-label={t('common.date')} className="-mx-4">
       <FlatList
-        key={middle}
+        key={anchorDay}
         ref={list}
         horizontal
         data={OFFSETS}
         keyExtractor={String}
-        getItemLayout={layoutAt}
-        initialScrollIndex={offset / PITCH}
+        getItemLayout={getItemLayout}
+        initialScrollIndex={offset / ITEM_WIDTH}
         initialNumToRender={MARGIN_DAYS}
         windowSize={3}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         renderItem={({ item }) => (
-          <View className="items-center" style={{ width: PITCH }}>
+          <View className="items-center" style={{ width: ITEM_WIDTH }}>
             <DayTile
-              day={addDays(middle, item)}
+              day={addDays(anchorDay, item)}
               selected={item === distance}
               disablesClosed={disablesClosed}
               onSelect={onChange}
@@ -63,4 +67,4 @@ export function DayStrip({ value, disablesClosed, onChange }: DayStripProps) {
       />
     </View>
   );
-}
+});

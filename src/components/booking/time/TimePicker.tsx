@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DEFAULT_DURATION_MIN, EARLIEST_OPENING } from '@/constants/limits';
+import { useStableCallback } from '@/hooks/booking/useStableCallback';
 import { useToday } from '@/hooks/useClock';
 import { useFormats } from '@/hooks/useFormats';
 import { useSalon } from '@/hooks/useSalon';
@@ -30,13 +31,13 @@ export interface TimeChoice {
   onChange: (start: LocalTime) => void;
 }
 
-interface OtherProps {
+interface PickerButtonProps {
   mode: 'date' | 'time';
   value: string;
   onChange: (value: string) => void;
 }
 
-function Other(props: OtherProps) {
+function PickerButton(props: PickerButtonProps) {
   const { t } = useTranslation();
   const isDate = props.mode === 'date';
   const label = t(isDate ? 'booking.form.otherDate' : 'booking.form.otherTime');
@@ -55,7 +56,7 @@ function Other(props: OtherProps) {
 }
 
 /** Slots only suggest: any day and any minute can be entered. Changing the day keeps the time. */
-export function TimePicker(props: TimeChoice & { firstDay?: Day }) {
+export const TimePicker = memo(function TimePicker(props: TimeChoice & { firstDay?: Day }) {
   const { start, bookingId, firstDay, onChange } = props;
   const { t } = useTranslation();
   const { duration } = useFormats();
@@ -64,15 +65,16 @@ export function TimePicker(props: TimeChoice & { firstDay?: Day }) {
   const day = start ? dayOf(start) : browsedDay;
   const durationMin = props.durationMin || DEFAULT_DURATION_MIN;
   const starts = useSalon((salon) => freeSlotsOn(salon, day, durationMin, bookingId));
-  const chooseDay = (chosen: Day) =>
-    start ? onChange(localTimeOf(chosen, minuteOf(start))) : setBrowsedDay(chosen);
+  const selectDay = useStableCallback((selectedDay: Day) =>
+    start ? onChange(localTimeOf(selectedDay, minuteOf(start))) : setBrowsedDay(selectedDay),
+  );
 
   return (
     <View className="gap-3">
-      <DayStrip value={day} disablesClosed onChange={chooseDay} />
+      <DayStrip value={day} disablesClosed onChange={selectDay} />
       <View className="flex-row gap-2">
-        <Other mode="date" value={day} onChange={chooseDay} />
-        <Other
+        <PickerButton mode="date" value={day} onChange={selectDay} />
+        <PickerButton
           mode="time"
           value={clockTimeOf(start ? minuteOf(start) : (starts[0] ?? EARLIEST_OPENING))}
           onChange={(time) => onChange(localTimeOf(day, minuteOf(time)))}
@@ -93,4 +95,4 @@ export function TimePicker(props: TimeChoice & { firstDay?: Day }) {
       )}
     </View>
   );
-}
+});

@@ -18,7 +18,7 @@ export function NextBookings({ clientId }: { clientId: string }) {
   if (!next) return <Section title={title} caption={t('clients.page.nothingBooked')} />;
   return (
     <Section title={title}>
-      <AppointmentCard showDate booking={next} />
+      <AppointmentCard showDate hidesClient booking={next} />
       {later.length > 0 && (
         <Disclosure title={t('clients.page.laterBookings', { count: later.length })}>
           <RowGroup>
