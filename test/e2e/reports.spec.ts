@@ -15,7 +15,7 @@ test.use({ locale: 'en-US' });
 const getButton = (page, name) => page.getByRole('button', { name });
 
 const getFigureCard = (page, figure) =>
-  getButton(page, new RegExp(`^${figure} .*, (Change|Nothing to compare)`));
+  getButton(page, new RegExp(`^${figure} .*(previous period|Nothing to compare)`));
 
 /** The amount on a figure card, in cents. */
 async function readFigure(page, figure) {

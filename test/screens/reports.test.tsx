@@ -39,7 +39,7 @@ describe('figures', () => {
     addExpense(fixture, '2027-02-20', 100);
     addSale(fixture, '2027-03-02', 50);
     await renderReports(fixture);
-    expect(screen.getByLabelText('Profit ₩50, Change +₩150')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Profit ₩50, +₩150 against the previous period')).toBeOnTheScreen();
   });
 
   test('an unfinished month is also compared with the same days of the previous one', async () => {
@@ -81,7 +81,7 @@ describe('periods', () => {
     await tap('Day', 'radio');
     services.clock.set('2027-03-11T00:00');
     await act(async () => jest.advanceTimersByTime(5000));
-    expect(screen.getByText('Mar 11, 2027 (Thu)')).toBeOnTheScreen();
+    expect(screen.getByText('Thu, Mar 11')).toBeOnTheScreen();
   });
 
   test('a custom range includes both of its ends', async () => {

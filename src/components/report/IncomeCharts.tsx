@@ -50,7 +50,7 @@ export function ServiceChart({ period }: { period: Period }) {
 
 export function TrendChart({ period }: { period: Period }) {
   const { t } = useTranslation();
-  const { shortDate, shortMonth, shortWeekday, weekdayDate, year } = useFormats();
+  const { shortDate, shortMonth, shortWeekday, year } = useFormats();
   const formatRange = useRangeName();
   const salon = useSalonParts('payments');
   const { step, points } = useMemo(() => incomeTrend(salon, period), [salon, period]);
@@ -61,7 +61,7 @@ export function TrendChart({ period }: { period: Period }) {
   const formatAxisLabel = { day: formatDay, week: shortDate, month: shortMonth, year }[step];
   const bars = points.map((point) => ({
     id: `${point.from}/${point.to}`,
-    label: step === 'day' ? weekdayDate(point.from) : formatRange(point),
+    label: formatRange(point),
     axisLabel: formatAxisLabel(point.from),
     amount: point.income,
     onPress: () => openFigure(point, { figure: 'income' }),

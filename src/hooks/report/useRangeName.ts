@@ -2,15 +2,20 @@ import { periodOf } from '@/rules/report/periods';
 import type { DayRange } from '@/types/primitives';
 import { weekdayOf } from '@/utils/days';
 
+import { useToday } from '../useClock';
 import { useFormats } from '../useFormats';
 
-/** The shortest name for some days: 2027, March 2027, a date, or two dates. */
+/** Formats a range as a year, a month, one date or two dates. Dates omit the current year. */
 export function useRangeName(): (range: DayRange) => string {
-  const { date, dayRange, month, year, shortWeekday } = useFormats();
+  const { date, dayRange, month, year, shortDate, shortWeekday, weekdayDate } = useFormats();
+  const currentYear = useToday().slice(0, 4);
   return (range) => {
     const { from, to, months } = periodOf(range);
-    if (from === to) return `${date(from)} (${shortWeekday(weekdayOf(from))})`;
     if (months === 1) return month(from);
-    return months === 12 && from.endsWith('-01-01') ? year(from) : dayRange(range);
+    if (months === 12 && from.endsWith('-01-01')) return year(from);
+    if (from.startsWith(currentYear) && to.startsWith(currentYear)) {
+      return from === to ? weekdayDate(from) : `${shortDate(from)} – ${shortDate(to)}`;
+    }
+    return from === to ? `${date(from)} (${shortWeekday(weekdayOf(from))})` : dayRange(range);
   };
 }

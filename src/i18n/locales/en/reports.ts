@@ -32,7 +32,7 @@ export default {
   averageTicket: 'Average ticket',
   noShowRate: 'No-show rate',
   change: {
-    label: 'Change {{change}}',
+    label: '{{change}} against the previous period',
     none: 'Nothing to compare with',
     against: 'Compared with {{period}}',
     sameDays: 'So far, against the same days',

@@ -35,7 +35,7 @@ export default {
   averageTicket: '客単価',
   noShowRate: '無断キャンセル率',
   change: {
-    label: '増減 {{change}}',
+    label: '{{change}}、前の期間との比較',
     none: '比較できる記録なし',
     against: '{{period}}との比較',
     sameDays: '同じ日数での比較',

@@ -35,7 +35,7 @@ export default {
   averageTicket: '객단가',
   noShowRate: '노쇼율',
   change: {
-    label: '증감 {{change}}',
+    label: '{{change}}, 이전 기간 대비',
     none: '비교할 기록 없음',
     against: '{{period}} 대비',
     sameDays: '같은 기간과 비교',

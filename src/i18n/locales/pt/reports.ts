@@ -35,7 +35,7 @@ export default {
   averageTicket: 'Ticket médio',
   noShowRate: 'Taxa de faltas',
   change: {
-    label: 'Variação {{change}}',
+    label: '{{change}} em relação ao período anterior',
     none: 'Sem base de comparação',
     against: 'Comparado com {{period}}',
     sameDays: 'Até agora, nos mesmos dias',

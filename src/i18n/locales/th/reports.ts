@@ -35,7 +35,7 @@ export default {
   averageTicket: 'ยอดเฉลี่ยต่อบิล',
   noShowRate: 'อัตราไม่มาตามนัด',
   change: {
-    label: 'เปลี่ยนแปลง {{change}}',
+    label: '{{change}} เทียบกับช่วงก่อนหน้า',
     none: 'ไม่มีข้อมูลให้เทียบ',
     against: 'เทียบกับ {{period}}',
     sameDays: 'เทียบช่วงวันเดียวกัน',

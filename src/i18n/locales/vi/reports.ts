@@ -35,7 +35,7 @@ export default {
   averageTicket: 'Trung bình mỗi đơn',
   noShowRate: 'Tỷ lệ không đến',
   change: {
-    label: 'Thay đổi {{change}}',
+    label: '{{change}} so với kỳ trước',
     none: 'Không có số liệu để so sánh',
     against: 'So với {{period}}',
     sameDays: 'So với cùng kỳ, tính đến nay',
