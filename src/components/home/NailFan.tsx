@@ -23,11 +23,9 @@ function Nail({ isPainted }: { isPainted: boolean }) {
       {isPainted ? (
         <Path d={HIGHLIGHT_PATH} fill="none" stroke={white} strokeWidth={2} strokeLinecap="round" />
       ) : (
-        <>
-          <Path d={NAIL_PATH} fill={white} fillOpacity={0.14} stroke={white} strokeOpacity={0.55} />
-          <Path d={LUNULA_PATH} fill={white} fillOpacity={0.35} />
-        </>
+        <Path d={NAIL_PATH} fill={white} fillOpacity={0.14} stroke={white} strokeOpacity={0.55} />
       )}
+      <Path d={LUNULA_PATH} fill={white} fillOpacity={isPainted ? 0.8 : 0.35} />
     </>
   );
 }

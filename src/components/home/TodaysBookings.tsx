@@ -35,9 +35,8 @@ export function TodaysBookings({ bookings }: { bookings: readonly Booking[] }) {
           compact
           variant="quiet"
           icon="plus"
-          label={t('common.add')}
-          aria-label={t('home.bookings.add')}
-          className="-my-2 -mr-2"
+          label={t('home.bookings.add')}
+          className="-my-2 -mr-2 max-w-[65%]"
           onPress={addBooking}
         />
       }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CLIENT_FLAGS, type ClientFilter } from '@/rules/client/directory';
@@ -14,7 +14,10 @@ interface ClientFiltersProps {
   onChange: (filter: ClientFilter) => void;
 }
 
-export function ClientFilters({ value: { flags, tags }, onChange }: ClientFiltersProps) {
+export const ClientFilters = memo(function ClientFilters({
+  value: { flags, tags },
+  onChange,
+}: ClientFiltersProps) {
   const { t } = useTranslation();
   const [isChoosingTags, setIsChoosingTags] = useState(false);
   const toggleTag = (tag: string) => onChange({ flags, tags: toggled(tags, tag) });
@@ -48,4 +51,4 @@ export function ClientFilters({ value: { flags, tags }, onChange }: ClientFilter
       )}
     </>
   );
-}
+});

@@ -9,6 +9,8 @@ import { ClientRow } from './ClientRow';
 const ESTIMATED_ROW_HEIGHT = 84;
 /** LegendList recomputes the position of every item when `data` changes, so `data` is paginated. */
 const INITIAL_ROW_LIMIT = 60;
+/** Off-screen rows double the cost of a keystroke, so few are rendered until the user scrolls. */
+const DRAW_DISTANCE = { initial: 40, scrolling: 250 };
 
 interface ClientListProps {
   clients: readonly Client[];
@@ -25,11 +27,17 @@ export function ClientList(props: ClientListProps) {
   const listRef = useRef<LegendListRef>(null);
   const [pagination, setPagination] = useState({ resetKey, rowLimit: INITIAL_ROW_LIMIT });
   const rowLimit = pagination.resetKey === resetKey ? pagination.rowLimit : INITIAL_ROW_LIMIT;
+  const [scrolledKey, setScrolledKey] = useState<string>();
   const loadedClients = useMemo(() => clients.slice(0, rowLimit), [clients, rowLimit]);
 
   useEffect(() => {
     void listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [resetKey]);
+
+  function handleScrollStart() {
+    Keyboard.dismiss();
+    setScrolledKey(resetKey);
+  }
 
   function loadMoreRows() {
     if (rowLimit < clients.length) setPagination({ resetKey, rowLimit: rowLimit * 2 });
@@ -45,7 +53,8 @@ export function ClientList(props: ClientListProps) {
       extraData={rowProps}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={() => Keyboard.dismiss()}
+      drawDistance={scrolledKey === resetKey ? DRAW_DISTANCE.scrolling : DRAW_DISTANCE.initial}
+      onScrollBeginDrag={handleScrollStart}
       contentContainerStyle={{ paddingBottom }}
       onEndReachedThreshold={2}
       onEndReached={loadMoreRows}

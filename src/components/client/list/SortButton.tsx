@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -19,7 +19,7 @@ interface SortButtonProps {
   onChange: (sort: ClientSort) => void;
 }
 
-export function SortButton({ value, onChange }: SortButtonProps) {
+export const SortButton = memo(function SortButton({ value, onChange }: SortButtonProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const title = t('clients.sort.title');
@@ -50,4 +50,4 @@ export function SortButton({ value, onChange }: SortButtonProps) {
       )}
     </>
   );
-}
+});

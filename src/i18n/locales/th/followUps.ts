@@ -29,7 +29,7 @@ export default {
   messagedToday: 'ทักแล้ววันนี้',
   messagedAgo_other: 'ทักเมื่อ {{count}} วันก่อน',
   remind: 'เตือน',
-  remindName: 'เตือนคุณ{{name}}',
+  remindName: 'เตือน {{name}}',
   reminded: 'เตือนแล้ว',
   sendBy: 'วิธีส่งข้อความเตือน',
   notification: {

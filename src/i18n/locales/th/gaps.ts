@@ -10,7 +10,7 @@ export default {
   usualDay: 'มักมา{{weekday}}',
   usualTime: 'มักมาราว {{time}}',
   book: 'จองคิว',
-  bookName: 'จองคิวให้คุณ{{name}}',
+  bookName: 'จองคิว {{name}}',
   bookAnyone: 'จองให้ลูกค้าคนอื่น',
   rhythm: {
     title_other: 'มักมาทุก {{count}} วัน',
