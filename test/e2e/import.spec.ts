@@ -50,7 +50,7 @@ test('5,000 rows are imported with progress, once only, and can be undone', asyn
     await app.tap('Import clients');
     const progress = await recordProgress(page);
     await previewFile(app, page, csv);
-    await expect(page.getByRole('radio', { name: 'New: 5,000' })).toBeChecked();
+    await expect(page.getByRole('radio', { name: '5,000 New' })).toBeChecked();
     const percentages = await progress.jsonValue();
     expect(percentages.some((percent) => percent > 0 && percent < 100)).toBe(true);
     expect(await countClients(app)).toBe(0);
@@ -68,7 +68,7 @@ test('5,000 rows are imported with progress, once only, and can be undone', asyn
     await app.openTab('Settings');
     await app.tap(/Import clients/);
     await previewFile(app, page, csv);
-    await expect(page.getByRole('radio', { name: 'Duplicates: 5,000' })).toBeVisible();
+    await expect(page.getByRole('radio', { name: '5,000 Duplicates' })).toBeVisible();
     await expect(app.text('There is nobody new in this list.')).toBeVisible();
     await app.tap('See clients');
     await expect(app.text(/^5,000 clients$/)).toBeVisible();
@@ -77,7 +77,7 @@ test('5,000 rows are imported with progress, once only, and can be undone', asyn
   await test.step('undo works after a restart', async () => {
     await app.open({ url: '/import' });
     await app.tap('Undo');
-    await app.tap('Remove');
+    await app.tap('Delete');
     await expect(app.text('Import undone')).toBeVisible();
     expect(await countClients(app)).toBe(0);
   });
@@ -105,7 +105,7 @@ test('Undo import also removes the balances, stamps and visits that came in', as
   await previewFile(app, page, 'Name,Balance,Stamps,Last visit\nAnna Lee,30000,12,2027-02-01');
   await app.tap('Import 1 client');
   await app.tap('Undo import');
-  await app.tap('Remove');
+  await app.tap('Delete');
   await expect(app.text('Import undone')).toBeVisible();
   const salon = await app.stored();
   const tables = ['clients', 'balanceTxs', 'stampCards', 'coupons', 'bookings'];

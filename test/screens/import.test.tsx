@@ -84,7 +84,7 @@ describe('the preview', () => {
 
   test('gives each problem its row, value and cause', async () => {
     await renderPreview('Name,Phone\nAnna Lee,2015550123\nBee Ng,555');
-    await tap('Problems: 1', 'radio');
+    await tap('1 Problems', 'radio');
     expect(screen.getByText('Row 3')).toBeOnTheScreen();
     expect(screen.getByText('Phone: 555')).toBeOnTheScreen();
     expect(screen.getByText('Not a phone number of 7 to 15 digits.')).toBeOnTheScreen();
@@ -94,7 +94,7 @@ describe('the preview', () => {
     const fixture = createSalon();
     fixture.addClient({ name: 'Anna Lee' });
     const app = await renderPreview('Name\nAnna Lee', fixture);
-    await tap('Duplicates: 1', 'radio');
+    await tap('1 Duplicates', 'radio');
     await tap('Add anyway: Anna Lee', 'checkbox');
     await tap('Import 1 client');
     await screen.findByText('1 client imported');
@@ -171,7 +171,7 @@ test('a refused undo names the client and what to cancel first', async () => {
   fixture.addBooking(fixture.rows('clients')[0], '2027-03-11T10:00');
   await renderAt('/import', fixture);
   await tap('Undo');
-  await tap('Remove');
+  await tap('Delete');
   expect(screen.getByText('Anna Lee has a booking now. Cancel it first.')).toBeOnTheScreen();
 });
 

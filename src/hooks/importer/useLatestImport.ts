@@ -26,7 +26,7 @@ export function useLatestImport() {
     const isConfirmed = await confirm({
       title: t('importer.undo.title'),
       message: t('importer.undo.message', { count: clientCount, total: number(clientCount) }),
-      confirmLabel: t('common.remove'),
+      confirmLabel: t('common.delete'),
       isDestructive: true,
     });
     if (!isConfirmed) return false;

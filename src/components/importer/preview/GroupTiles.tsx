@@ -42,7 +42,7 @@ export function GroupTiles({ groups, value, onChange }: GroupTilesProps) {
           return (
             <Tile
               key={group}
-              aria-label={`${label}: ${number(count)}`}
+              aria-label={`${number(count)} ${label}`}
               className="flex-1 items-center px-1 py-2"
               selected={group === value}
               onPress={() => onChange(group)}

@@ -154,8 +154,8 @@ export default {
     latest: 'Latest import',
     action: 'Undo import',
     title: 'Undo this import?',
-    message_one: '{{total}} client is removed, with any changes you made since.',
-    message_other: '{{total}} clients are removed, with any changes you made to them since.',
+    message_one: '{{total}} client is deleted, with any changes you made since.',
+    message_other: '{{total}} clients are deleted, with any changes you made to them since.',
     done: 'Import undone',
     openClient: 'Open',
     refusals: {

@@ -151,8 +151,8 @@ export default {
   undo: {
     latest: '前回の取り込み',
     action: '取り込みを取り消す',
-    title: '取り込みを取り消しますか？',
-    message_other: '{{total}}名を削除します。取り込み後に編集した内容も消えます。',
+    title: '元に戻しますか？',
+    message_other: '取り込んだ{{total}}名を削除します。その後に編集した内容も消えます。',
     done: '取り込みを取り消しました',
     openClient: '開く',
     refusals: {

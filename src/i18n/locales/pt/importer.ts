@@ -158,8 +158,8 @@ export default {
     latest: 'Última importação',
     action: 'Desfazer importação',
     title: 'Desfazer a importação?',
-    message_one: '{{total}} cliente será removida, com o que você alterou depois.',
-    message_other: '{{total}} clientes serão removidas, com o que você alterou nelas depois.',
+    message_one: '{{total}} cliente será excluída, com o que você alterou depois.',
+    message_other: '{{total}} clientes serão excluídas, com o que você alterou nelas depois.',
     done: 'Importação desfeita',
     openClient: 'Abrir',
     refusals: {

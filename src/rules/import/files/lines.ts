@@ -16,5 +16,5 @@ export function collectLines() {
   };
 }
 
-export const isCutShort = (lines: readonly Line[]): boolean =>
+export const isCutShort = (lines: readonly unknown[]): boolean =>
   lines.length > IMPORT_LIMITS.rows + 2 * PREAMBLE_LINES;

@@ -5,7 +5,7 @@ import { stage, visitEach, type Work } from '@/utils/work';
 import { LETTER } from '../cells/text';
 import { readingsOf } from '../cells/writtenDate';
 import { headingScoreOf, roleOfHeading } from '../columns/headings';
-import { collectLines } from './lines';
+import { collectLines, isCutShort } from './lines';
 
 const SAMPLE_LINE_COUNT = 40;
 const BULLET = /^\s*(?:[-*•·・]|\d{1,5}[.)](?!\s?\d))\s*/;
@@ -73,6 +73,7 @@ function* groupRecords(textLines: readonly string[]): Work<{ number: number; tex
   let openRecord: { text: string } | undefined;
   let number = 0;
   yield* visitEach(textLines, (textLine) => {
+    if (isCutShort(records)) return;
     number++;
     const line = normalizeLine(textLine);
     const isHeadingRow = records.length < 2 && headingScoreOf(line.split(/[\s/]+/, 20)) > 1;
@@ -96,11 +97,9 @@ function* groupRecords(textLines: readonly string[]): Work<{ number: number; tex
 }
 
 export function* readTypedList(text: string): Work<Line[]> {
-  const { lines, add, isFull } = collectLines();
+  const { lines, add } = collectLines();
   const records = yield* stage(groupRecords(text.split('\n')), 0, 0.5);
-  const parsing = visitEach(records, (record) => {
-    if (!isFull()) add(record.number, parseRecord(record.text));
-  });
+  const parsing = visitEach(records, (record) => add(record.number, parseRecord(record.text)));
   yield* stage(parsing, 0.5, 1);
   return lines;
 }
