@@ -131,3 +131,21 @@ test.each([...'", 1-(=;:\\\n', '1 ', '" ', ', "', '=\n', '\n ', 'a;', '1,'])(
     for (const start of starts) expectSound(`${start}${run}x`);
   },
 );
+
+test('jumbled multi-line records are read without an error', () => {
+  const text = jumbleOf([
+    '\n',
+    '\n\n',
+    ' ',
+    'Name:',
+    'Phone:',
+    'Bee',
+    '201-555-0124',
+    'May 4',
+    '3/14',
+  ]);
+  fc.assert(
+    fc.property(text, (suffix) => expectSound(`Anna\n2015550123\n${suffix}`)),
+    RUNS,
+  );
+});

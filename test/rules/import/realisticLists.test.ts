@@ -91,6 +91,11 @@ describe('lists typed in a notes app', () => {
     ]);
   });
 
+  test('a number with no name is reported, not given to the client above', () => {
+    const { problems } = readList('Anna 2015550123\n2015550199\nBee 2015550124');
+    expect(problems).toMatchObject([{ row: 2, cause: 'noName' }]);
+  });
+
   test('a name that starts like a month is not a date', () => {
     expect(readRows('BR', ['Maria 11 96123-4567'])).toEqual(['Maria | 11 96123-4567']);
   });

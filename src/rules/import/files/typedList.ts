@@ -26,6 +26,8 @@ const normalizeLine = (line: string) =>
     .replace(BULLET, '')
     .trim();
 
+const hasPhone = (text: string) => PHONE.test(text.replace(NUMERIC_DATE, ''));
+
 const isDateRemark = (remark: string) =>
   DATE_REMARK.test(remark) && Object.values(readingsOf(remark)).some(Boolean);
 
@@ -57,13 +59,18 @@ export function isTypedList(lines: readonly Line[]): boolean {
 /** True when blank lines separate the clients: paragraphs have one phone each, on its own line. */
 function hasParagraphRecords(textLines: readonly string[]): boolean {
   const sample = textLines.slice(0, SAMPLE_LINE_COUNT).map(normalizeLine).join('\n');
-  const isPhoneLine = (line: string) =>
-    !LETTER.test(line) && PHONE.test(line.replace(NUMERIC_DATE, ''));
+  const isPhoneLine = (line: string) => !LETTER.test(line) && hasPhone(line);
   const phoneCounts = sample
     .split('\n\n')
     .map((paragraph) => paragraph.split('\n').filter(isPhoneLine).length)
     .filter((count) => count > 0);
   return phoneCounts.length > 1 && phoneCounts.every((count) => count === 1);
+}
+
+/** True when `line` is only a date, or only a phone and `recordText` has none yet. */
+function isMissingValue(line: string, recordText = ''): boolean {
+  if (LETTER.test(line.replace(NUMERIC_DATE, ''))) return false;
+  return !hasPhone(line) || !hasPhone(recordText);
 }
 
 /** Joins the lines that describe one client, and removes labels such as `Phone:`. */
@@ -84,10 +91,11 @@ function* groupRecords(textLines: readonly string[]): Work<{ number: number; tex
     const role = roleOfHeading(FIELD_LABEL.exec(line)?.[1] ?? '');
     const text = role ? line.replace(FIELD_LABEL, '') : line;
     // In a list that starts with a number, a bare number may belong to the name below it.
-    const isBareNumber =
-      !LETTER.test(text.replace(NUMERIC_DATE, '')) && LETTER.test(records[0]?.text ?? '');
-    const isContinuation = isByParagraph || (role ? role !== 'name' : isBareNumber);
-    if (openRecord && isContinuation) openRecord.text += `\n${text}`;
+    const areNamesFirst = LETTER.test(records[0]?.text ?? '');
+    const isDetail = role
+      ? role !== 'name'
+      : areNamesFirst && isMissingValue(text, openRecord?.text);
+    if (openRecord && (isByParagraph || isDetail)) openRecord.text += `\n${text}`;
     else {
       records.push({ number, text });
       openRecord = records.at(-1);
