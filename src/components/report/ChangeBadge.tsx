@@ -4,17 +4,22 @@ import { Badge } from '../common/Badge';
 
 interface ChangeBadgeProps {
   figure: Headline;
-  change: { written: string; direction: number };
+  change: { written: string; direction: number; isAmount?: boolean };
 }
 
-export function ChangeBadge({ figure, change: { written, direction } }: ChangeBadgeProps) {
+export function ChangeBadge({
+  figure,
+  change: { written, direction, isAmount },
+}: ChangeBadgeProps) {
   if (direction === 0) return <Badge label={written} />;
-  const isWelcome = figure === 'expenses' ? direction < 0 : direction > 0;
+  const isImprovement = figure === 'expenses' ? direction < 0 : direction > 0;
+  const icon = direction > 0 ? 'trending-up' : 'trending-down';
   return (
     <Badge
       label={written}
-      icon={direction > 0 ? 'trending-up' : 'trending-down'}
-      tone={isWelcome ? 'success' : 'danger'}
+      // A nine-digit amount needs the icon's width.
+      icon={isAmount ? undefined : icon}
+      tone={isImprovement ? 'success' : 'danger'}
     />
   );
 }

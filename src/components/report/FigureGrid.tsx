@@ -17,9 +17,9 @@ import { roughWidthOf } from './textWidth';
 
 const GAP = 10;
 const CARD_PADDING = 26;
-const SIZES = ['money', 'title', 'subtitle', 'heading'] as const;
+const SIZES = ['money', 'title', 'subtitle', 'heading', 'label'] as const;
 
-/** Two cards abreast at the largest size that every amount fits, or one when none does. */
+/** Two columns at the largest font size that fits every amount, or one column if none fits. */
 function useCardLayout(amounts: string[]) {
   const { fontScale } = useWindowDimensions();
   const full = useColumnWidth() - 2 * GUTTER;
@@ -31,13 +31,13 @@ function useCardLayout(amounts: string[]) {
       (text) => roughWidthOf(text, fontSizes[size] * fontScale) <= width - CARD_PADDING,
     ),
   );
-  return fitting ?? ({ width: full, size: 'heading' } as const);
+  return fitting ?? ({ width: full, size: 'label' } as const);
 }
 
 export function FigureGrid({ period }: { period: Period }) {
   const { t } = useTranslation();
   const { money } = useFormats();
-  const nameOf = useRangeName();
+  const formatRange = useRangeName();
   const salon = useSalonParts('payments', 'expenses', 'receipts');
   const { before, current, previous } = useMemo(() => {
     const before = shiftPeriod(period, -1);
@@ -60,7 +60,7 @@ export function FigureGrid({ period }: { period: Period }) {
         ))}
       </View>
       <Text size="caption" color="muted" className="text-center">
-        {t('reports.change.against', { period: nameOf(before) })}
+        {t('reports.change.against', { period: formatRange(before) })}
       </Text>
     </View>
   );

@@ -18,5 +18,10 @@ export function useChangeText(previous: number, current: number) {
     'amount' in change
       ? signedMoney(change.amount)
       : ['−', '', '+'][direction + 1] + percent(Math.abs(change.percent));
-  return { written, spoken: t('reports.change.label', { change: written }), direction };
+  return {
+    written,
+    spoken: t('reports.change.label', { change: written }),
+    direction,
+    isAmount: 'amount' in change,
+  };
 }
