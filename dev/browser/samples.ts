@@ -23,14 +23,14 @@ async function addPictures(salon: Salon, name: SampleName, now: LocalTime): Prom
   return addPortfolioHistory(addShowcase(salon, now, pictures), pictures);
 }
 
-/** Stores the salon that `?sample=` names, in the optional `&language=` and `&currency=`. */
+/** Stores the salon that `?sample=` names, with optional `seed`, `language` and `currency`. */
 export async function installRequestedSample(services: Services): Promise<void> {
   if (!launchOptions.has('sample')) return;
   const { generateSalon, SAMPLE_NAMES } = await import('../samples/generateSalon');
 
   // Removed from the URL so that a reload keeps what has been entered since.
   const url = new URL(location.href);
-  for (const key of ['sample', 'language', 'currency']) url.searchParams.delete(key);
+  for (const key of ['sample', 'seed', 'language', 'currency']) url.searchParams.delete(key);
   history.replaceState(null, '', url);
 
   const name = readOption('sample', SAMPLE_NAMES);
@@ -43,6 +43,7 @@ export async function installRequestedSample(services: Services): Promise<void> 
   const salon = await generateSalon({
     name,
     now,
+    seed: Number(launchOptions.get('seed') ?? 1),
     language: readOption('language', LANGUAGES) ?? defaults.language,
     currency: readOption('currency', CURRENCY_CODES) ?? defaults.currency,
   });
