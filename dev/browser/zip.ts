@@ -8,10 +8,11 @@ import {
 
 import type { Zip } from '@/services/backup';
 import type { FilePath } from '@/services/files';
+import { sumBy } from '@/utils/sum';
 
 import { blobAt, pathsUnder, putBlob } from './files';
 
-async function entriesOf(zip: FilePath) {
+async function listEntries(zip: FilePath) {
   const reader = new ZipReader(new BlobReader(await blobAt(zip)), { useWebWorkers: false });
   // The app judges the names itself, as it does on a phone.
   const entries = await reader.getEntries({ filenameValidation: 'tolerant' });
@@ -19,29 +20,43 @@ async function entriesOf(zip: FilePath) {
 }
 
 export const zip: Zip = {
-  async pack(folder, to, { signal, onProgress }) {
+  async pack(directory, to, { signal, onProgress }) {
     const writer = new ZipWriter(new BlobWriter(), { useWebWorkers: false, signal });
-    const paths = await pathsUnder(folder);
-    for (const [at, path] of paths.entries()) {
-      await writer.add(path.slice(folder.length + 1), new BlobReader(await blobAt(path)));
-      onProgress((at + 1) / paths.length);
+    const paths = await pathsUnder(directory);
+    const entries = await Promise.all(
+      paths.map(async (path) => ({
+        name: path.slice(directory.length + 1),
+        blob: await blobAt(path),
+      })),
+    );
+    const totalBytes = sumBy(entries, ({ blob }) => blob.size);
+    let completedBytes = 0;
+    for (const { name, blob } of entries) {
+      await writer.add(name, new BlobReader(blob), {
+        async onprogress(entryBytes) {
+          onProgress((completedBytes + entryBytes) / totalBytes);
+          // Compression runs on the page's thread, so yield between the blocks of a large entry.
+          if (entryBytes < blob.size) await new Promise((resolve) => setTimeout(resolve, 0));
+        },
+      });
+      completedBytes += blob.size;
     }
     await putBlob(to, await writer.close());
   },
   list: async (path) =>
-    (await entriesOf(path)).map(({ filename, uncompressedSize, encrypted }) => ({
+    (await listEntries(path)).map(({ filename, uncompressedSize, encrypted }) => ({
       path: filename,
       size: uncompressedSize,
       isEncrypted: encrypted,
     })),
-  async unpack(path, folder, { signal, onProgress }) {
-    const entries = await entriesOf(path);
-    for (const [at, entry] of entries.entries()) {
+  async unpack(path, directory, { signal, onProgress }) {
+    const entries = await listEntries(path);
+    for (const [index, entry] of entries.entries()) {
       await putBlob(
-        `${folder}/${entry.filename}`,
+        `${directory}/${entry.filename}`,
         await entry.getData(new BlobWriter(), { signal }),
       );
-      onProgress((at + 1) / entries.length);
+      onProgress((index + 1) / entries.length);
     }
   },
 };

@@ -7,6 +7,9 @@ interface BlobStore {
   paths(): Promise<string[]>;
 }
 
+/** Building one Blob from thousands of parts at once would block the page. */
+const APPENDS_PER_BATCH = 16;
+
 const bytesOf = async (blob: Blob) => new Uint8Array(await blob.arrayBuffer());
 
 /** A file system over any flat store of blobs: IndexedDB in a browser, a map in tests. */
@@ -23,9 +26,13 @@ export function createBlobFiles(store: BlobStore) {
   const files: Omit<Files, 'uriOf' | 'pick'> = {
     write: (path, content) => store.set(path, new Blob([content as BlobPart])),
     async writeIncrementally(path, produce) {
-      const parts: Blob[] = [];
-      await produce((bytes) => parts.push(new Blob([bytes as BlobPart])));
-      await store.set(path, new Blob(parts));
+      const batches: Blob[] = [];
+      const pending: BlobPart[] = [];
+      await produce((bytes) => {
+        pending.push(bytes as BlobPart);
+        if (pending.length === APPENDS_PER_BATCH) batches.push(new Blob(pending.splice(0)));
+      });
+      await store.set(path, new Blob([...batches, ...pending]));
     },
     readText: async (path) => (await blobAt(path)).text(),
     readBytes: async (path) => bytesOf(await blobAt(path)),
