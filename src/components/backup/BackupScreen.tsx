@@ -43,7 +43,7 @@ export function BackupScreen() {
   }
 
   return (
-    <Screen title={t('backup.title')} icon="shield-check-outline">
+    <Screen title={t('backup.title')} icon="shield-check-outline" tone="success">
       <BackupStatus />
       <Section title={t('backup.now')} caption={t('backup.nowCaption')}>
         <RowGroup>
@@ -68,7 +68,7 @@ export function BackupScreen() {
         <RowGroup>
           <ListRow
             icon="backup-restore"
-            tone="earnings"
+            tone="warning"
             title={t('backup.restore.title')}
             detail={t('backup.restore.detail')}
             onPress={() => router.push('/restore')}

@@ -12,8 +12,8 @@ import { readDeviceCopy } from '@/store/backup/salvage';
 import { ListRow, RowGroup } from '../common/Rows';
 import { Section } from '../common/Section';
 
-const LOOKS = {
-  daily: { icon: 'calendar-clock-outline', tone: 'earnings' },
+const ICON_BY_KIND = {
+  daily: { icon: 'calendar-clock-outline', tone: 'success' },
   replaced: { icon: 'undo-variant', tone: 'info' },
   unopened: { icon: 'database-alert-outline', tone: 'warning' },
 } as const;
@@ -35,7 +35,7 @@ export function DeviceCopiesSection({ openPreview }: { openPreview: OpenPreview 
         {copies.map((copy) => (
           <ListRow
             key={copy.sequence}
-            {...LOOKS[copy.kind]}
+            {...ICON_BY_KIND[copy.kind]}
             title={dateTime(copy.takenAt)}
             detail={
               t(`backup.copies.${copy.kind}`) +

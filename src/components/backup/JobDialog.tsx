@@ -6,12 +6,18 @@ import { Modal, Portal } from 'react-native-paper';
 import type { JobProgress } from '@/hooks/backup/useJob';
 import { useAppearance } from '@/hooks/useAppearance';
 import { useFormats } from '@/hooks/useFormats';
+import { radii } from '@/theme/tokens';
 
 import { Button } from '../common/Button';
 import { ProgressBar } from '../common/ProgressBar';
 import { Text } from '../common/Text';
 
-const FRAME = { width: '85%', maxWidth: 340, alignSelf: 'center' } as const;
+const FRAME = {
+  width: '85%',
+  maxWidth: 340,
+  alignSelf: 'center',
+  borderRadius: radii.panel,
+} as const;
 
 /** Modal, so that no record changes while a job runs. Android's back button cancels the job. */
 export function JobDialog({ step, percent, cancel }: JobProgress) {

@@ -69,7 +69,7 @@ export function RecoveryScreen() {
           )}
           <ListRow
             icon="backup-restore"
-            tone="earnings"
+            tone="warning"
             title={t('backup.restore.title')}
             detail={t('backup.recovery.restoreDetail')}
             onPress={() => router.push('/restore')}

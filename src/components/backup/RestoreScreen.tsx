@@ -20,7 +20,7 @@ export function RestoreScreen() {
   const formatCopy = useCloudCopyText();
   const { candidate, openPreview, acceptPreview, closePreview } = useRestore();
   return (
-    <Screen title={t('backup.restore.title')} icon="backup-restore" tone="earnings">
+    <Screen title={t('backup.restore.title')} icon="backup-restore" tone="warning">
       <Text size="label" color="muted">
         {t('backup.restore.intro')}
       </Text>
