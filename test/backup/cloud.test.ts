@@ -7,6 +7,7 @@ import {
   uploadBackup,
 } from '@/store/backup/cloudCopies';
 
+import { storeSalon } from '../../dev/samples/storeSalon';
 import { createJob, createPhone, createSalonWithClients, getProblem } from '../support/backup';
 import { createSalon, NOW } from '../support/salon';
 
@@ -61,6 +62,12 @@ describe('the latest cloud copy', () => {
   test('is no conflict for a phone that restored it', async () => {
     await newPhone.restoreCopy(copy);
     expect(await newPhone.findConflict()).toBeUndefined();
+  });
+
+  test('is a conflict for a new salon on the phone that uploaded it', async () => {
+    await storeSalon(phone.storage, createSalon().salon);
+    await phone.restart();
+    expect(await phone.findConflict()).toEqual(copy);
   });
 
   test('is a conflict again after that restore is undone', async () => {

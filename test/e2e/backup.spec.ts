@@ -90,6 +90,24 @@ test('a truncated backup is rejected with its cause', async ({ phone }) => {
   expect(await phone.stored()).toEqual(salon);
 });
 
+test('an upload asks first if the salon did not come from the latest cloud copy', async ({
+  phone,
+}) => {
+  await phone.open({ salon, url: '/backup' });
+  await phone.waitForDailyCopy();
+  await phone.tap('Login with Kakao');
+  await phone.tapRow('Back up to the cloud');
+  await expect(phone.text('Backed up to the cloud')).toBeVisible();
+  await phone.tapRow('Restore a backup');
+  await phone.tapRow('Daily copy');
+  await phone.tap('Replace my data');
+
+  await phone.openTab('Settings');
+  await phone.tapRow('Backup');
+  await phone.tapRow('Back up to the cloud');
+  await expect(phone.text('The cloud has a different backup')).toBeVisible();
+});
+
 test.describe('the recovery screen after a damaged store', () => {
   test.beforeEach(async ({ phone, page }) => {
     await phone.open({ salon });

@@ -1,4 +1,5 @@
 import { act, waitFor } from 'expo-router/testing-library';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { signIn } from '@/store/backup/cloudAccount';
 import { uploadBackup } from '@/store/backup/cloudCopies';
@@ -50,6 +51,13 @@ describe('a slow backup', () => {
   test('shows its progress', () => {
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 40 });
   });
+
+  if (Platform.OS === 'android') {
+    test('is cancelled by the back button', async () => {
+      await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+      await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+    });
+  }
 
   test('can be cancelled without sharing anything', async () => {
     await tap('Cancel');

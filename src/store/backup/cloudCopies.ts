@@ -20,8 +20,10 @@ export const listCloudCopies = (outer?: Work) =>
 /** The cloud's latest copy, unless it is the one that this phone last wrote or restored. */
 export const findConflictingCopy =
   (job: Job): AppThunk<Promise<CloudCopy | undefined>> =>
-  async (dispatch, _getState, { deviceNotes }) => {
+  async (dispatch, getState, { deviceNotes }) => {
     const [latest] = await dispatch(listCloudCopies(startStep(job, 'connecting')));
+    // The note can outlive its salon, if the salon's storage was erased and the user onboarded again.
+    if (!getState().salon.settings.lastBackupAt) return latest;
     return latest?.uploadedAt === (await ownCloudCopyNote.read(deviceNotes)) ? undefined : latest;
   };
 
