@@ -5,10 +5,11 @@ import { pickDateTime, screen, tap, type } from '../support/renderApp';
 import { expectAmountRow, renderFixture } from '../support/renderLedger';
 
 async function openSaleForClient() {
-  await renderFixture(createDiscountScenario().fixture, '/sale');
+  const app = await renderFixture(createDiscountScenario().fixture, '/sale');
   await type('Amount', '30000');
   await tap(/^Walk-in/);
   await tap(/Minji Kim/);
+  return app;
 }
 
 test('an empty sale says what to enter', async () => {
@@ -19,7 +20,15 @@ test('an empty sale says what to enter', async () => {
 
 test('the footer names the balance that the sale deducts', async () => {
   await openSaleForClient();
-  expect(screen.getByText('Prepaid balance ₩20,000')).toBeOnTheScreen();
+  expect(screen.getByText(/^Prepaid balance .₩20,000$/)).toBeOnTheScreen();
+});
+
+test('the total does not change while the sale is being stored', async () => {
+  const { services } = await openSaleForClient();
+  const setMany = jest.spyOn(services.storage, 'setMany').mockReturnValue(new Promise(() => {}));
+  await tap('Take payment');
+  expect(setMany).toHaveBeenCalled();
+  expectAmountRow('To pay now ₩10,000');
 });
 
 test('switching to a walk-in drops the client’s coupon, balance and debt', async () => {

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { type SaleForm, useBill } from '@/hooks/checkout/useSaleForm';
 import { useFormats } from '@/hooks/useFormats';
-import { useSalon } from '@/hooks/useSalon';
 import { freeCreditOf } from '@/rules/ledger/balance';
 
 import { RowGroup, SwitchRow } from '../common/Rows';
@@ -30,7 +29,7 @@ export function BalanceFields({ sale }: { sale: SaleForm }) {
   const { t } = useTranslation();
   const { money } = useFormats();
   const { field } = useController({ control: sale.form.control, name: 'usesBalance' });
-  const credit = useSalon((salon) => freeCreditOf(salon, sale.payer.clientId));
+  const credit = freeCreditOf(sale.salon, sale.payer.clientId);
   if (credit === 0) return null;
   return (
     <RowGroup>

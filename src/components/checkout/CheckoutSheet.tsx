@@ -22,16 +22,16 @@ export function CheckoutSheet({ booking, onClose }: { booking: Booking; onClose:
   const { t } = useTranslation();
   const { record, undoPayment } = useLedger();
   const name = useClientName(booking.clientId);
-  const sale = useSaleForm(payerOf(booking, useToday()), booking);
+  const isSaved = booking.status === 'completed';
+  const sale = useSaleForm({ payer: payerOf(booking, useToday()), booking, isSaved });
   const { isDirty, errors } = sale.form.formState;
 
   async function saveCheckout(values: SaleValues) {
-    const input = { bookingId: booking.id, ...sale.termsFrom(values) };
-    if (await record(checkOut, input, sale.successMessage, undoPayment)) onClose();
+    const input = { bookingId: booking.id, ...sale.parseTerms(values) };
+    if (await record(checkOut, input, sale.getSuccessMessage, undoPayment)) onClose();
   }
 
-  // After checkout the coupon and balance are spent, so the bill would be recalculated wrongly.
-  if (booking.status !== 'booked') return null;
+  if (isSaved) return null;
   return (
     <Sheet
       layout="tall"

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { SaleForm } from '@/hooks/checkout/useSaleForm';
 import { useCouponText } from '@/hooks/loyalty/useCouponText';
-import { useSalon } from '@/hooks/useSalon';
 import { usableCoupons } from '@/rules/loyalty/coupons';
 
 import { Button } from '../common/Button';
@@ -15,11 +14,11 @@ import { couponIcon } from '../loyalty/CouponRow';
 
 const COLLAPSED_COUNT = 3;
 
-export function CouponTiles({ sale: { form, payer } }: { sale: SaleForm }) {
+export function CouponTiles({ sale: { form, salon, payer } }: { sale: SaleForm }) {
   const { t } = useTranslation();
   const { worthOf, termsOf } = useCouponText();
   const { field } = useController({ control: form.control, name: 'couponId' });
-  const coupons = useSalon((salon) => usableCoupons(salon, payer.clientId, payer.date));
+  const coupons = usableCoupons(salon, payer.clientId, payer.date);
   const [isExpanded, setIsExpanded] = useState(false);
   if (coupons.length === 0) return null;
   const visibleCoupons = isExpanded ? coupons : coupons.slice(0, COLLAPSED_COUNT);

@@ -49,23 +49,33 @@ function TipFields({ sale, method }: FieldsProps) {
 function SplitFields({ sale, method }: FieldsProps) {
   const { t } = useTranslation();
   const { control } = sale.form;
-  const hasAmount = useWatch({ control, name: `split.${method}.amount` }) !== '';
+  const split = useWatch({ control, name: 'split' });
+  const otherMethods = methodsBesides(method);
   return (
-    <View className="flex-1 gap-3">
-      <MoneyField
-        control={control}
-        name={`split.${method}.amount`}
-        label={t(`checkout.split.${method}`)}
-      />
-      {hasAmount && (
-        <DateTimeField
-          control={control}
-          name={`split.${method}.date`}
-          mode="date"
-          label={t('checkout.splitDay', { method: t(`common.methods.${method}`) })}
-        />
-      )}
-    </View>
+    <>
+      <View className="flex-row gap-2">
+        {otherMethods.map((other) => (
+          <View key={other} className="flex-1">
+            <MoneyField
+              control={control}
+              name={`split.${other}.amount`}
+              label={t(`checkout.split.${other}`)}
+            />
+          </View>
+        ))}
+      </View>
+      {otherMethods
+        .filter((other) => split[other].amount !== '')
+        .map((other) => (
+          <DateTimeField
+            key={other}
+            control={control}
+            name={`split.${other}.date`}
+            mode="date"
+            label={t('checkout.splitDay', { method: t(`common.methods.${other}`) })}
+          />
+        ))}
+    </>
   );
 }
 
@@ -109,11 +119,7 @@ export function ExtraFields({ sale, method, canOwe }: FieldsProps & { canOwe: bo
       >
         <View className="gap-3 pb-3.5">
           <TipFields sale={sale} method={method} />
-          <View className="flex-row gap-2">
-            {methodsBesides(method).map((other) => (
-              <SplitFields key={other} sale={sale} method={other} />
-            ))}
-          </View>
+          <SplitFields sale={sale} method={method} />
           {canOwe && <LaterField sale={sale} />}
           <DateTimeField
             control={control}

@@ -36,8 +36,9 @@ export function QuickSaleScreen() {
   const [clientId, setClientId] = useState<string>();
   const [isPicking, setIsPicking] = useState(false);
   const client = useRow('clients', clientId);
-  const earlier = useSalon((salon) => quickSalesOn(salon, today));
-  const sale = useSaleForm({ clientId, date: today });
+  const todaysSales = useSalon((salon) => quickSalesOn(salon, today));
+  const isSaved = todaysSales.some((payment) => payment.id === id);
+  const sale = useSaleForm({ payer: { clientId, date: today }, isSaved });
   const { control, formState, resetField, setValue } = sale.form;
   const hasServices = useWatch({ control, name: 'services' }).length > 0;
   const markSaved = useDiscardGuard(formState.isDirty);
@@ -51,8 +52,8 @@ export function QuickSaleScreen() {
   }
 
   async function saveSale(values: SaleValues) {
-    const input = { id, clientId, date: values.receivedOn, ...sale.termsFrom(values) };
-    if (!(await record(quickSale, input, sale.successMessage, undoPayment))) return;
+    const input = { id, clientId, date: values.receivedOn, ...sale.parseTerms(values) };
+    if (!(await record(quickSale, input, sale.getSuccessMessage, undoPayment))) return;
     markSaved();
     goBack();
   }
@@ -62,7 +63,7 @@ export function QuickSaleScreen() {
     <Screen
       title={t('common.dial.sale')}
       icon="shopping-outline"
-      footer={<SaleFooter sale={sale} onSubmit={saveSale} />}
+      footer={<SaleFooter sale={sale} showsBalance onSubmit={saveSale} />}
     >
       <RowGroup>
         {client ? (
@@ -92,7 +93,7 @@ export function QuickSaleScreen() {
       </Section>
       {hasServices && <MoneyField control={control} name="price" label={t('checkout.price')} />}
       <PaymentFields sale={sale} />
-      <PaymentList title={t('checkout.earlierToday')} payments={earlier} showsClient />
+      <PaymentList title={t('checkout.earlierToday')} payments={todaysSales} showsClient />
       {isPicking && (
         <ClientPickerSheet
           canCreate

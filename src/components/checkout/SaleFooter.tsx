@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,15 +16,18 @@ import { MethodRadioGroup } from '../ledger/MethodTiles';
 
 interface SaleFooterProps {
   sale: SaleForm;
+  /** Lists the balance deduction, for a form that has no `BillCard`. */
+  showsBalance?: boolean;
   /** Called only with values that passed validation. */
   onSubmit: (values: SaleValues) => Promise<void>;
 }
 
 /** Lists the amounts whose fields may be collapsed or scrolled out of view. */
-function PaymentParts({ sale, method }: { sale: SaleForm; method: PaymentMethod }) {
+function PaymentParts({ sale, showsBalance }: Omit<SaleFooterProps, 'onSubmit'>) {
   const { t } = useTranslation();
   const { money } = useFormats();
-  const { parts, tip, tipMethod, later, balanceUsed, depositUsed } = useBill(sale);
+  const { parts, tip, tipMethod, later, balanceUsed } = useBill(sale);
+  const method = useWatch({ control: sale.form.control, name: 'method' });
   const hasExtras = tip + later > 0 || parts.some((part) => part.method !== method);
   const tipSuffix = tipMethod === method ? '' : ` (${t(`common.methods.${tipMethod}`)})`;
   const methodAmounts = parts.map((part) => ({
@@ -32,11 +35,11 @@ function PaymentParts({ sale, method }: { sale: SaleForm; method: PaymentMethod 
     amount: part.amount,
   }));
   const amounts = [
-    { label: t('ledger.balance.title'), amount: balanceUsed - depositUsed },
+    { label: t('ledger.balance.title'), amount: showsBalance ? -balanceUsed : 0 },
     ...(hasExtras ? methodAmounts : []),
     { label: t('ledger.receipts.tip') + tipSuffix, amount: tip },
     { label: t('checkout.later'), amount: later },
-  ].filter(({ amount }) => amount > 0);
+  ].filter(({ amount }) => amount !== 0);
   if (amounts.length === 0) return null;
   return (
     <View className="flex-row flex-wrap justify-center gap-x-4">
@@ -83,7 +86,7 @@ function SubmitRow({ sale, onSubmit }: SaleFooterProps) {
 }
 
 /** The method is part of the fixed footer so that a preselected one is never saved unseen. */
-export function SaleFooter({ sale, onSubmit }: SaleFooterProps) {
+export function SaleFooter({ sale, showsBalance, onSubmit }: SaleFooterProps) {
   const { t } = useTranslation();
   const { control, resetField } = sale.form;
   const { field } = useController({ control, name: 'method' });
@@ -96,7 +99,7 @@ export function SaleFooter({ sale, onSubmit }: SaleFooterProps) {
 
   return (
     <>
-      <PaymentParts sale={sale} method={field.value} />
+      <PaymentParts sale={sale} showsBalance={showsBalance} />
       <MethodRadioGroup label={t('ledger.paidBy')} value={field.value} onChange={selectMethod} />
       <SubmitRow sale={sale} onSubmit={onSubmit} />
     </>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -20,31 +21,49 @@ import { useLinkedDates } from './useLinkedDates';
 
 const SPLIT_DATE_FIELDS = PAYMENT_METHODS.map((method) => `split.${method}.date` as const);
 
+interface SaleFormOptions {
+  payer: Payer;
+  /** Absent for a quick sale. */
+  booking?: Booking;
+  isSaved: boolean;
+}
+
+/**
+ * Stops updating once `isSaved` is true. The form stays visible during its exit animation, and
+ * would otherwise show a total recalculated without the balance that the sale has just spent.
+ */
+function useSalonBeforeSale(isSaved: boolean) {
+  const currentSalon = useSalonParts('clients', 'bookings', 'coupons');
+  const [salon, setSalon] = useState(currentSalon);
+  if (!isSaved && salon !== currentSalon) setSalon(currentSalon);
+  return salon;
+}
+
 /** The form behind both the checkout sheet and a quick sale. */
-export function useSaleForm(payer: Payer, booking?: Booking) {
+export function useSaleForm({ payer, booking, isSaved }: SaleFormOptions) {
   const { t } = useTranslation();
   const { money, editableMoney } = useFormats();
   const currency = useSetting('currency');
   const pastDay = usePastDaySchema();
   const store = useAppStore();
-  const termsFrom = (values: SaleValues) => termsOf(values, currency, t('checkout.product'));
+  const salon = useSalonBeforeSale(isSaved);
+  const parseTerms = (values: SaleValues) => termsOf(values, currency, t('checkout.product'));
 
-  function checkSums(values: SaleValues, context: z.RefinementCtx) {
-    const { salon } = store.getState();
-    const terms = termsFrom(values);
-    const flag = (message: string, ...path: string[]) =>
+  function validateAmounts(values: SaleValues, context: z.RefinementCtx) {
+    const terms = parseTerms(values);
+    const addError = (message: string, ...path: string[]) =>
       context.addIssue({ code: 'custom', message, path });
 
     const credit = freeCreditOf(salon, payer.clientId);
     if (values.balance.trim() !== '' && (terms.balance ?? 0) > credit)
-      flag(t('ledger.refusals.tooMuch', { amount: money(credit) }), 'balance');
+      addError(t('ledger.refusals.tooMuch', { amount: money(credit) }), 'balance');
 
     const { isOverpaid, paid, later } = billFor(salon, payer, terms);
     if (!isOverpaid) return;
     const message = t('checkout.overpaid', { amount: money(paid) });
-    if (later > 0) flag(message, 'later');
+    if (later > 0) addError(message, 'later');
     for (const method of methodsBesides(values.method))
-      if (values.split[method].amount !== '') flag(message, 'split', method, 'amount');
+      if (values.split[method].amount !== '') addError(message, 'split', method, 'amount');
   }
 
   const emptyPart = { amount: '', date: payer.date };
@@ -85,7 +104,7 @@ export function useSaleForm(payer: Payer, booking?: Booking) {
           tip: amount,
           tipMethod: paymentMethodSchema.or(z.literal('')),
         })
-        .superRefine(checkSums);
+        .superRefine(validateAmounts);
     },
     {
       services: booking?.services ?? [],
@@ -108,19 +127,18 @@ export function useSaleForm(payer: Payer, booking?: Booking) {
   useLinkedDates(form, ['receivedOn'], payer.date);
   useLinkedDates(form, SPLIT_DATE_FIELDS, booking ? payer.date : receivedOn);
 
-  const successMessage = (payment: Payment) =>
+  const getSuccessMessage = (payment: Payment) =>
     t(payment.stamp?.rewardCouponId ? 'checkout.doneWithReward' : 'checkout.done', {
       amount: money(incomeOf(payment)),
     });
 
-  return { form, payer, termsFrom, successMessage };
+  return { form, salon, payer, parseTerms, getSuccessMessage };
 }
 
 export type SaleForm = ReturnType<typeof useSaleForm>;
 
 /** The sums as they stand at each keystroke. */
-export function useBill({ form, payer, termsFrom }: SaleForm) {
-  const salon = useSalonParts('clients', 'bookings', 'coupons');
-  const terms = termsFrom(useWatch({ control: form.control }) as SaleValues);
+export function useBill({ form, salon, payer, parseTerms }: SaleForm) {
+  const terms = parseTerms(useWatch({ control: form.control }) as SaleValues);
   return { ...billFor(salon, payer, terms), lines: terms.services };
 }

@@ -19,7 +19,7 @@ export default {
   split: {
     cash: 'Parte em dinheiro',
     card: 'Parte no cartão',
-    transfer: 'Parte transferida',
+    transfer: 'Parte no Pix',
   },
   splitDay: 'Data ({{method}})',
   later: 'Pagar depois',
@@ -27,7 +27,7 @@ export default {
   allOfIt: 'Tudo',
   overpaid: 'As partes somam mais que {{amount}}.',
   dueNow: 'A pagar agora',
-  pay: 'Receber pagamento',
+  pay: 'Receber',
   finish: 'Fechar a conta',
   done: 'Venda de {{amount}} salva',
   doneWithReward: 'Venda de {{amount}} salva. Ela ganhou um cupom!',

@@ -69,7 +69,7 @@ export default {
       'Ele sai do saldo dela e dos números de {{date}}, como se nunca tivesse sido lançado.',
   },
   history: {
-    title: 'Histórico de saldo e pagamentos',
+    title: 'Saldo e pagamentos',
     balance: 'Saldo',
     payments: 'Pagamentos',
     empty: 'Nada por aqui ainda',

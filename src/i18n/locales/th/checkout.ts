@@ -32,7 +32,7 @@ export default {
   done: 'บันทึกยอดขาย {{amount}} แล้ว',
   doneWithReward: 'บันทึกยอดขาย {{amount}} แล้ว ลูกค้าได้คูปองรางวัล!',
   chooseClient: 'เลือกลูกค้าเพื่อสะสมแสตมป์',
-  removeClient: 'ขายให้ลูกค้าขาจร',
+  removeClient: 'ขายให้ลูกค้าวอล์กอิน',
   earlierToday: 'ขายด่วนวันนี้',
   invalid: 'โปรดตรวจสอบช่องที่เป็นสีแดง',
 } satisfies TranslationWithoutPlurals<typeof english>;

@@ -27,7 +27,7 @@ export default {
   allOfIt: 'Toàn bộ',
   overpaid: 'Tổng các phần vượt quá {{amount}}.',
   dueNow: 'Cần trả bây giờ',
-  pay: 'Nhận thanh toán',
+  pay: 'Thu tiền',
   finish: 'Hoàn tất thanh toán',
   done: 'Đã lưu hóa đơn {{amount}}',
   doneWithReward: 'Đã lưu hóa đơn {{amount}}. Khách nhận được phiếu thưởng!',
