@@ -30,6 +30,14 @@ export function getFreeRanges(salon: Schedule, day: Day, durationMin: number) {
     }));
 }
 
+/** Omits part-day time off, such as a weekly lunch, on a day that is closed or wholly off. */
+function getVisibleTimeOff(salon: Schedule, day: Day): TimeOff[] {
+  const entries = timeOffOn(salon, day);
+  const wholeDayEntries = entries.filter(({ hours }) => !hours);
+  const isWorkingDay = wholeDayEntries.length === 0 && openSpanOn(salon.settings.hours, day);
+  return isWorkingDay ? entries : wholeDayEntries;
+}
+
 /**
  * The time off, bookings, free ranges and slots of `day`, in time order. Keys repeat from day to
  * day, so changing the day updates the mounted rows instead of replacing them.
@@ -37,7 +45,7 @@ export function getFreeRanges(salon: Schedule, day: Day, durationMin: number) {
 export function getAgenda(salon: Schedule, day: Day, durationMin: number): AgendaEntry[] {
   // Each group stays together, so a cancelled booking never splits the slots of a free range.
   const groups: [AgendaEntry, ...AgendaEntry[]][] = [];
-  for (const timeOff of timeOffOn(salon, day)) {
+  for (const timeOff of getVisibleTimeOff(salon, day)) {
     groups.push([{ kind: 'timeOff', key: timeOff.id, span: timeOffSpan(timeOff), timeOff }]);
   }
   for (const [index, booking] of bookingsOn(salon, day).entries()) {

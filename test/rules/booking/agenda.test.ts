@@ -32,6 +32,17 @@ describe('the day agenda', () => {
     expect(formatAgenda(fixture)).toEqual(['booking 09:10–10:10', 'free 10:10–10:25']);
   });
 
+  test('omits a weekly lunch during a holiday', () => {
+    const fixture = createBookingFixture();
+    fixture.run(addTimeOff, {
+      label: 'Lunch',
+      firstDay: DAY,
+      hours: { from: '12:00', to: '13:00' },
+    });
+    fixture.run(addTimeOff, { label: 'Holiday', firstDay: DAY, lastDay: DAY });
+    expect(formatAgenda(fixture)).toEqual(['timeOff 00:00–24:00']);
+  });
+
   test('keeps a booking on a day that has since been closed', () => {
     const fixture = createBookingFixture({ hours: createHours('09:00', '21:00', [2]) });
     fixture.addBooking(fixture.client, `${DAY}T11:00`);

@@ -21,6 +21,9 @@ import { SMALL_TEXT } from './geometry';
 const LINE_HEIGHT = 18;
 const VERTICAL_PADDING = 4;
 
+/** Kana, kanji and hangul, which can wrap between any two characters. */
+const CJK_CHARACTER = /[\u3040-\u9FFF\uAC00-\uD7AF]/;
+
 /** One word per line, because a column is too narrow to wrap without splitting words. */
 function formatNameLines(name: string, lineCount: number, locale: string): string {
   const words = name.split(/\s+/);
@@ -47,6 +50,7 @@ export const BookingBlock = memo(function BookingBlock(props: BookingBlockProps)
   const { tone, icon, labelKey } = statusLookOf(booking, today);
   const { start, end } = spanOf(booking);
   const hasIcon = labelKey !== 'booking.status.booked';
+  const isCjkName = CJK_CHARACTER.test(name);
   const lineCount = Math.floor((height - VERTICAL_PADDING) / LINE_HEIGHT);
   const nameLineCount = Math.max(1, hasIcon ? lineCount - 1 : lineCount);
   const timeText = `${weekdayDate(dayOf(booking.start))} ${timeRange(start, end)}`;
@@ -62,8 +66,9 @@ export const BookingBlock = memo(function BookingBlock(props: BookingBlockProps)
       onPress={() => router.push(`/booking/${booking.id}`)}
     >
       {hasIcon && <Icon name={icon} size={12} color={tone} />}
-      {/* Wider than the block, so a long word is clipped instead of wrapped. */}
-      <Text {...SMALL_TEXT} color={tone} className="w-40 shrink-0">
+      <Text {...SMALL_TEXT} color={tone} numberOfLines={isCjkName ? nameLineCount : undefined}
+        // Other scripts get more width than the block, so a long word is clipped, not split.
+        className={isCjkName ? 'shrink' : 'w-40 shrink-0'}>
         {formatNameLines(name, nameLineCount, locale)}
       </Text>
     </Touchable>

@@ -16,7 +16,7 @@ export default {
   jump: 'ไปที่วันที่',
   closed: 'ปิด',
   off: 'หยุด',
-  closedDay: 'ร้านปิดในวันดังกล่าว',
+  closedDay: 'วันหยุดประจำของร้าน',
   editHours: 'แก้ไขเวลาทำการ',
   bookings_other: '{{count}} นัด',
   slots_other: 'คิวว่าง {{duration}} {{count}} คิว',

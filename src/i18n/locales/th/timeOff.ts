@@ -35,7 +35,7 @@ export default {
   clashes_other: 'มีนัดอยู่แล้ว {{count}} นัด',
   toMove: 'นัดที่ตรงกับเวลาหยุด',
   toMoveHint: 'นัดยังอยู่จนกว่าจะเลื่อนหรือยกเลิก',
-  saveAnyway: 'บันทึกต่อไป',
+  saveAnyway: 'ยืนยันบันทึก',
   removed: 'ลบเวลาหยุดแล้ว',
   faults: {
     lastDayBeforeFirst: 'วันสุดท้ายต้องไม่อยู่ก่อนวันแรก',
