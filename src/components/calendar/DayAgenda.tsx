@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -33,7 +34,8 @@ export function DayAgenda({ day, durationMin, onBook }: DayAgendaProps) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const duration = useFormats().duration(durationMin);
-  const schedule = useSchedule();
+  // Deferred, so a calendar behind the booking form does not delay its save.
+  const schedule = useDeferredValue(useSchedule());
   const now = useNow();
   const bookMinute = useStableCallback((minute: number) => onBook(localTimeOf(day, minute)));
   const entries = getAgenda(schedule, day, durationMin);

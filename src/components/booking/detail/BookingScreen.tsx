@@ -33,7 +33,7 @@ function FoundBooking({ booking, opensCheckout, isNew }: Arrival & { booking: Bo
     opensCheckout && isBooked ? { name: 'checkout' } : undefined,
   );
   const isCompleted = booking.status === 'completed';
-  // These sections start below the fold, so they mount after the first paint.
+  // Sections below the fold or behind the checkout sheet mount after the first paint.
   const areSectionsMounted = useDeferredValue(true, false);
   const part = { booking, client, onOpen: setSheet };
   const edit = () =>
@@ -57,7 +57,7 @@ function FoundBooking({ booking, opensCheckout, isNew }: Arrival & { booking: Bo
       {isBooked && <ConflictBanner booking={booking} />}
       {isCompleted && <BookingMoney booking={booking} />}
       <NextStep {...part} isNew={isNew} />
-      <BookingActions {...part} />
+      {(areSectionsMounted || !opensCheckout) && <BookingActions {...part} />}
       {areSectionsMounted && (
         <>
           {!isCompleted && <BookingMoney booking={booking} />}

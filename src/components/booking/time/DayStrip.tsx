@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, useState } from 'react';
+import { createContext, memo, type Ref, use, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
@@ -8,7 +8,7 @@ import { useColumnWidth } from '@/hooks/useLayout';
 import type { Day } from '@/types/primitives';
 import { addDays, daysBetween } from '@/utils/days';
 
-import { DAY_TILE_WIDTH, DayTile } from './DayTile';
+import { DAY_TILE_WIDTH, DayTile, type DayTileProps } from './DayTile';
 
 const ITEM_WIDTH = DAY_TILE_WIDTH + 7;
 const RADIUS_DAYS = 120;
@@ -28,43 +28,80 @@ interface DayStripProps {
   onChange: (day: Day) => void;
 }
 
-/** Centres the selected day. Gesture Handler's FlatList is the one that scrolls inside a sheet. */
-export const DayStrip = memo(function DayStrip({ value, disablesClosed, onChange }: DayStripProps) {
-  const { t } = useTranslation();
-  const list = useRef<FlatList<number>>(null);
-  const animated = !useReducedMotion();
-  const [anchorDay, setAnchorDay] = useState(value);
-  const distance = daysBetween(anchorDay, value);
-  if (Math.abs(distance) > RADIUS_DAYS - MARGIN_DAYS) setAnchorDay(value);
-  const offset = (RADIUS_DAYS + distance + 0.5) * ITEM_WIDTH - useColumnWidth() / 2;
+/** The scroll offset that centres the day `dayOffset` days after the list's anchor day. */
+const getScrollOffset = (dayOffset: number, viewportWidth: number) =>
+  (RADIUS_DAYS + dayOffset + 0.5) * ITEM_WIDTH - viewportWidth / 2;
 
-  useEffect(() => list.current?.scrollToOffset({ offset, animated }), [offset, animated]);
+/** A context instead of a prop, so a new selection renders two tiles and not the whole list. */
+const SelectedDayContext = createContext<Day | undefined>(undefined);
+
+function DayItem(props: Omit<DayTileProps, 'selected'>) {
+  return <DayTile {...props} selected={use(SelectedDayContext) === props.day} />;
+}
+
+interface DayListProps extends Omit<DayStripProps, 'value'> {
+  ref: Ref<FlatList<number>>;
+  anchorDay: Day;
+  viewportWidth: number;
+}
+
+/** Gesture Handler's FlatList is the one that scrolls inside a sheet. */
+const DayList = memo(function DayList({
+  ref,
+  anchorDay,
+  viewportWidth,
+  disablesClosed,
+  onChange,
+}: DayListProps) {
+  return (
+    <FlatList
+      ref={ref}
+      horizontal
+      data={OFFSETS}
+      keyExtractor={String}
+      getItemLayout={getItemLayout}
+      initialScrollIndex={getScrollOffset(0, viewportWidth) / ITEM_WIDTH}
+      initialNumToRender={MARGIN_DAYS}
+      windowSize={3}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      renderItem={({ item }) => (
+        <View className="items-center" style={{ width: ITEM_WIDTH }}>
+          <DayItem
+            day={addDays(anchorDay, item)}
+            disablesClosed={disablesClosed}
+            onSelect={onChange}
+          />
+        </View>
+      )}
+    />
+  );
+});
+
+/** Centres the selected day, and rebuilds the list around it when it nears either end. */
+export const DayStrip = memo(function DayStrip({ value, ...listProps }: DayStripProps) {
+  const { t } = useTranslation();
+  const listRef = useRef<FlatList<number>>(null);
+  const animated = !useReducedMotion();
+  const viewportWidth = useColumnWidth();
+  const [anchorDay, setAnchorDay] = useState(value);
+  const dayOffset = daysBetween(anchorDay, value);
+  if (Math.abs(dayOffset) > RADIUS_DAYS - MARGIN_DAYS) setAnchorDay(value);
+  const offset = getScrollOffset(dayOffset, viewportWidth);
+
+  useEffect(() => listRef.current?.scrollToOffset({ offset, animated }), [offset, animated]);
 
   return (
     <View role="radiogroup" aria-label={t('common.date')} className="-mx-4">
-      <FlatList
-        key={anchorDay}
-        ref={list}
-        horizontal
-        data={OFFSETS}
-        keyExtractor={String}
-        getItemLayout={getItemLayout}
-        initialScrollIndex={offset / ITEM_WIDTH}
-        initialNumToRender={MARGIN_DAYS}
-        windowSize={3}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        renderItem={({ item }) => (
-          <View className="items-center" style={{ width: ITEM_WIDTH }}>
-            <DayTile
-              day={addDays(anchorDay, item)}
-              selected={item === distance}
-              disablesClosed={disablesClosed}
-              onSelect={onChange}
-            />
-          </View>
-        )}
-      />
+      <SelectedDayContext value={value}>
+        <DayList
+          key={anchorDay}
+          ref={listRef}
+          anchorDay={anchorDay}
+          viewportWidth={viewportWidth}
+          {...listProps}
+        />
+      </SelectedDayContext>
     </View>
   );
 });

@@ -19,7 +19,7 @@ export const DAY_TILE_WIDTH = 76;
 
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 
-interface DayTileProps {
+export interface DayTileProps {
   day: Day;
   selected: boolean;
   disablesClosed?: boolean;

@@ -66,9 +66,13 @@ export const BookingBlock = memo(function BookingBlock(props: BookingBlockProps)
       onPress={() => router.push(`/booking/${booking.id}`)}
     >
       {hasIcon && <Icon name={icon} size={12} color={tone} />}
-      <Text {...SMALL_TEXT} color={tone} numberOfLines={isCjkName ? nameLineCount : undefined}
+      <Text
+        {...SMALL_TEXT}
+        color={tone}
+        numberOfLines={isCjkName ? nameLineCount : undefined}
         // Other scripts get more width than the block, so a long word is clipped, not split.
-        className={isCjkName ? 'shrink' : 'w-40 shrink-0'}>
+        className={isCjkName ? 'shrink' : 'w-40 shrink-0'}
+      >
         {formatNameLines(name, nameLineCount, locale)}
       </Text>
     </Touchable>
