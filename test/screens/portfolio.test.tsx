@@ -1,3 +1,7 @@
+import { Image } from 'expo-image';
+import { act, fireEvent } from 'expo-router/testing-library';
+
+import { ZoomPager } from '@/components/portfolio/viewer/ZoomPager';
 import { photoPath } from '@/rules/photoFiles';
 import { allRows } from '@/rules/salon/queries';
 
@@ -101,6 +105,15 @@ describe('viewer', () => {
   test('reports a missing file instead of sharing it', async () => {
     await openViewer({ afterUri: 'missing.jpg' });
     await tap('Share');
+    expect(screen.getByText('That photo’s file is no longer on this phone.')).toBeOnTheScreen();
+  });
+
+  test('shows a message in place of a photo that fails to load', async () => {
+    await openViewer({ beforeUri: undefined });
+    const [pager] = screen.UNSAFE_getByType(ZoomPager).children;
+    const nativeEvent = { layout: { width: 390, height: 520 } };
+    await act(async () => fireEvent(pager, 'layout', { nativeEvent }));
+    await act(async () => screen.UNSAFE_getAllByType(Image)[0].props.onError());
     expect(screen.getByText('That photo’s file is no longer on this phone.')).toBeOnTheScreen();
   });
 

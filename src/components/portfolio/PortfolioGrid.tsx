@@ -1,5 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { memo, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -61,6 +61,9 @@ interface PortfolioGridProps {
 export function PortfolioGrid({ items, isOneClient, onEndReached }: PortfolioGridProps) {
   const rows = useMemo(() => getGridRows(items), [items]);
   const rowHeight = (useColumnWidth() - GUTTER * 2) / GRID_COLUMNS + HEADING_HEIGHT;
+  // Rendered in a second pass, so that the tiles do not delay the start of the screen transition.
+  const isReady = useDeferredValue(true, false);
+  if (!isReady) return null;
   return (
     <LegendList
       data={rows}

@@ -13,7 +13,7 @@ import { EmptyState } from '../common/EmptyState';
 import { Screen } from '../layout/Screen';
 import { PortfolioGrid } from './PortfolioGrid';
 
-const PAGE_SIZE = 90;
+const PAGE_SIZE = 60;
 
 export function PortfolioScreen({ clientId: initialClientId }: { clientId?: string }) {
   const { t } = useTranslation();

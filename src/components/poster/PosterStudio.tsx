@@ -106,7 +106,6 @@ export function PosterStudio(props: PosterStudioProps) {
         </View>
       </View>
       {isPrivate && <Banner tone="danger" icon="eye-off" message={t('posters.doNotPost')} />}
-      {children}
       {typedName !== undefined && (
         <Labelled label={t('posters.salonName')} hint={t('posters.salonNameHint')}>
           <Input
@@ -119,6 +118,7 @@ export function PosterStudio(props: PosterStudioProps) {
           />
         </Labelled>
       )}
+      {children}
     </Screen>
   );
 }

@@ -29,7 +29,7 @@ export function ViewerActions({ photo: { item, side, name } }: { photo: SidePhot
   return (
     <>
       {/* Its height is held, so that the photo does not jump as she swipes to one with no caption. */}
-      <View className="min-h-10 flex-row flex-wrap content-center items-center justify-center gap-x-2">
+      <View className="min-h-10 flex-row flex-wrap content-center items-center justify-center gap-x-2 gap-y-1">
         {isPrivate && <DoNotPostBadge />}
         <Text size="label" color="white" className="text-center" maxFontSizeMultiplier={1.4}>
           {item.caption}

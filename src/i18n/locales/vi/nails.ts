@@ -7,7 +7,7 @@ export default {
   start: 'Ghi sơ đồ móng',
   chartLastVisit: 'Ghi sơ đồ lần ghé gần nhất',
   sameAsLast: 'Giống lần trước',
-  lastSet: 'Bộ móng trước · {{date}}',
+  lastSet: 'Lần trước · {{date}}',
   thisVisit: 'Lần này',
   planned: 'Dự định cho lần này',
   saved: 'Đã lưu sơ đồ móng',
@@ -35,7 +35,7 @@ export default {
   recurring: {
     lifting: '{{nail}} bị bong {{times}} trong {{visits}} lần gần nhất',
     broken: '{{nail}} bị gãy móng {{times}} trong {{visits}} lần gần nhất',
-    repaired: '{{nail}} phải sửa {{times}} trong {{visits}} lần gần nhất',
+    repaired: '{{nail}} đã sửa {{times}} trong {{visits}} lần gần nhất',
     mixed: '{{nail}} có vấn đề {{times}} trong {{visits}} lần gần nhất',
   },
   shapes: {
@@ -66,18 +66,18 @@ export default {
   },
   names: {
     left: {
-      thumb: 'Ngón cái trái',
-      index: 'Ngón trỏ trái',
-      middle: 'Ngón giữa trái',
-      ring: 'Ngón áp út trái',
-      little: 'Ngón út trái',
+      thumb: 'Ngón cái tay trái',
+      index: 'Ngón trỏ tay trái',
+      middle: 'Ngón giữa tay trái',
+      ring: 'Ngón áp út tay trái',
+      little: 'Ngón út tay trái',
     },
     right: {
-      thumb: 'Ngón cái phải',
-      index: 'Ngón trỏ phải',
-      middle: 'Ngón giữa phải',
-      ring: 'Ngón áp út phải',
-      little: 'Ngón út phải',
+      thumb: 'Ngón cái tay phải',
+      index: 'Ngón trỏ tay phải',
+      middle: 'Ngón giữa tay phải',
+      ring: 'Ngón áp út tay phải',
+      little: 'Ngón út tay phải',
     },
   },
   tips: {
