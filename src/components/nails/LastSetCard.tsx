@@ -7,7 +7,7 @@ import { LastSetRow } from './LastSetRow';
 import { RecurringTroubleNotes } from './RecurringTroubleNotes';
 
 /** Shows the last set and any recurring trouble from the visits that precede `before`. */
-export function LastSetCard({ clientId, before }: { clientId: string; before?: Booking }) {
+export function LastSetCard({ clientId, before }: { clientId: string; before: Booking }) {
   const { lastSet, recurring } = useNailHistory(clientId, before);
   if (!lastSet) return null;
   return (

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { NAILS } from '@/constants/nails';
 import type { RecurringTrouble } from '@/rules/nails/history';
 
 import { Banner } from '../common/Banner';
@@ -10,7 +9,7 @@ export function RecurringTroubleNotes({ troubles }: { troubles: readonly Recurri
   const { t } = useTranslation();
   if (troubles.length === 0) return null;
   const lines = troubles.map(({ nails, trouble, times, visits }) => {
-    const nail = nails.length === NAILS.length ? t('nails.allTen') : formatNailNames(t, nails);
+    const nail = formatNailNames(t, nails);
     return t(`nails.recurring.${trouble}`, { nail, times, visits });
   });
   return <Banner tone="warning" icon="repeat" message={lines.join('\n')} />;

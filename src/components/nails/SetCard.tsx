@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { NAILS } from '@/constants/nails';
+import { NAIL_TROUBLES, NAILS } from '@/constants/nails';
 import { polishesOn, polishKey } from '@/rules/nails/sets';
 import type { NailChart } from '@/types/nailChart';
 import type { PortfolioItem } from '@/types/portfolio';
@@ -13,25 +13,25 @@ import { Touchable } from '../common/Touchable';
 import { Photo } from '../photo/Photo';
 import { ColorDot } from './ColorDot';
 import { HandsDrawing } from './HandsDrawing';
-import { describeCut, describePolish } from './nailWords';
+import { describeCut, describePolish, formatNailNames } from './nailWords';
 import { TroubleIcon } from './TroubleIcon';
 
 function Legend({ chart }: { chart: NailChart }) {
   const { t } = useTranslation();
   const polishes = polishesOn(chart.nails).map((polish) => ({
     key: polishKey(polish),
-    sign: <ColorDot color={polish.color} size={16} />,
+    icon: <ColorDot color={polish.color} size={16} />,
     text: describePolish(t, polish),
   }));
-  const troubles = NAILS.flatMap((name, position) => {
-    const trouble = chart.nails[position]?.trouble;
-    if (!trouble) return [];
-    const text = `${t(`nails.names.${name}`)} · ${t(`nails.troubles.${trouble}`)}`;
-    return { key: name, sign: <TroubleIcon trouble={trouble} size={16} />, text };
+  const troubles = NAIL_TROUBLES.flatMap((trouble) => {
+    const names = NAILS.filter((_, index) => chart.nails[index]?.trouble === trouble);
+    if (names.length === 0) return [];
+    const text = `${formatNailNames(t, names)} · ${t(`nails.troubles.${trouble}`)}`;
+    return { key: trouble, icon: <TroubleIcon trouble={trouble} size={16} />, text };
   });
-  return [...polishes, ...troubles].map(({ key, sign, text }) => (
+  return [...polishes, ...troubles].map(({ key, icon, text }) => (
     <View key={key} className="flex-row items-center gap-2">
-      {sign}
+      {icon}
       <Text size="label" className="flex-1">
         {text}
       </Text>

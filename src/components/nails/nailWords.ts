@@ -9,9 +9,11 @@ function colorName(t: TFunction, color: string | undefined): string | undefined 
   return swatch && t(`nails.colors.${swatch}`);
 }
 
-/** "Left ring, Right ring" */
+/** "Left ring, Right ring", or "All ten" */
 export const formatNailNames = (t: TFunction, names: readonly NailName[]): string =>
-  names.map((name) => t(`nails.names.${name}`)).join(', ');
+  names.length === NAILS.length
+    ? t('nails.allTen')
+    : names.map((name) => t(`nails.names.${name}`)).join(', ');
 
 /** "Red · OPI N25" */
 export const describePolish = (t: TFunction, { color, code }: Polish): string =>

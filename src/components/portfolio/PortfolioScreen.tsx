@@ -8,7 +8,7 @@ import { getLatestItems, photosOfClient } from '@/rules/portfolio/queries';
 
 import { ClientPickerSheet } from '../client/ClientPickerSheet';
 import { Button } from '../common/Button';
-import { Chip, ChipRow } from '../common/Chip';
+import { Chip } from '../common/Chip';
 import { EmptyState } from '../common/EmptyState';
 import { Screen } from '../layout/Screen';
 import { PortfolioGrid } from './PortfolioGrid';
@@ -52,14 +52,14 @@ export function PortfolioScreen({ clientId: initialClientId }: { clientId?: stri
       }
     >
       {(client || items.length > 0) && (
-        <View className="px-4 pt-2">
-          <ChipRow>
-            <Chip
-              role="checkbox"
-              label={t('portfolio.everyone')}
-              selected={!client}
-              onPress={() => setClientId(undefined)}
-            />
+        <View className="flex-row gap-2 px-4 pt-2">
+          <Chip
+            role="checkbox"
+            label={t('portfolio.everyone')}
+            selected={!client}
+            onPress={() => setClientId(undefined)}
+          />
+          <View className="shrink">
             <Chip
               role="button"
               icon="account-search-outline"
@@ -67,7 +67,7 @@ export function PortfolioScreen({ clientId: initialClientId }: { clientId?: stri
               selected={!!client}
               onPress={() => setIsPicking(true)}
             />
-          </ChipRow>
+          </View>
         </View>
       )}
       {items.length > 0 ? (

@@ -31,7 +31,13 @@ export function ViewerActions({ photo: { item, side, name } }: { photo: SidePhot
       {/* Its height is held, so that the photo does not jump as she swipes to one with no caption. */}
       <View className="min-h-10 flex-row flex-wrap content-center items-center justify-center gap-x-2 gap-y-1">
         {isPrivate && <DoNotPostBadge />}
-        <Text size="label" color="white" className="text-center" maxFontSizeMultiplier={1.4}>
+        <Text
+          size="label"
+          color="white"
+          className="text-center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+        >
           {item.caption}
         </Text>
       </View>
