@@ -125,5 +125,6 @@ test('the shared file is named after the period and starts with a UTF-8 BOM', as
 
   const path = 'cache/exports/topcoat-2027-03-01_2027-03-31.csv';
   expect(services.sharing.shareFile).toHaveBeenCalledWith(path, 'text/csv');
-  expect([...(await services.files.readStart(path, 3))]).toEqual([0xef, 0xbb, 0xbf]);
+  const bytes = await services.files.readBytes(path);
+  expect([...bytes.slice(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
 });
