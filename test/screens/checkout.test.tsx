@@ -117,6 +117,21 @@ test('a split, a debt and a tip are saved as separate amounts', async () => {
   ]);
 });
 
+test('the tiles of a split payment show the amount per method, tip included', async () => {
+  await openExtras();
+  await type('Part by card', '10000');
+  await type('Tip', '3000');
+  expect(screen.getByRole('radio', { name: /^₩43,000/ })).toHaveTextContent(/Cash$/);
+  expect(screen.getByRole('radio', { name: /^₩10,000/ })).toHaveTextContent(/Card$/);
+});
+
+test('a tip stays visible when its field is collapsed', async () => {
+  await openExtras();
+  await type('Tip', '3000');
+  await tap('Tip, split or pay later');
+  expectAmountRow('Tip ₩3,000');
+});
+
 test('selecting a method clears the amount that was split off to it', async () => {
   await openExtras();
   await type('Part by card', '10000');

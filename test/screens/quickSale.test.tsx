@@ -20,7 +20,7 @@ test('an empty sale says what to enter', async () => {
 
 test('the footer names the balance that the sale deducts', async () => {
   await openSaleForClient();
-  expect(screen.getByText(/^Prepaid balance .₩20,000$/)).toBeOnTheScreen();
+  expectAmountRow(/^Prepaid balance .₩20,000$/);
 });
 
 test('the total does not change while the sale is being stored', async () => {

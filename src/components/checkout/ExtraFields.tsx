@@ -13,6 +13,7 @@ import { Chip, ChipWrap } from '../common/Chip';
 import { Disclosure } from '../common/Disclosure';
 import { DateTimeField } from '../form/DateTimeField';
 import { MoneyField } from '../form/TextField';
+import { AmountRows } from '../ledger/Breakdown';
 import { METHOD_ICONS } from '../ledger/MethodTiles';
 
 interface FieldsProps {
@@ -105,6 +106,23 @@ function LaterField({ sale }: { sale: SaleForm }) {
   );
 }
 
+/** Stays visible when the fields are collapsed. */
+function ExtrasSummary({ sale }: { sale: SaleForm }) {
+  const { t } = useTranslation();
+  const { tip, later } = useBill(sale);
+  if (tip + later === 0) return null;
+  return (
+    <View className="gap-2 border-t border-line py-3">
+      <AmountRows
+        rows={[
+          [t('ledger.receipts.tip'), tip],
+          [t('checkout.later'), -later],
+        ]}
+      />
+    </View>
+  );
+}
+
 /** Collapsed by default, and expanded when one of its fields has an error. */
 export function ExtraFields({ sale, method, canOwe }: FieldsProps & { canOwe: boolean }) {
   const { t } = useTranslation();
@@ -129,6 +147,7 @@ export function ExtraFields({ sale, method, canOwe }: FieldsProps & { canOwe: bo
           />
         </View>
       </Disclosure>
+      <ExtrasSummary sale={sale} />
     </View>
   );
 }

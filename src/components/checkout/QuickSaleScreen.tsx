@@ -24,7 +24,7 @@ import { Screen } from '../layout/Screen';
 import { PaymentList } from '../ledger/PaymentRow';
 import { PaymentFields } from './PaymentFields';
 import { ProductFields } from './ProductFields';
-import { SaleFooter } from './SaleFooter';
+import { BalanceDeductionRow, SaleFooter } from './SaleFooter';
 import { ServiceFields } from './ServiceFields';
 
 export function QuickSaleScreen() {
@@ -63,7 +63,12 @@ export function QuickSaleScreen() {
     <Screen
       title={t('common.dial.sale')}
       icon="shopping-outline"
-      footer={<SaleFooter sale={sale} showsBalance onSubmit={saveSale} />}
+      footer={
+        <>
+          <BalanceDeductionRow sale={sale} />
+          <SaleFooter sale={sale} onSubmit={saveSale} />
+        </>
+      }
     >
       <RowGroup>
         {client ? (

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,46 +12,42 @@ import type { PaymentMethod } from '@/types/ledger';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { WASH } from '../common/tones';
+import { AmountRows } from '../ledger/Breakdown';
 import { MethodRadioGroup } from '../ledger/MethodTiles';
 
 interface SaleFooterProps {
   sale: SaleForm;
-  /** Lists the balance deduction, for a form that has no `BillCard`. */
-  showsBalance?: boolean;
   /** Called only with values that passed validation. */
   onSubmit: (values: SaleValues) => Promise<void>;
 }
 
-/** Lists the amounts whose fields may be collapsed or scrolled out of view. */
-function PaymentParts({ sale, showsBalance }: Omit<SaleFooterProps, 'onSubmit'>) {
+/** For a form with no `BillCard`, where the default deduction may be scrolled out of view. */
+export function BalanceDeductionRow({ sale }: { sale: SaleForm }) {
   const { t } = useTranslation();
-  const { money } = useFormats();
-  const { parts, tip, tipMethod, later, balanceUsed } = useBill(sale);
-  const method = useWatch({ control: sale.form.control, name: 'method' });
-  const hasExtras = tip + later > 0 || parts.some((part) => part.method !== method);
-  const tipSuffix = tipMethod === method ? '' : ` (${t(`common.methods.${tipMethod}`)})`;
-  const methodAmounts = parts.map((part) => ({
-    label: t(`common.methods.${part.method}`),
-    amount: part.amount,
-  }));
-  const amounts = [
-    { label: t('ledger.balance.title'), amount: showsBalance ? -balanceUsed : 0 },
-    ...(hasExtras ? methodAmounts : []),
-    { label: t('ledger.receipts.tip') + tipSuffix, amount: tip },
-    { label: t('checkout.later'), amount: later },
-  ].filter(({ amount }) => amount !== 0);
-  if (amounts.length === 0) return null;
+  const { balanceUsed } = useBill(sale);
+  return <AmountRows rows={[[t('ledger.balance.title'), -balanceUsed]]} />;
+}
+
+function MethodSelector({ sale }: { sale: SaleForm }) {
+  const { t } = useTranslation();
+  const { control, resetField } = sale.form;
+  const { field } = useController({ control, name: 'method' });
+  const { dueByMethod, dueNow } = useBill(sale);
+  const isSplit = dueByMethod[field.value] !== dueNow;
+
+  function selectMethod(method: PaymentMethod) {
+    // The selected method takes the remainder, so its split amount no longer applies.
+    resetField(`split.${method}.amount`);
+    field.onChange(method);
+  }
+
   return (
-    <View className="flex-row flex-wrap justify-center gap-x-4">
-      {amounts.map(({ label, amount }) => (
-        <Text key={label} size="caption" color="muted">
-          {`${label} `}
-          <Text bold size="caption">
-            {money(amount)}
-          </Text>
-        </Text>
-      ))}
-    </View>
+    <MethodRadioGroup
+      label={t('ledger.paidBy')}
+      value={field.value}
+      amounts={isSplit ? dueByMethod : undefined}
+      onChange={selectMethod}
+    />
   );
 }
 
@@ -86,21 +82,10 @@ function SubmitRow({ sale, onSubmit }: SaleFooterProps) {
 }
 
 /** The method is part of the fixed footer so that a preselected one is never saved unseen. */
-export function SaleFooter({ sale, showsBalance, onSubmit }: SaleFooterProps) {
-  const { t } = useTranslation();
-  const { control, resetField } = sale.form;
-  const { field } = useController({ control, name: 'method' });
-
-  function selectMethod(method: PaymentMethod) {
-    // The selected method takes the remainder, so its split amount no longer applies.
-    resetField(`split.${method}.amount`);
-    field.onChange(method);
-  }
-
+export function SaleFooter({ sale, onSubmit }: SaleFooterProps) {
   return (
     <>
-      <PaymentParts sale={sale} showsBalance={showsBalance} />
-      <MethodRadioGroup label={t('ledger.paidBy')} value={field.value} onChange={selectMethod} />
+      <MethodSelector sale={sale} />
       <SubmitRow sale={sale} onSubmit={onSubmit} />
     </>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PAYMENT_METHODS } from '@/constants/money';
+import { useFormats } from '@/hooks/useFormats';
 import type { PaymentMethod } from '@/types/ledger';
 
 import { Icon, type IconName } from '../common/Icon';
@@ -23,20 +24,31 @@ interface MethodTilesProps {
   onChange: (method: PaymentMethod) => void;
 }
 
+interface MethodRadioGroupProps extends MethodTilesProps {
+  /** A non-zero amount replaces its method's icon, so the tiles keep their height. */
+  amounts?: Record<PaymentMethod, number>;
+}
+
 /** `label` is only the accessible name here; `MethodTiles` also renders it. */
-export function MethodRadioGroup({ label, value, onChange }: MethodTilesProps) {
+export function MethodRadioGroup({ label, value, amounts, onChange }: MethodRadioGroupProps) {
   const { t } = useTranslation();
+  const { money } = useFormats();
   return (
     <View role="radiogroup" aria-label={label} className="flex-row gap-2">
       {PAYMENT_METHODS.map((method) => (
         <Tile
           key={method}
-          aria-label={t(`common.methods.${method}`)}
           selected={method === value}
-          className="flex-1 items-center px-1 py-1.5"
+          className="flex-1 items-center justify-end px-1 py-1.5"
           onPress={() => onChange(method)}
         >
-          <Icon name={METHOD_ICONS[method]} color={method === value ? 'gold' : 'muted'} />
+          {amounts?.[method] ? (
+            <Text bold size="caption" color="gold" className="py-0.5 text-center">
+              {money(amounts[method])}
+            </Text>
+          ) : (
+            <Icon name={METHOD_ICONS[method]} color={method === value ? 'gold' : 'muted'} />
+          )}
           <Text bold={method === value} size="caption" className="text-center">
             {t(`common.methods.${method}`)}
           </Text>

@@ -51,13 +51,17 @@ export function billFor(
   { clientId, deposit = 0 }: Payer,
   terms: SaleTerms,
 ) {
-  const { price: gross, method, split = [], later = 0, tip = 0 } = terms;
+  const { price: gross, method, split = [], later = 0, tip = 0, tipMethod = method } = terms;
   const coupon = findRow(salon, 'coupons', terms.couponId);
   const credit = terms.balance ? Math.min(terms.balance, freeCreditOf(salon, clientId)) : 0;
   const price = priceCheckout({ gross, coupon, balance: deposit + credit });
   const depositUsed = Math.min(deposit, price.balanceUsed);
   const rest = price.paid - later - totalOf(split);
-  const parts: Part[] = [{ method, amount: rest, date: terms.receivedOn }, ...split];
+  const parts: Part[] = [{ method, amount: rest, date: terms.receivedOn }, ...split].filter(
+    ({ amount }) => amount > 0,
+  );
+  const dueByMethod = { cash: 0, card: 0, transfer: 0, [tipMethod]: tip };
+  for (const part of parts) dueByMethod[part.method] += part.amount;
   return {
     ...price,
     gross,
@@ -65,15 +69,16 @@ export function billFor(
     couponLost: coupon?.kind === 'fixed' && gross > 0 ? coupon.value - price.discount : 0,
     depositUsed,
     depositExcess: deposit - depositUsed,
-    parts: parts.filter(({ amount }) => amount > 0),
+    parts,
     isOverpaid: rest < 0,
     /** The most that can be left for later, beside what is split off. */
     deferrable: Math.max(0, rest + later),
     later,
     tip,
-    tipMethod: terms.tipMethod ?? method,
+    tipMethod,
     /** What she takes from the client now. */
     dueNow: Math.max(0, price.paid - later) + tip,
+    dueByMethod,
   };
 }
 
