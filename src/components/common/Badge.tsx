@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { Tone } from '@/theme/palette';
@@ -13,7 +14,7 @@ interface BadgeProps {
   icon?: IconName;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
+export const Badge = memo(function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   return (
     <View
       className={clsx('max-w-full flex-row items-center gap-1 rounded-row px-2 py-0.5', WASH[tone])}
@@ -24,4 +25,4 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
       </Text>
     </View>
   );
-}
+});

@@ -1,4 +1,5 @@
 import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 import { Icon as PaperIcon } from 'react-native-paper';
 
 import { useAppearance } from '@/hooks/useAppearance';
@@ -12,6 +13,6 @@ interface IconProps {
   color?: ColorName;
 }
 
-export function Icon({ name, size = 20, color = 'muted' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'muted' }: IconProps) {
   return <PaperIcon source={name} size={size} color={useAppearance().colors[color]} />;
-}
+});

@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { Tone } from '@/theme/palette';
@@ -12,7 +13,7 @@ interface IconWellProps {
   size?: number;
 }
 
-export function IconWell({ icon, tone = 'gold', size = 36 }: IconWellProps) {
+export const IconWell = memo(function IconWell({ icon, tone = 'gold', size = 36 }: IconWellProps) {
   return (
     <View
       className={clsx('items-center justify-center rounded-button', WASH[tone])}
@@ -21,4 +22,4 @@ export function IconWell({ icon, tone = 'gold', size = 36 }: IconWellProps) {
       <Icon name={icon} color={tone} size={Math.round(size * 0.55)} />
     </View>
   );
-}
+});

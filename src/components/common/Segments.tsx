@@ -52,7 +52,13 @@ export function Segments<Value extends string | number>(props: SegmentsProps<Val
               )}
             >
               {icon && <Icon name={icon} size={16} color={color} />}
-              <Text bold={selected} size="label" color={color} className="shrink text-center">
+              <Text
+                bold={selected}
+                size="label"
+                color={color}
+                className="shrink text-center"
+                maxFontSizeMultiplier={1.4}
+              >
                 {label}
               </Text>
             </View>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useAppearance } from '@/hooks/useAppearance';
@@ -10,7 +11,13 @@ export interface TextProps extends NativeTextProps {
   bold?: boolean;
 }
 
-export function Text({ size = 'body', color = 'main', bold, style, ...rest }: TextProps) {
+export const Text = memo(function Text({
+  size = 'body',
+  color = 'main',
+  bold,
+  style,
+  ...rest
+}: TextProps) {
   const { colors, typeface } = useAppearance();
   const fontSize = fontSizes[size];
   const own = {
@@ -19,5 +26,12 @@ export function Text({ size = 'body', color = 'main', bold, style, ...rest }: Te
     fontSize,
     lineHeight: Math.round(fontSize * typeface.leading),
   };
-  return <NativeText maxFontSizeMultiplier={2} style={style ? [own, style] : own} {...rest} />;
-}
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      lineBreakStrategyIOS="hangul-word"
+      style={style ? [own, style] : own}
+      {...rest}
+    />
+  );
+});
