@@ -1,3 +1,5 @@
+import { waitFor } from 'expo-router/testing-library';
+
 import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
 import { createPhone, createSalonWithClients } from '../support/backup';
 import { renderApp, screen, tap } from '../support/renderApp';
@@ -86,6 +88,23 @@ describe('the recovery screen', () => {
     await renderApp({ storage });
     await tap('Try again');
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+
+  test.each([
+    ['Cancel', true],
+    ['Replace', false],
+  ])('after "%s", a value that cannot be copied is kept: %s', async (answer, expected) => {
+    const unreadableKey = 'bookings/2027-01/0';
+    const { getMany } = storage;
+    storage.getMany = (keys) =>
+      keys.includes(unreadableKey) ? Promise.reject(new Error('I/O error')) : getMany(keys);
+    await renderApp({ storage });
+    await tap(/Rescue what can be read/);
+    await tap('Restore');
+    await screen.findByText('Replace it without a copy?');
+    await tap(answer);
+    await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+    expect(storage.values.has(unreadableKey)).toBe(expected);
   });
 
   test('asks for an update, and offers no rescue, for data from a newer version', async () => {

@@ -47,18 +47,21 @@ export function useRestore() {
       isDestructive: true,
     });
 
+  async function runRestoreJob(incoming: Candidate) {
+    const outcome = await runJob((job) =>
+      dispatch(restoreCandidate(incoming, job)).catch((error: unknown) => {
+        if (isProblem(error, 'notSetAside')) return 'needsConfirmation' as const;
+        throw error;
+      }),
+    );
+    if (outcome !== 'needsConfirmation') return outcome;
+    // Asked between two jobs, so that the question is not stacked on the progress dialog.
+    if (!(await confirmDataLoss())) return undefined;
+    return runJob((job) => dispatch(restoreCandidate(incoming, job, { mayLoseUnreadable: true })));
+  }
+
   const applyCandidate = (incoming: Candidate) =>
-    runJob(async (job) => {
-      try {
-        return await dispatch(restoreCandidate(incoming, job));
-      } catch (error) {
-        if (!isProblem(error, 'notSetAside')) throw error;
-        if (!(await confirmDataLoss())) return undefined;
-        return await dispatch(restoreCandidate(incoming, job, { mayLoseUnreadable: true }));
-      } finally {
-        await dispatch(removeTempDirectory('restore'));
-      }
-    });
+    runRestoreJob(incoming).finally(() => dispatch(removeTempDirectory('restore')));
 
   async function undoRestore(salon: Salon) {
     if (!(await applyCandidate({ salon }))) return;
