@@ -3,25 +3,17 @@ import { mergeClients } from '@/rules/merge/mergeClients';
 import { saveTipSizes } from '@/rules/nails/chart';
 import { recurringTroubleOf } from '@/rules/nails/history';
 import { allRows, findRow } from '@/rules/salon/queries';
-import { packBackup } from '@/store/backup/packBackup';
-import { readBackup } from '@/store/backup/readBackup';
-import { restore } from '@/store/backup/restore';
 
+import { createPhone } from '../support/backup';
 import { addChartedVisit, addLiftingHistory } from '../support/nails';
 import { createSalon } from '../support/salon';
-import { createTestServices, launchStore } from '../support/services';
 
 /** Backs up `salon`, restores it on a new device, and returns what that device loads on restart. */
 async function restoreOnNewDevice(salon) {
-  const job = { signal: new AbortController().signal, report: () => undefined };
-  const [source, target] = [createTestServices(), createTestServices()];
-  const { zip } = await (await launchStore(source, salon)).dispatch(packBackup(job));
-  await target.files.write('cache/backup.zip', await source.files.readBytes(zip));
-
-  const store = await launchStore(target);
-  const candidate = await store.dispatch(readBackup('cache/backup.zip', job));
-  await store.dispatch(restore(candidate, job));
-  return (await launchStore(target)).getState().salon;
+  const [source, target] = [await createPhone(salon), await createPhone()];
+  await target.restoreZip(await source.createZip());
+  await target.restart();
+  return target.getState().salon;
 }
 
 let fixture, client;

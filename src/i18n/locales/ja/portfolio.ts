@@ -2,7 +2,7 @@ import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/portfolio';
 
 export default {
-  title: 'ポートフォリオ',
+  title: '作品集',
   section: '写真',
   add: '写真を追加',
   addAfter: 'アフター写真を追加',
@@ -32,12 +32,12 @@ export default {
     caption: 'キャプション',
     captionExample: 'ミルキーフレンチに金箔',
     noPhoto: '先にビフォーかアフターの写真を追加してください。',
-    saved: 'ポートフォリオに保存しました',
+    saved: '作品集に保存しました',
   },
   delete: {
     pair: '2枚とも削除しますか？',
     single: 'この写真を削除しますか？',
-    done: 'ポートフォリオから削除しました',
+    done: '作品集から削除しました',
   },
   doNotPost: {
     label: '掲載NG',

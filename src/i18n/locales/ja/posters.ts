@@ -38,7 +38,7 @@ export default {
     invitation: 'ご予約はDMからどうぞ',
     backdrop: '背景',
     drawing: '手のイラスト',
-    noWork: 'ポートフォリオの写真がここに並びます。',
+    noWork: '作品集の写真がここに並びます。',
     full: 'この週にご案内できる空きはありません。',
   },
 } satisfies TranslationWithoutPlurals<typeof english>;
