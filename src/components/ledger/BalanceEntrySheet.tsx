@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLedger } from '@/hooks/ledger/useLedger';
-import { useFeedback } from '@/hooks/useFeedback';
+import { useConfirmedUndo } from '@/hooks/ledger/useConfirmedUndo';
 import { useFormats } from '@/hooks/useFormats';
 import { useRow, useSalon } from '@/hooks/useSalon';
 import { creditLeftOf } from '@/rules/ledger/balance';
 import { fundedPartOf } from '@/rules/ledger/creditEntries';
 import { canBeReturned } from '@/rules/ledger/topUp';
+import { undoBalanceEntry } from '@/rules/ledger/undoBalanceEntry';
 import type { BalanceTx } from '@/types/ledger';
 
 import { ListRow, RowGroup } from '../common/Rows';
@@ -28,8 +28,7 @@ interface BalanceEntrySheetProps {
 export function BalanceEntrySheet({ entry, isOnBooking, onClose }: BalanceEntrySheetProps) {
   const { t } = useTranslation();
   const { date } = useFormats();
-  const { confirm } = useFeedback();
-  const { undoEntry } = useLedger();
+  const confirmUndo = useConfirmedUndo();
   const [action, setAction] = useState<'correct' | 'return'>();
   const client = useRow('clients', entry.clientId);
   const left = useSalon((salon) => creditLeftOf(salon, entry));
@@ -41,14 +40,12 @@ export function BalanceEntrySheet({ entry, isOnBooking, onClose }: BalanceEntryS
     return <TopUpSheet client={client} corrects={entry} onClose={onClose} />;
   if (action === 'return') return <ReturnCreditSheet entry={entry} left={left} onClose={onClose} />;
 
-  async function undo() {
-    const isSure = await confirm({
+  async function undoEntry() {
+    const question = {
       title: t('ledger.balance.undoTitle'),
       message: t('ledger.balance.undoMessage', { date: date(entry.date) }),
-      confirmLabel: t('common.undo'),
-      isDestructive: true,
-    });
-    if (isSure && (await undoEntry(entry))) onClose();
+    };
+    if (await confirmUndo(undoBalanceEntry, { entryId: entry.id }, question)) onClose();
   }
 
   const parts: Amounts =
@@ -91,7 +88,7 @@ export function BalanceEntrySheet({ entry, isOnBooking, onClose }: BalanceEntryS
           icon="undo-variant"
           tone="danger"
           title={t('ledger.balance.undo')}
-          onPress={undo}
+          onPress={undoEntry}
         />
       </RowGroup>
     </Sheet>

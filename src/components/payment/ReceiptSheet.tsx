@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 
+import { useConfirmedUndo } from '@/hooks/ledger/useConfirmedUndo';
 import { useLedger } from '@/hooks/ledger/useLedger';
 import { usePastDaySchema } from '@/hooks/ledger/usePastDaySchema';
-import { useFeedback } from '@/hooks/useFeedback';
 import { useZodForm } from '@/hooks/useZodForm';
-import { correctReceipt, standsAlone } from '@/rules/ledger/receipts';
+import { correctReceipt, standsAlone, undoReceipts } from '@/rules/ledger/receipts';
 import { paymentMethodSchema, type Receipt } from '@/types/ledger';
 
 import { Button } from '../common/Button';
@@ -23,8 +23,8 @@ interface ReceiptSheetProps {
 /** Corrects how and when an amount changed hands, or takes back a tip or a settlement. */
 export function ReceiptSheet({ title, receipt, onClose }: ReceiptSheetProps) {
   const { t } = useTranslation();
-  const { confirm } = useFeedback();
-  const { record, undoReceipts } = useLedger();
+  const confirmUndo = useConfirmedUndo();
+  const { record } = useLedger();
   const pastDay = usePastDaySchema();
   const { control, formState, handleSubmit } = useZodForm(
     () => z.object({ method: paymentMethodSchema, date: pastDay() }),
@@ -36,14 +36,9 @@ export function ReceiptSheet({ title, receipt, onClose }: ReceiptSheetProps) {
       onClose();
   });
 
-  async function undo() {
-    const isSure = await confirm({
-      title: t('ledger.balance.undoTitle'),
-      message: title,
-      confirmLabel: t('common.undo'),
-      isDestructive: true,
-    });
-    if (isSure && (await undoReceipts([receipt]))) onClose();
+  async function undoReceipt() {
+    const question = { title: t('ledger.balance.undoTitle'), message: title };
+    if (await confirmUndo(undoReceipts, { receiptIds: [receipt.id] }, question)) onClose();
   }
 
   return (
@@ -60,7 +55,7 @@ export function ReceiptSheet({ title, receipt, onClose }: ReceiptSheetProps) {
               variant="quiet"
               tone="danger"
               label={t('ledger.balance.undo')}
-              onPress={undo}
+              onPress={undoReceipt}
             />
           )}
         </View>

@@ -15,7 +15,7 @@ import type { LedgerRefusal, LedgerRule } from './refusal';
 import { bookedAs } from './sale';
 
 /** Returns the reason why `payment` cannot be undone, or undefined if it can. */
-export function findUndoRefusal(salon: Salon, payment: Payment): LedgerRefusal | undefined {
+function findUndoRefusal(salon: Salon, payment: Payment): LedgerRefusal | undefined {
   const { clientId, balanceUsed, deferred } = payment;
   if (payment.voidedAt) return { code: 'alreadyDone' };
 
