@@ -97,7 +97,7 @@ export default {
     owes: '未収金 {{amount}}',
     since: '{{date}}から',
     settle: '精算',
-    settleTitle: '{{name}}様の精算',
+    settleTitle: '精算 · {{name}}様',
     record: '入金を記録',
     stillOwed: '残りの未収金',
     settled: '{{amount}}を受け取りました',

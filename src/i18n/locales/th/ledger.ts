@@ -96,7 +96,7 @@ export default {
     owes: 'ค้างชำระ {{amount}}',
     since: 'ตั้งแต่ {{date}}',
     settle: 'รับชำระ',
-    settleTitle: 'รับชำระจาก {{name}}',
+    settleTitle: 'รับชำระ · {{name}}',
     record: 'บันทึกการชำระ',
     stillOwed: 'ยังค้างอีก',
     settled: 'รับเงิน {{amount}} แล้ว',
