@@ -19,7 +19,7 @@ async function createSignedInPhone(salon, cloudServer = undefined) {
     ...phone,
     downloadCopy,
     restoreCopy: async (copy) => phone.restoreCandidate(await downloadCopy(copy)),
-    uploadCopy: () => phone.dispatch(uploadBackup(createJob())),
+    uploadCopy: async () => (await phone.dispatch(uploadBackup(createJob()))).copy,
     findConflict: () => phone.dispatch(findConflictingCopy(createJob())),
   };
 }

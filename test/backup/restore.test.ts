@@ -42,6 +42,18 @@ describe('a restore', () => {
     expect(await phone.getSnapshot()).toEqual(await source.getSnapshot());
   });
 
+  test.each([
+    ['Windows line ends', (text) => text.replaceAll('\n', '\r\n')],
+    ['a byte order mark', (text) => `\uFEFF${text}`],
+    ['no final line feed', (text) => text.trimEnd()],
+    ['an extra blank line', (text) => `${text}\n`],
+    ['indentation', (text) => JSON.stringify(JSON.parse(text), null, 2)],
+    ['no whitespace', (text) => JSON.stringify(JSON.parse(text))],
+  ])('accepts a data file that was saved again with %s', async (_description, reformat) => {
+    await phone.restoreZip(editDataText(zip, reformat));
+    expect(await phone.getSnapshot()).toEqual(await source.getSnapshot());
+  });
+
   test('accepts a checksum computed as documented', async () => {
     await phone.restoreZip(editChunks(zip, ([{ settings }]) => (settings.salonName = 'Edited')));
     expect(phone.getState().salon.settings.salonName).toBe('Edited');
@@ -107,6 +119,7 @@ describe('a rejected file changes nothing and reports the cause', () => {
     ['a missing chunk', 'altered', () => replaceText(/^\{"bookings".*\n/m, '')],
     ['appended text', 'altered', () => editDataText(zip, (data) => `${data}x`)],
     ['an edited amount', 'altered', () => replaceText('"price":', '"price":1')],
+    ['a space added inside a value', 'altered', () => replaceText('"name":"ana"', '"name":"an a"')],
     ['a swapped photo', 'altered', () => setEntry(zip, 'photos/bo.jpg', 'document/photos/xx.jpg')],
     [
       'a missing photo',

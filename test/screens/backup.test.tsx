@@ -6,7 +6,7 @@ import { uploadBackup } from '@/store/backup/cloudCopies';
 
 import { createJob, createPhone, createSalonWithClients, createWork } from '../support/backup';
 import { renderApp, screen, tap } from '../support/renderApp';
-import { NOW } from '../support/salon';
+import { createSalon, NOW } from '../support/salon';
 
 const salon = createSalonWithClients('ana', 'bo');
 const withSettings = (changes) => ({ ...salon, settings: { ...salon.settings, ...changes } });
@@ -27,6 +27,14 @@ describe('a file backup', () => {
     await renderBackupScreen();
     await tap(/Google Drive/);
     expect(await screen.findByText('Backup saved')).toBeOnTheScreen();
+  });
+
+  test('warns about an invalid row and names its client', async () => {
+    const fixture = createSalon();
+    fixture.addClient({ name: 'Ana', birthday: '02-30' });
+    await renderBackupScreen({ salon: fixture.salon });
+    await tap(/Google Drive/);
+    expect(await screen.findByText(/Clients to check: Ana$/)).toBeOnTheScreen();
   });
 
   test('to Drive shows the offline message without a connection', async () => {
@@ -82,7 +90,7 @@ describe('a cloud backup', () => {
   test('waits for confirmation if another phone uploaded the latest copy', async () => {
     const otherPhone = await createPhone(salon, { cloudServer: cloud.server });
     await otherPhone.dispatch(signIn());
-    const copy = await otherPhone.dispatch(uploadBackup(createJob()));
+    const { copy } = await otherPhone.dispatch(uploadBackup(createJob()));
     await tap(/Back up to the cloud/);
     expect(await screen.findByText('The cloud has a different backup')).toBeOnTheScreen();
     expect(await cloud.backend.listCopies(createWork())).toEqual([copy]);

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRunJob } from '@/hooks/backup/useJob';
@@ -7,13 +8,14 @@ import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/hooks/useStore';
 import { checkOnline } from '@/store/backup/cloudCall';
 import { recordBackup } from '@/store/backup/newWork';
-import { packBackup } from '@/store/backup/packBackup';
+import { packBackup, type PackedBackup } from '@/store/backup/packBackup';
 
 import { ListRow, RowGroup } from '../common/Rows';
 import { Section } from '../common/Section';
 import { Screen } from '../layout/Screen';
 import { BackupStatus } from './BackupStatus';
 import { CloudBackupSection } from './CloudBackupSection';
+import { InvalidRowsBanner } from './InvalidRowsBanner';
 
 export function BackupScreen() {
   const { t } = useTranslation();
@@ -21,6 +23,7 @@ export function BackupScreen() {
   const { targets } = useServices().backup;
   const dispatch = useAppDispatch();
   const runJob = useRunJob();
+  const [latestBackup, setLatestBackup] = useState<PackedBackup>();
 
   // A share sheet resolves the same way whether the user saved the file or cancelled.
   const askIfSaved = () =>
@@ -37,6 +40,7 @@ export function BackupScreen() {
       return dispatch(packBackup(job));
     });
     if (!packed) return;
+    setLatestBackup(packed);
     if ((await targets[target].save(packed.zip)) === 'unknown' && !(await askIfSaved())) return;
     await dispatch(recordBackup(packed.createdAt));
     showSuccess(t('backup.done'));
@@ -45,6 +49,9 @@ export function BackupScreen() {
   return (
     <Screen title={t('backup.title')} icon="shield-check-outline" tone="success">
       <BackupStatus />
+      {latestBackup && (
+        <InvalidRowsBanner salon={latestBackup.salon} invalidRows={latestBackup.invalidRows} />
+      )}
       <Section title={t('backup.now')} caption={t('backup.nowCaption')}>
         <RowGroup>
           <ListRow
@@ -63,7 +70,7 @@ export function BackupScreen() {
           />
         </RowGroup>
       </Section>
-      <CloudBackupSection />
+      <CloudBackupSection onUploaded={setLatestBackup} />
       <Section title={t('backup.restore.action')}>
         <RowGroup>
           <ListRow

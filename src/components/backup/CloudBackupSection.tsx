@@ -9,12 +9,17 @@ import { useAppDispatch } from '@/hooks/useStore';
 import type { CloudCopy } from '@/services/cloud';
 import { deleteCloudAccount } from '@/store/backup/cloudAccount';
 import { findConflictingCopy, uploadBackup } from '@/store/backup/cloudCopies';
+import type { PackedBackup } from '@/store/backup/packBackup';
 
 import { ListRow, RowGroup } from '../common/Rows';
 import { CloudConflictSheet } from './CloudConflictSheet';
 import { CloudSection } from './CloudSection';
 
-export function CloudBackupSection() {
+interface CloudBackupSectionProps {
+  onUploaded: (packed: PackedBackup) => void;
+}
+
+export function CloudBackupSection({ onUploaded }: CloudBackupSectionProps) {
   const { t } = useTranslation();
   const { confirm, showSuccess } = useFeedback();
   const dispatch = useAppDispatch();
@@ -25,7 +30,11 @@ export function CloudBackupSection() {
 
   async function startUpload() {
     setConflictingCopy(undefined);
-    if (await runJob((job) => dispatch(uploadBackup(job)))) showSuccess(t('cloud.uploaded'));
+    const upload = await runJob((job) => dispatch(uploadBackup(job)));
+    if (upload) {
+      onUploaded(upload.packed);
+      showSuccess(t('cloud.uploaded'));
+    }
     void account.refresh();
   }
 

@@ -12,6 +12,7 @@ import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
+import { InvalidRowsBanner } from './InvalidRowsBanner';
 import { SummaryTable } from './SummaryTable';
 
 interface PreviewSheetProps {
@@ -24,7 +25,7 @@ export function PreviewSheet({ candidate, onAccept, onClose }: PreviewSheetProps
   const { t } = useTranslation();
   const { dateTime, number } = useFormats();
   const formatCount = useCountText();
-  const { salon, takenAt, lost } = candidate;
+  const { salon, takenAt, lost, invalidRows = [] } = candidate;
   const hasSalon = useSetting('onboardedAt') !== undefined;
   const current = useSalonSummary();
   const incoming = useMemo(() => summarize(salon), [salon]);
@@ -59,6 +60,7 @@ export function PreviewSheet({ candidate, onAccept, onClose }: PreviewSheetProps
         )}
         <SummaryTable now={hasSalon ? current : undefined} backup={incoming} />
       </View>
+      <InvalidRowsBanner salon={salon} invalidRows={invalidRows} />
       {lost?.records && (
         <Banner
           tone="warning"

@@ -4,6 +4,7 @@ import { countSchema, localTimeSchema, photoNameSchema } from '@/types/primitive
 
 import { type Chunk, mergeChunks, splitRows } from './chunks';
 import { BackupError } from './problem';
+import { invalidRowSchema } from './repairChunk';
 
 const photoFileSchema = z.object({
   directory: z.enum(['photos', 'thumbnails']),
@@ -18,6 +19,7 @@ const manifestSchema = z.object({
   createdAt: localTimeSchema,
   appVersion: z.string(),
   files: z.array(photoFileSchema),
+  invalidRows: z.array(invalidRowSchema).default([]),
 });
 type Manifest = z.infer<typeof manifestSchema>;
 

@@ -8,19 +8,19 @@ import { allRows } from '../salon/queries';
 import type { RuleContext } from '../salon/rule';
 
 /**
- * Makes each balance equal the sum of its transactions after a partial data loss. A client row from
- * an older copy takes its balance from the transactions; any other keeps its balance, and one
- * opening transaction replaces those that were lost.
+ * Makes each balance equal the sum of its transactions after a partial data loss. A client for which
+ * `hasUnreliableBalance` is true takes its balance from the transactions; any other keeps its
+ * balance, and one opening transaction replaces those that were lost.
  */
 export function reconcileBalances(
   salon: Salon,
-  isFromOlderCopy: (client: Client) => boolean,
+  hasUnreliableBalance: (client: Client) => boolean,
   { today, newId }: Pick<RuleContext, 'today' | 'newId'>,
 ): Salon {
   const changes = allRows(salon.clients).flatMap((client) => {
     const total = sumBy(rowsOfClient(salon, 'balanceTxs', client.id), ({ amount }) => amount);
     if (total === client.balance) return [];
-    if (isFromOlderCopy(client) && total >= 0) {
+    if (hasUnreliableBalance(client) && total >= 0) {
       return updateRow('clients', client, { balance: total });
     }
     const amount = client.balance - total;

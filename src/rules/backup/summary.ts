@@ -4,8 +4,9 @@ import { dayOf, daysBetween } from '@/utils/days';
 
 import { photoNamesIn } from '../photoFiles';
 import { updateSettings } from '../salon/changes';
-import { countRows, pageKeysOf } from '../salon/queries';
+import { countRows, findRow, pageKeysOf } from '../salon/queries';
 import { accept, type Rule } from '../salon/rule';
+import type { InvalidRow } from './repairChunk';
 
 const DAYS_BEFORE_NUDGE = 14;
 
@@ -19,6 +20,17 @@ export const summarize = (
   photos: photoNamesIn(salon).size,
 });
 export type SalonSummary = ReturnType<typeof summarize>;
+
+/** The names of the clients that `invalidRows` belong to. */
+export function getAffectedClientNames(
+  salon: SalonParts<'clients'>,
+  invalidRows: readonly InvalidRow[],
+): string[] {
+  const ids = invalidRows.map(({ table, row }) => (table === 'clients' ? row.id : row.clientId));
+  return [...new Set(ids)]
+    .filter((id) => typeof id === 'string')
+    .flatMap((id) => findRow(salon, 'clients', id)?.name ?? []);
+}
 
 /** False for a salon that holds little more than onboarding gave it. */
 export const holdsWork = ({ clients, bookings, payments, expenses, portfolio }: Salon): boolean =>

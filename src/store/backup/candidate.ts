@@ -1,4 +1,5 @@
 import type { PhotoFile } from '@/rules/backup/manifest';
+import type { InvalidRow } from '@/rules/backup/repairChunk';
 import type { FilePath } from '@/services/files';
 import type { LocalTime } from '@/types/primitives';
 import type { Salon } from '@/types/salon';
@@ -7,6 +8,8 @@ import type { Salon } from '@/types/salon';
 export interface Candidate {
   salon: Salon;
   takenAt?: LocalTime;
+  /** The original rows that are repaired in, or omitted from, `salon`. */
+  invalidRows?: InvalidRow[];
   /** From a zip: its photos, still in the cache. A device copy's photos are already in place. */
   unpacked?: (PhotoFile & { path: FilePath })[];
   /** From the cloud: that copy's `uploadedAt`. */

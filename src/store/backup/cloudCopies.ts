@@ -10,7 +10,7 @@ import { callBackend } from './cloudCall';
 import { checkSpace, type Job, startStep } from './job';
 import { recordBackup } from './newWork';
 import { ownCloudCopyNote } from './notes';
-import { packBackup } from './packBackup';
+import { packBackup, type PackedBackup } from './packBackup';
 import { removeTempDirectory, allocateTempDirectory } from './paths';
 import { readBackup } from './readBackup';
 
@@ -28,9 +28,10 @@ export const findConflictingCopy =
   };
 
 export const uploadBackup =
-  (job: Job): AppThunk<Promise<CloudCopy>> =>
+  (job: Job): AppThunk<Promise<{ copy: CloudCopy; packed: PackedBackup }>> =>
   async (dispatch, _getState, { deviceNotes }) => {
-    const { zip, createdAt } = await dispatch(packBackup(job));
+    const packed = await dispatch(packBackup(job));
+    const { zip, createdAt } = packed;
     try {
       const copy = await dispatch(
         callBackend((backend, work) => backend.upload(zip, work), startStep(job, 'uploading')),
@@ -38,7 +39,7 @@ export const uploadBackup =
       // A missing note only causes an extra prompt before the next upload.
       await ownCloudCopyNote.write(deviceNotes, copy.uploadedAt).catch(() => undefined);
       await dispatch(recordBackup(createdAt));
-      return copy;
+      return { copy, packed };
     } finally {
       await dispatch(removeTempDirectory('backup'));
     }

@@ -7,7 +7,7 @@ import { BackupError } from '@/rules/backup/problem';
 import { salonOf, SCHEMA_VERSION } from '@/rules/salon/document';
 import type { Services } from '@/services';
 import type { Work } from '@/services/backup';
-import type { FilePath, Files } from '@/services/files';
+import type { FilePath } from '@/services/files';
 import type { Salon, SalonDocument } from '@/types/salon';
 import { parseJson } from '@/utils/parseJson';
 
@@ -16,19 +16,27 @@ import { forEachWithProgress } from './job';
 
 export type FileServices = Pick<Services, 'backup' | 'files'>;
 
-const HEADER = `{"format":"topcoat-backup","schemaVersion":${SCHEMA_VERSION},"chunks":[\n`;
-
 /** Every release starts the file this way, so that a newer backup is not reported as damaged. */
-const VERSION_PATTERN = /^\{\s*"format":\s*"topcoat-backup",\s*"schemaVersion":\s*(\d+)/;
+const VERSION_PATTERN =
+  /^\s*\{\s*"format"\s*:\s*"topcoat-backup"\s*,\s*"schemaVersion"\s*:\s*(\d+)/;
 const VERSION_SEARCH_BYTES = 200;
 
-const chunkSchema = z.record(z.string(), z.unknown());
+/** A reformatted file cannot be parsed line by line, so all of it must fit in memory. */
+const MAX_REFORMATTED_BYTES = 64 * 1024 ** 2;
+
+const chunksSchema = z.array(z.record(z.string(), z.unknown()));
+const dataFileSchema = z.object({ schemaVersion: z.int(), chunks: chunksSchema });
 
 const encodeUtf8 = (text: string) => new TextEncoder().encode(text);
 const decodeUtf8 = (bytes: Uint8Array) => new TextDecoder().decode(bytes);
 
-const formatTrailer = async (lineHashes: readonly string[], { backup }: FileServices) =>
-  `{"sha256":"${await backup.sha256(encodeUtf8(lineHashes.join('')))}"}]}\n`;
+const formatHeader = (schemaVersion: number) =>
+  `{"format":"topcoat-backup","schemaVersion":${schemaVersion},"chunks":[\n`;
+const formatChunk = (chunk: Chunk) => `${JSON.stringify(chunk)},\n`;
+const formatTrailer = (checksum: string) => `{"sha256":"${checksum}"}]}\n`;
+
+const computeChecksum = (lineHashes: readonly string[], { backup }: FileServices) =>
+  backup.sha256(encodeUtf8(lineHashes.join('')));
 
 export function writeDataFile(
   path: FilePath,
@@ -43,18 +51,49 @@ export function writeDataFile(
       lineHashes.push(await services.backup.sha256(bytes));
       append(bytes);
     }
-    await appendLine(HEADER);
-    await forEachWithProgress(chunks, work, (chunk) => appendLine(`${JSON.stringify(chunk)},\n`));
-    append(encodeUtf8(await formatTrailer(lineHashes, services)));
+    await appendLine(formatHeader(SCHEMA_VERSION));
+    await forEachWithProgress(chunks, work, (chunk) => appendLine(formatChunk(chunk)));
+    append(encodeUtf8(formatTrailer(await computeChecksum(lineHashes, services))));
   });
 }
 
-async function checkVersion(path: FilePath, files: Files) {
-  if ((await files.sizeOf(path)) === undefined) throw new BackupError({ code: 'altered' });
-  const start = decodeUtf8(await files.readRange(path, 0, VERSION_SEARCH_BYTES));
-  const version = VERSION_PATTERN.exec(start)?.[1];
+/** Throws unless `fileStart` names a schema version that this app can read. */
+function parseVersion(fileStart: string): number {
+  const version = Number(VERSION_PATTERN.exec(fileStart)?.[1]);
   if (!version) throw new BackupError({ code: 'altered' });
-  if (Number(version) > SCHEMA_VERSION) throw new BackupError({ code: 'newer' });
+  if (version > SCHEMA_VERSION) throw new BackupError({ code: 'newer' });
+  return version;
+}
+
+/** Returns undefined unless the file is byte for byte what `writeDataFile` wrote. */
+async function readOriginalFile(path: FilePath, work: Work, services: FileServices) {
+  const chunks: unknown[] = [];
+  const lineHashes: string[] = [];
+  let lastLine = '';
+  await forEachLine(path, work, services.files, async (bytes) => {
+    lineHashes.push(await services.backup.sha256(bytes));
+    lastLine = decodeUtf8(bytes);
+    // The header and the trailer are the only lines without a trailing comma.
+    if (lastLine.endsWith(',\n')) chunks.push(parseJson(lastLine.slice(0, -2)));
+  });
+  const checksum = await computeChecksum(lineHashes.slice(0, -1), services);
+  return lastLine === formatTrailer(checksum) ? chunksSchema.safeParse(chunks).data : undefined;
+}
+
+/** Returns undefined unless the file differs from the original only in its JSON formatting. */
+async function readReformattedFile(path: FilePath, work: Work, services: FileServices) {
+  const { backup, files } = services;
+  if (((await files.sizeOf(path)) ?? 0) > MAX_REFORMATTED_BYTES) return undefined;
+  const { data } = dataFileSchema.safeParse(parseJson(decodeUtf8(await files.readBytes(path))));
+  if (!data) return undefined;
+
+  const chunks = data.chunks.slice(0, -1);
+  const lineHashes = [await backup.sha256(encodeUtf8(formatHeader(data.schemaVersion)))];
+  await forEachWithProgress(chunks, work, async (chunk) => {
+    lineHashes.push(await backup.sha256(encodeUtf8(formatChunk(chunk))));
+  });
+  const checksum = await computeChecksum(lineHashes, services);
+  return data.chunks.at(-1)?.sha256 === checksum ? chunks : undefined;
 }
 
 /** Returns the chunks once the checksum is verified. Their content is not validated. */
@@ -63,21 +102,15 @@ export async function readDataFile(
   work: Work,
   services: FileServices,
 ): Promise<Chunk[]> {
-  await checkVersion(path, services.files);
-  const chunks: Chunk[] = [];
-  const lineHashes: string[] = [];
-  let lastLine = '';
-  await forEachLine(path, work, services.files, async (bytes) => {
-    lineHashes.push(await services.backup.sha256(bytes));
-    lastLine = decodeUtf8(bytes);
-    // The header and the trailer are the only lines without a trailing comma.
-    if (!lastLine.endsWith(',\n')) return;
-    const { data: chunk } = chunkSchema.safeParse(parseJson(lastLine.slice(0, -2)));
-    if (!chunk) throw new BackupError({ code: 'altered' });
-    chunks.push(chunk);
-  });
-  const expectedTrailer = await formatTrailer(lineHashes.slice(0, -1), services);
-  if (lastLine !== expectedTrailer) throw new BackupError({ code: 'altered' });
+  const { files } = services;
+  if ((await files.sizeOf(path)) === undefined) throw new BackupError({ code: 'altered' });
+  const start = decodeUtf8(await files.readRange(path, 0, VERSION_SEARCH_BYTES));
+  const hasOriginalHeader = start.startsWith(formatHeader(parseVersion(start)));
+  const originalChunks = hasOriginalHeader
+    ? await readOriginalFile(path, work, services)
+    : undefined;
+  const chunks = originalChunks ?? (await readReformattedFile(path, work, services));
+  if (!chunks) throw new BackupError({ code: 'altered' });
   return chunks;
 }
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { type Chunk, splitSalon } from '@/rules/backup/chunks';
 import { photoNamesIn } from '@/rules/photoFiles';
+import { SCHEMA_VERSION } from '@/rules/salon/document';
 import { countRows } from '@/rules/salon/queries';
 import type { Services } from '@/services';
 import type { Work } from '@/services/backup';
@@ -13,6 +14,7 @@ import { parseJson } from '@/utils/parseJson';
 
 import { assembleSalon, readDataFile, writeDataFile } from './dataFile';
 import { checkSpace, scaleProgress } from './job';
+import { type RepairedSalon, repairSalon } from './repairSalon';
 
 const COPIES_DIRECTORY = 'document/copies';
 
@@ -94,9 +96,16 @@ export function writeSalonCopy(
 export const readCopy = (copy: DeviceCopy, work: Work, services: CopyServices) =>
   readDataFile(getDataPath(copy.sequence), work, services);
 
-export async function readSalonCopy(copy: DeviceCopy, work: Work, services: CopyServices) {
+/** A copy is written without validation, to keep the launch fast, so it is repaired on reading. */
+export async function readSalonCopy(
+  copy: DeviceCopy,
+  work: Work,
+  services: Services,
+): Promise<RepairedSalon> {
   const chunks = await readCopy(copy, scaleProgress(work, 0, 0.5), services);
-  return assembleSalon(chunks, scaleProgress(work, 0.5, 1));
+  const validating = scaleProgress(work, 0.5, 1);
+  if (chunks[0]?.schemaVersion === SCHEMA_VERSION) return repairSalon(chunks, validating, services);
+  return { salon: await assembleSalon(chunks, validating), invalidRows: [] };
 }
 
 /** Removes expired and incomplete copies, and returns the rest. */

@@ -12,8 +12,9 @@ import type { AppThunk } from '../createStore';
 import { type FileServices, writeDataFile } from './dataFile';
 import { checkSpace, forEachWithProgress, type Job, scaleProgress, startStep } from './job';
 import { allocateTempDirectory, getArchivePath, getDevicePath, removeTempDirectory } from './paths';
+import { type RepairedSalon, repairSalon } from './repairSalon';
 
-interface PackedBackup {
+export interface PackedBackup extends RepairedSalon {
   zip: FilePath;
   createdAt: LocalTime;
 }
@@ -51,17 +52,20 @@ export const packBackup =
   async (dispatch, getState, services) => {
     const { backup, clock, device, files } = services;
     const collecting = startStep(job, 'collecting');
-    const { salon } = getState();
+    const storedChunks = splitSalon(getState().salon);
     const createdAt = clock.now();
     const directory = await dispatch(allocateTempDirectory('backup'));
     const staging: FilePath = `${directory}/staging`;
     const dataPath: FilePath = `${staging}/${DATA_FILE}`;
     const zip: FilePath = `${directory}/topcoat-${createdAt.replace('T', '-').replace(':', '')}.zip`;
     try {
-      const photos = await stagePhotos(salon, staging, scaleProgress(collecting, 0, 0.6), services);
-      const manifest = { createdAt, appVersion: device.appVersion, files: photos };
+      const validating = scaleProgress(collecting, 0, 0.2);
+      const { salon, invalidRows } = await repairSalon(storedChunks, validating, services);
+      const copying = scaleProgress(collecting, 0.2, 0.7);
+      const photos = await stagePhotos(salon, staging, copying, services);
+      const manifest = { createdAt, appVersion: device.appVersion, files: photos, invalidRows };
       const chunks = [...splitSalon(salon), ...splitManifest(manifest)];
-      await writeDataFile(dataPath, chunks, scaleProgress(collecting, 0.6, 1), services);
+      await writeDataFile(dataPath, chunks, scaleProgress(collecting, 0.7, 1), services);
 
       // Applies the restore limits now, so that an oversized backup is not discovered too late.
       const { bytes } = checkEntries([
@@ -72,7 +76,7 @@ export const packBackup =
 
       await backup.zip.pack(staging, zip, startStep(job, 'packing'));
       await files.remove(staging);
-      return { zip, createdAt };
+      return { zip, createdAt, salon, invalidRows };
     } catch (error) {
       await dispatch(removeTempDirectory('backup'));
       throw error;

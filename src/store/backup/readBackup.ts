@@ -35,7 +35,7 @@ async function validateExtractedFiles(root: FilePath, work: Work, services: File
   checkSize((await services.files.sizeOf(dataPath)) ?? 0, BACKUP_LIMITS.dataBytes);
   const chunks = await readDataFile(dataPath, scaleProgress(work, 0, 0.25), services);
   const salon = await assembleSalon(chunks, scaleProgress(work, 0.25, 0.5));
-  const { createdAt, files } = parseManifest(chunks);
+  const { createdAt, files, invalidRows } = parseManifest(chunks);
 
   const unpacked = files.map((photo) => ({
     ...photo,
@@ -49,7 +49,7 @@ async function validateExtractedFiles(root: FilePath, work: Work, services: File
 
   // A backup is packed before `lastBackupAt` is updated, so it holds the previous value.
   const settings = { ...salon.settings, lastBackupAt: createdAt };
-  return { salon: { ...salon, settings }, takenAt: createdAt, unpacked };
+  return { salon: { ...salon, settings }, takenAt: createdAt, unpacked, invalidRows };
 }
 
 /** Extracts `zip` into the cache, validates all of it, and deletes `zip`. Live data is not touched. */

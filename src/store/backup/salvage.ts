@@ -30,7 +30,7 @@ async function findFallback(
   services: Services,
 ) {
   for (const copy of copies.filter(({ kind }) => kind === 'daily')) {
-    const salon = await readSalonCopy(copy, work, services).catch(() => undefined);
+    const salon = (await readSalonCopy(copy, work, services).catch(() => undefined))?.salon;
     // A copy taken before a restore may hold an unrelated salon.
     const isSameSalon = !settings || salon?.settings.onboardedAt === settings.onboardedAt;
     if (salon && isSameSalon) return { salon, takenAt: copy.takenAt };
@@ -106,7 +106,7 @@ export const readDeviceCopy =
   async (_dispatch, _getState, services) => {
     const work = startStep(job, 'checking');
     if (copy.kind !== 'unopened') {
-      return { salon: await readSalonCopy(copy, work, services), takenAt: copy.takenAt };
+      return { ...(await readSalonCopy(copy, work, services)), takenAt: copy.takenAt };
     }
     const values = mergeChunks(await readCopy(copy, scaleProgress(work, 0, 0.2), services));
     const copies = await listCopies(services.files);

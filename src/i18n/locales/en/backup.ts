@@ -123,4 +123,9 @@ export default {
     signedOut: 'Please sign in with Kakao again.',
     loginFailed: 'Kakao sign-in didn’t work. Please try again.',
   },
+  invalidRows: {
+    title: 'Damaged records: {{number}}',
+    message: 'The damaged parts can’t be restored from this backup. Everything else can.',
+    clients: 'Clients to check: {{names}}',
+  },
 };

@@ -126,4 +126,9 @@ export default {
     signedOut: 'もう一度Kakaoでログインしてください。',
     loginFailed: 'Kakaoにログインできませんでした。もう一度お試しください。',
   },
+  invalidRows: {
+    title: '壊れている記録：{{number}}件',
+    message: '壊れた部分はこのバックアップから復元できません。それ以外はすべて復元できます。',
+    clients: '確認が必要なお客様：{{names}}',
+  },
 } satisfies TranslationWithoutPlurals<typeof english>;

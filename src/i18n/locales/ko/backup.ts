@@ -122,4 +122,9 @@ export default {
     signedOut: '카카오로 다시 로그인해 주세요.',
     loginFailed: '카카오 로그인에 실패했어요. 다시 해 보세요.',
   },
+  invalidRows: {
+    title: '손상된 기록 {{number}}건',
+    message: '손상된 부분은 이 백업에서 복원할 수 없어요. 나머지는 모두 복원돼요.',
+    clients: '확인할 고객: {{names}}',
+  },
 } satisfies TranslationWithoutPlurals<typeof english>;

@@ -126,4 +126,9 @@ export default {
     signedOut: 'Entre com o Kakao de novo.',
     loginFailed: 'Não foi possível entrar com o Kakao. Tente de novo.',
   },
+  invalidRows: {
+    title: 'Registros danificados: {{number}}',
+    message: 'As partes danificadas não podem ser restauradas deste backup. Todo o resto pode.',
+    clients: 'Clientes para conferir: {{names}}',
+  },
 } satisfies Translation<typeof english>;

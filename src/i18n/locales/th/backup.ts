@@ -113,4 +113,9 @@ export default {
     signedOut: 'โปรดเข้าสู่ระบบด้วย Kakao อีกครั้ง',
     loginFailed: 'เข้าสู่ระบบ Kakao ไม่สำเร็จ โปรดลองอีกครั้ง',
   },
+  invalidRows: {
+    title: 'รายการที่เสียหาย: {{number}}',
+    message: 'ส่วนที่เสียหายกู้คืนจากข้อมูลสำรองนี้ไม่ได้ ส่วนอื่นกู้คืนได้ทั้งหมด',
+    clients: 'ลูกค้าที่ควรตรวจสอบ: {{names}}',
+  },
 } satisfies TranslationWithoutPlurals<typeof english>;

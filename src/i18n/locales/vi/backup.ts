@@ -121,4 +121,10 @@ export default {
     signedOut: 'Hãy đăng nhập lại bằng Kakao.',
     loginFailed: 'Không đăng nhập được Kakao. Hãy thử lại.',
   },
+  invalidRows: {
+    title: 'Mục bị hỏng: {{number}}',
+    message:
+      'Không khôi phục được phần bị hỏng từ bản sao lưu này. Mọi thứ khác vẫn khôi phục được.',
+    clients: 'Khách cần kiểm tra: {{names}}',
+  },
 } satisfies TranslationWithoutPlurals<typeof english>;
