@@ -92,7 +92,7 @@ test('a restore brings the other salon’s reminders, in its language', async ()
   expect(pending()[0]).toEqual({
     at: '2027-03-10T10:00',
     title: '오늘 챙길 고객',
-    body: '방문 주기가 지난 고객 1명',
+    body: '재방문 대상 고객 1명',
   });
 });
 

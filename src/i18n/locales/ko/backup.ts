@@ -2,7 +2,7 @@ import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/backup';
 
 export default {
-  title: '백업 및 복원',
+  title: '백업',
   last: '마지막 백업',
   never: '아직 없어요',
   onPhone: '이 휴대폰: {{onPhone}}',
@@ -44,7 +44,7 @@ export default {
   restore: {
     action: '복원',
     title: '백업 복원',
-    detail: '파일, 클라우드, 일일 사본에서',
+    detail: '파일, 클라우드, 자동 사본에서',
     intro: '바꾸기 전에 백업 내용을 먼저 보여 드려요.',
     fromFile: '파일 또는 Google 드라이브',
     choose: '백업 파일 선택',
@@ -72,12 +72,12 @@ export default {
     lostSettings:
       '설정을 읽지 못했어요. 금액은 {{currency}} 기준으로 표시되니 복원 후 설정을 확인하세요.',
     filledIn:
-      '손상된 부분은 {{date}}의 일일 사본에서 가져왔어요. 그 뒤에 입력한 내용을 확인해 주세요.',
+      '손상된 부분은 {{date}}의 자동 사본에서 가져왔어요. 그 뒤에 입력한 내용을 확인해 주세요.',
   },
   copies: {
     title: '이 휴대폰의 사본',
-    caption: '자동으로 만들어져요. 휴대폰을 잃으면 함께 사라지니 백업도 해 두세요.',
-    daily: '일일 사본',
+    caption: '매일 자동으로 만들어져요. 휴대폰을 잃어버리면 함께 사라지니 백업도 해 두세요.',
+    daily: '자동 사본',
     replaced: '복원 전',
     unopened: '열리지 않던 데이터',
   },
@@ -88,7 +88,7 @@ export default {
       '휴대폰 저장소가 응답하지 않아요. 공간을 비우거나 휴대폰을 다시 켜면 해결될 때가 많아요.',
     damaged:
       '이 휴대폰에 저장된 데이터 일부가 손상됐어요. 읽을 수 있는 기록을 살려 보세요. 바꾸기 전에 결과를 먼저 보여 드려요.',
-    newer: '더 새로운 버전의 Topcoat에서 저장한 데이터예요. 앱을 업데이트하면 그대로 열려요.',
+    newer: '더 높은 버전의 Topcoat에서 저장한 데이터예요. 앱을 업데이트하면 그대로 열려요.',
     stillFailing: '여전히 열리지 않아요.',
     others: '다른 방법',
     othersCaption: '어떤 방법이든 지금 저장된 데이터는 먼저 따로 보관해요.',
@@ -109,7 +109,7 @@ export default {
     foreign: 'Topcoat 백업 파일이 아니에요. 바뀐 것은 없어요.',
     truncated: '파일이 중간에 잘렸어요. 다시 내려받거나 복사해 주세요. 바뀐 것은 없어요.',
     altered: '손상되었거나 수정된 백업이에요. 다른 백업을 써 보세요. 바뀐 것은 없어요.',
-    newer: '더 새로운 버전의 Topcoat에서 만든 백업이에요. 앱을 업데이트한 뒤 복원하세요.',
+    newer: '더 높은 버전의 Topcoat에서 만든 백업이에요. 앱을 업데이트한 뒤 복원하세요.',
     unsafePath: '폴더 밖에 파일을 쓰려는 zip이라 열지 않았어요.',
     locked: '암호가 걸린 zip이에요. 암호 없이 다시 압축해 주세요.',
     several: '이 zip에는 백업이 여러 개 들어 있어요. 원하는 하나만 압축해 주세요.',

@@ -27,9 +27,9 @@ export default {
   fillGap: '빈 시간 채우기',
   share: '빈 시간 공유',
   nothingToShare: {
-    day: '이 날은 남은 빈 시간이 없어요.',
+    day: '이날은 남은 빈 시간이 없어요.',
     week: '이 주에는 남은 빈 시간이 없어요.',
   },
-  poster: '빈 시간 홍보 이미지',
+  poster: '빈 시간 스토리',
   posterHint: '한 주의 빈 시간을 SNS용 이미지로',
 } satisfies TranslationWithoutPlurals<typeof english>;

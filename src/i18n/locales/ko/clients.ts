@@ -2,7 +2,7 @@ import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/clients';
 
 export default {
-  add: '고객 추가',
+  add: '새 고객',
   search: '이름, 초성, 번호, 태그, 메모',
   vip: 'VIP',
   overdue: '재방문 대상',
@@ -17,16 +17,16 @@ export default {
   picker: {
     title: '고객 선택',
     nobody: '아직 선택할 고객이 없어요',
-    addTyped: '‘{{typed}}’ 새 고객으로 추가',
+    addTyped: '“{{typed}}” 새 고객으로 추가',
   },
   form: {
     newTitle: '새 고객',
     name: '이름',
     phone: '전화번호',
     phoneError: '숫자 7~15자리로 입력하거나 비워 두세요.',
-    phoneInUse: '{{names}} 님과 같은 번호예요. 그대로 저장해도 돼요.',
+    phoneInUse: '{{names}}님과 같은 번호예요. 그대로 저장해도 돼요.',
     editTitle: '고객 정보 수정',
-    reading: '별명',
+    reading: '별명 또는 읽는 법',
     addPhoto: '사진 추가',
     changePhoto: '사진 변경',
     removePhoto: '사진 삭제',
@@ -54,7 +54,7 @@ export default {
     title: '정렬',
     name: '이름순',
     lastVisit: '최근 방문순',
-    spend: '결제 많은 순',
+    spend: '결제 금액순',
   },
   filters: {
     tag: '태그',
@@ -104,17 +104,17 @@ export default {
   },
   delete: {
     action: '고객 삭제',
-    title: '{{name}} 님을 삭제할까요?',
+    title: '{{name}}님을 삭제할까요?',
     confirm: '영구 삭제',
     done: '고객을 삭제했어요',
     message:
       '고객 정보, 메모, 네일 차트, 쿠폰, 스탬프가 지워져요. 지난 결제는 이름 없이 매출에 남아요. 이전 백업에는 이 고객이 그대로 있어요.',
     bookings_other: '예정된 예약 {{count}}건이 삭제돼요. 가장 빠른 예약: {{first}}',
-    debt: '미수금 {{amount}}은 오늘 날짜로 탕감돼요.',
+    debt: '남은 미수금({{amount}})은 오늘 날짜로 면제돼요.',
     balance: '선불권 잔액: {{amount}}',
-    bonus: '보너스 {{amount}}은 소멸돼요.',
-    return: '{{amount}} 돌려주기',
-    fee: '{{amount}} 수수료로 받기',
+    bonus: '보너스({{amount}})는 소멸돼요.',
+    return: '{{amount}} 환불하기',
+    fee: '{{amount}} 위약금으로 받기',
     photos_other: '포트폴리오 {{count}}건도 삭제',
     photosKept: '사진은 이름과 설명 없이 남아요.',
     returnBy: '환불 수단',

@@ -42,7 +42,7 @@ export default {
     booking: '새 예약',
     client: '새 고객',
     sale: '바로 결제',
-    expense: '지출 입력',
+    expense: '지출 추가',
     photo: '사진 추가',
   },
   categories: {
@@ -64,9 +64,9 @@ export default {
     both: '{{hours}}시간 {{minutes}}분',
   },
   discard: {
-    title: '입력한 내용을 버릴까요?',
+    title: '저장하지 않고 나갈까요?',
     message: '입력한 내용이 아직 저장되지 않았어요.',
-    confirm: '버리기',
+    confirm: '나가기',
     cancel: '계속 입력',
   },
   errors: {

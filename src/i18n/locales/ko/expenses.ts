@@ -17,7 +17,7 @@ export default {
   },
   noteExample: '어디에 썼나요?',
   empty: {
-    title: '이 달에는 지출이 없어요',
+    title: '이달에는 지출이 없어요',
     message: '재료비와 임대료를 입력하면 실제 순이익을 볼 수 있어요.',
   },
   repeat: {

@@ -5,9 +5,9 @@ export default {
   title: '고객 챙기기',
   groups: {
     overdue: {
-      chip: '재방문',
-      title: '방문 주기가 지난 고객',
-      nobody: '방문 주기가 지난 고객이 없어요.',
+      chip: '재방문 대상',
+      title: '재방문 대상 고객',
+      nobody: '재방문 대상 고객이 없어요.',
     },
     birthdays: {
       chip: '생일',
@@ -22,7 +22,7 @@ export default {
   },
   empty: {
     title: '모두 챙겼어요',
-    message: '방문 주기가 지난 고객과 생일, 내일 예약이 여기에 표시돼요.',
+    message: '재방문 대상 고객과 생일, 내일 예약이 여기에 표시돼요.',
   },
   daysOverdue_other: '{{count}}일 지남',
   inDays_other: '{{count}}일 후',
@@ -34,13 +34,13 @@ export default {
   sendBy: '안내 보내는 방법',
   notification: {
     title: '오늘 챙길 고객',
-    overdue_other: '방문 주기가 지난 고객 {{count}}명',
+    overdue_other: '재방문 대상 고객 {{count}}명',
     birthdays_other: '오늘 생일: {{names}}',
   },
   permission: {
     undecided: {
       title: '매일 알림을 받아 보세요',
-      message: '{{time}}에 재방문 고객과 생일을 알려 드려요.',
+      message: '{{time}}에 재방문 대상 고객과 생일을 알려 드려요.',
       action: '알림 켜기',
     },
     denied: {
@@ -54,7 +54,7 @@ export default {
     time: '알림 시간',
     on: '알림이 켜져 있어요',
     preview: '오늘의 알림 내용',
-    quiet: '오늘은 방문 주기가 지난 고객도, 생일인 고객도 없어요.',
+    quiet: '오늘은 재방문 대상 고객도, 생일인 고객도 없어요.',
     explanation:
       '챙길 고객이 없는 날에는 알림을 보내지 않아요. Topcoat를 열 때마다 {{days}}일 치 알림이 준비돼요.',
   },

@@ -5,7 +5,7 @@ export default {
   greeting: {
     morning: '좋은 아침이에요',
     afternoon: '즐거운 오후예요',
-    evening: '오늘도 수고했어요',
+    evening: '오늘도 수고하셨어요',
   },
   income: '오늘 매출',
   toCome: '남은 예약 {{amount}}',
@@ -29,14 +29,14 @@ export default {
   },
   toRemind_other: '내일 예약 고객 {{count}}명에게 안내하기',
   needsCheckout: {
-    title: '결제 대기',
+    title: '결제 필요',
     caption: '아직 매출에 반영되지 않은 지난 예약이에요',
     more: '더 보기',
   },
   bookings: {
     title: '오늘 예약',
     none: '오늘은 예약이 없어요',
-    add: '예약 추가',
+    add: '새 예약',
   },
   shortcuts: {
     title: '바로가기',

@@ -106,7 +106,7 @@ export default {
   dateOrder: {
     dayFirst: '{{field}}: 일/월 순서',
     monthFirst: '{{field}}: 월/일 순서',
-    example: '03/04는 {{date}}로 읽어요',
+    example: '예: 03/04 → {{date}}',
     swap: '바꾸기',
     swapField: '{{field}} 월과 일 바꾸기',
   },
@@ -156,11 +156,11 @@ export default {
     done: '가져오기를 되돌렸어요',
     openClient: '열기',
     refusals: {
-      payment: '{{name}} 님의 결제 내역이 있어요. 그 결제를 먼저 취소해 주세요.',
-      balance: '{{name}} 님의 선불권 잔액이 바뀌었어요. 그 내역을 먼저 취소해 주세요.',
-      booking: '{{name}} 님의 예약이 있어요. 예약을 먼저 취소해 주세요.',
-      coupon: '{{name}} 님의 쿠폰이 있어요. 쿠폰을 먼저 삭제해 주세요.',
-      photo: '{{name}} 님의 포트폴리오 사진이 있어요. 사진을 먼저 삭제해 주세요.',
+      payment: '{{name}}님의 결제 내역이 있어요. 그 결제를 먼저 되돌려 주세요.',
+      balance: '{{name}}님의 선불권 잔액이 바뀌었어요. 그 내역을 먼저 되돌려 주세요.',
+      booking: '{{name}}님의 예약이 있어요. 예약을 먼저 취소해 주세요.',
+      coupon: '{{name}}님의 쿠폰이 있어요. 쿠폰을 먼저 삭제해 주세요.',
+      photo: '{{name}}님의 포트폴리오 사진이 있어요. 사진을 먼저 삭제해 주세요.',
     },
   },
   export: {

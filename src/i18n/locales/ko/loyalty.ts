@@ -31,8 +31,8 @@ export default {
   created: '쿠폰을 만들었어요',
   kind: '할인 방식',
   kinds: {
-    percent: '정률 (%)',
-    fixed: '정액',
+    percent: '% 할인',
+    fixed: '금액 할인',
   },
   percentOff: '할인율 (%)',
   amountOff: '할인 금액',

@@ -62,7 +62,7 @@ export default {
     index: '검지',
     middle: '중지',
     ring: '약지',
-    little: '소지',
+    little: '새끼',
   },
   names: {
     left: {
@@ -70,14 +70,14 @@ export default {
       index: '왼손 검지',
       middle: '왼손 중지',
       ring: '왼손 약지',
-      little: '왼손 소지',
+      little: '왼손 새끼',
     },
     right: {
       thumb: '오른손 엄지',
       index: '오른손 검지',
       middle: '오른손 중지',
       ring: '오른손 약지',
-      little: '오른손 소지',
+      little: '오른손 새끼',
     },
   },
   tips: {

@@ -7,7 +7,7 @@ export default {
   hours: '영업시간',
   hoursQuestion: '언제 영업하시나요?',
   finish: '내 샵 시작하기',
-  restore: '백업에서 복원하기',
+  restore: '백업 복원',
   stockPresets: {
     basicGel: '기본 젤',
     gelArt: '젤 아트',

@@ -18,7 +18,7 @@ export default {
   next: '다음 사진',
   empty: {
     title: '작품을 모아 보세요',
-    client: '{{name}} 님의 사진이 아직 없어요',
+    client: '{{name}}님의 사진이 아직 없어요',
     message: '시술 전후 사진을 남기고, 바로 올릴 수 있는 이미지로 만들어 보세요.',
   },
   form: {
@@ -40,8 +40,8 @@ export default {
     done: '포트폴리오에서 삭제했어요',
   },
   doNotPost: {
-    label: '게시 금지',
-    warning: '{{name}} 님이 사진을 올리지 말아 달라고 했어요.',
+    label: '사진 게시 금지',
+    warning: '{{name}}님이 사진을 올리지 말아 달라고 했어요.',
     confirm: '그래도 공유',
   },
 } satisfies TranslationWithoutPlurals<typeof english>;

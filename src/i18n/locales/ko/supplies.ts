@@ -2,7 +2,7 @@ import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/supplies';
 
 export default {
-  title: '재료 가이드',
+  title: '추천 재료',
   subtitle: '시술별로 갖춰 둘 재료',
   lookFor: '고를 때',
   items: {
