@@ -62,7 +62,7 @@ test('Undo after a restore brings back the replaced salon and its photos', async
   await newPhone.open({ salon, url: '/backup' });
   const download = await newPhone.shareBackup('Google Drive');
   await phone.open({ url: '/settings?sample=demo' });
-  await phone.tap('Restore');
+  await phone.tap('Restore a backup');
   const before = await phone.getSnapshot();
 
   await phone.chooseBackupFile(await download.path());

@@ -147,7 +147,7 @@ test('a client can be created without leaving the booking form', async ({ app, p
   await app.tap('Find or add a client');
   await app.field('Name, phone, tag or note').fill('Ana Souza');
   await app.tap('Add “Ana Souza”');
-  await app.tap('Add client');
+  await app.tap('New client');
   await app.tap('Save');
   await expect(app.text('Send a confirmation')).toBeVisible();
   await app.tap('Back');

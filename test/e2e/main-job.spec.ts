@@ -24,7 +24,7 @@ test('onboard, add a client, book, check out, and find everything after a restar
 
   await test.step('add a client with a caution', async () => {
     await app.openTab('Clients');
-    await app.tap('Add client');
+    await app.tap('New client');
     await app.field('Name').fill('Minji Kim');
     await app.field('Phone').fill('010-1234-5678');
     await app.tap('Add HEMA allergy');
@@ -135,7 +135,7 @@ test('acceptance check 4: closing at 22:00 is saved as 21:00', async ({ app, pag
 
 test('acceptance check 9: a Korean 11-digit phone number is accepted', async ({ app, page }) => {
   await app.open({ salon: createSalon().salon, url: '/clients' });
-  await app.tap('Add client');
+  await app.tap('New client');
   await app.field('Name').fill('김민지');
   await app.field('Phone').fill('010-1234-5678');
   await app.tap('Save');

@@ -170,7 +170,7 @@ test.describe('expenses', () => {
 
     await test.step('saving enters the dates already due', async () => {
       await app.open({ salon: createSalon().salon, url: '/expenses' });
-      await app.tap('Add expense');
+      await app.tap('New expense');
       await app.field('Amount').fill('500000');
       await app.tap('Rent', 'radio');
       await app.field('Date').fill('2027-01-31');

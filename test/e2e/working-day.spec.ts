@@ -257,7 +257,7 @@ test('a working day ends with the income and till of the expected table', async 
       Transfer: formatExpectedTotal('transfer'),
       'Of which tips': formatExpectedTotal('tips'),
       'Owed to you': formatExpectedTotal('owed'),
-      'Prepaid credit you owe': formatExpectedTotal('credit'),
+      'Prepaid balance you owe': formatExpectedTotal('credit'),
     };
     for (const [label, amount] of Object.entries(expectedFigures))
       await expect(getRow(page, `${label} ${amount}`)).toBeVisible();

@@ -68,7 +68,7 @@ test('warns when another client has the phone number', async () => {
 
 test('asks for confirmation before discarding changes', async () => {
   await renderApp({ salon: createSalon().salon, url: '/clients' });
-  await tap('Add client');
+  await tap('New client');
   await type('Name', 'Ana');
   await tap('Back');
   await tap('Keep editing');

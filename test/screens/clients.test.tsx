@@ -36,7 +36,7 @@ describe('the client list', () => {
     await type(SEARCH_LABEL, '010-9999-0000');
     await tap('Add “010-9999-0000”');
     await type('Name', 'Sora');
-    await tap('Add client');
+    await tap('New client');
 
     expect(allRows((await stored()).clients)).toContainEqual(
       expect.objectContaining({ name: 'Sora', phone: '010-9999-0000' }),
@@ -59,7 +59,7 @@ describe('the client page', () => {
     const fixture = createOpenAccountFixture();
     await renderClientPage(fixture, fixture.client);
     expect(screen.getByText('₩30,000 prepaid')).toBeOnTheScreen();
-    expect(screen.getByText('₩10,000 unpaid')).toBeOnTheScreen();
+    expect(screen.getByText('₩10,000 owed')).toBeOnTheScreen();
   });
 
   test('calls the phone number', async () => {

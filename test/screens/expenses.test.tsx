@@ -6,7 +6,7 @@ import { createSalon } from '../support/salon';
 
 async function openNewExpense(settings = {}) {
   const app = await renderApp({ salon: createSalon(settings).salon, url: '/expenses' });
-  await tap('Add expense');
+  await tap('New expense');
   return app;
 }
 
@@ -23,7 +23,7 @@ test('a new expense is stored in minor units and dated today', async () => {
 test('an expense added while viewing another month appears in that month', async () => {
   await renderApp({ salon: createSalon().salon, url: '/expenses' });
   await tap('Previous period');
-  await tap('Add expense');
+  await tap('New expense');
   await type('Amount', '5000');
   await tap('Save');
   expect(screen.getByRole('button', { name: 'Feb 1' })).toHaveTextContent(/₩5,000/);

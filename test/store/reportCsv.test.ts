@@ -55,7 +55,7 @@ test.each([
   ['Money received', 'Total', '377.00'],
   ['From income to money received', 'Tips', '12.00'],
   ['Balances on 2027-03-10', 'Owed to you', '40.00'],
-  ['Balances on 2027-03-10', 'Prepaid credit you owe', '330.00'],
+  ['Balances on 2027-03-10', 'Prepaid balance you owe', '330.00'],
 ])('the summary group "%s" has %s of %s', async (Group, Item, Amount) => {
   const { Summary } = await exportSections(createTradingSalon());
   expect(Summary).toContainEqual(expect.objectContaining({ Group, Item, Amount }));

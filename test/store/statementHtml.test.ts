@@ -16,7 +16,7 @@ test.each([
   'Materials $14.99',
   'Money received Cash $20.00 Card $57.00 Transfer $300.00 Total $377.00',
   'Tips $12.00',
-  'Balances on Mar 10, 2027 Owed to you $40.00 Prepaid credit you owe $330.00',
+  'Balances on Mar 10, 2027 Owed to you $40.00 Prepaid balance you owe $330.00',
 ])('the statement reads "%s"', async (expected) => {
   expect(await renderText(createTradingSalon())).toContain(expected);
 });

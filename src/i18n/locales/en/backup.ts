@@ -1,5 +1,5 @@
 export default {
-  title: 'Backup and restore',
+  title: 'Backup',
   last: 'Last backup',
   never: 'None yet',
   onPhone: 'On this phone: {{onPhone}}',

@@ -29,6 +29,6 @@ export default {
     day: 'No free times left on this day.',
     week: 'No free times left in this week.',
   },
-  poster: 'Openings poster',
+  poster: 'Openings story',
   posterHint: 'A picture of the week’s free times, to post',
 };

@@ -1,5 +1,5 @@
 export default {
-  add: 'Add client',
+  add: 'New client',
   search: 'Name, phone, tag or note',
   vip: 'VIP',
   overdue: 'Overdue',
@@ -101,7 +101,7 @@ export default {
     wholeHistory: 'See the whole history',
     merge: 'Merge with another client',
     credit: '{{amount}} prepaid',
-    unpaid: '{{amount}} unpaid',
+    unpaid: '{{amount}} owed',
     birthdayToday: 'Birthday today',
   },
   delete: {

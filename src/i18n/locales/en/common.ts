@@ -40,7 +40,7 @@ export default {
     client: 'New client',
     sale: 'Quick sale',
     expense: 'New expense',
-    photo: 'New photo',
+    photo: 'Add photos',
   },
   categories: {
     gel: 'Gel',

@@ -1,6 +1,6 @@
 export default {
   title: 'Expenses',
-  add: 'Add expense',
+  add: 'New expense',
   edit: 'Edit expense',
   delete: 'Delete expense',
   saved: 'Expense saved for {{date}}',

@@ -40,6 +40,6 @@ export default {
     title: 'Shortcuts',
     portfolio: 'Portfolio',
     expenses: 'Expenses',
-    supplies: 'Supplies',
+    supplies: 'Supply guide',
   },
 };
