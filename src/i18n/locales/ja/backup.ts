@@ -2,7 +2,7 @@ import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/backup';
 
 export default {
-  title: 'バックアップと復元',
+  title: 'バックアップ',
   last: '最後のバックアップ',
   never: 'まだありません',
   onPhone: 'この端末：{{onPhone}}',
@@ -12,7 +12,7 @@ export default {
   },
   now: '今すぐバックアップ',
   nowCaption:
-    'すべての記録と写真を1つのファイルにまとめます。この端末以外の、他の人に見られない場所に保管してください。',
+    'すべての記録と写真を1つのファイルにまとめます。この端末以外の、ほかの人に見られない場所に保管してください。',
   drive: 'Google ドライブ',
   driveDetail: '共有画面でドライブを選んでください',
   file: 'ファイルに保存',
@@ -50,7 +50,7 @@ export default {
     choose: 'バックアップファイルを選ぶ',
     chooseDetail: '名前が「topcoat」で始まるzipファイル',
     done: '復元しました',
-    undone: '復元前に戻しました',
+    undone: '復元を取り消しました',
   },
   preview: {
     title: 'この内容で復元しますか？',

@@ -41,7 +41,7 @@ export default {
     client: 'お客様',
     findClient: 'お客様を検索・追加',
     changeClient: '変更',
-    due: 'そろそろ',
+    due: '来店時期',
     services: 'メニュー',
     noMenu: 'メニューを追加する',
     price: '料金',
@@ -56,7 +56,7 @@ export default {
     invalidTime: '開始時間を選んでください。',
     closed: 'その日は定休日です。',
     outsideHours: '営業時間（{{time}}）内に収めてください。',
-    overlap: '{{name}}様のご予約（{{time}}）と重なります。',
+    overlap: '{{name}}様の予約（{{time}}）と重なります。',
     timeOff: 'お休みと重なります：{{name}}（{{time}}）',
     missing: 'この予約はすでに削除されています。',
     statusChanged: 'この予約の状態はすでに変わっています。',
@@ -65,8 +65,8 @@ export default {
     invalidDetails: '入力内容を確認して、もう一度お試しください。',
     nothingFree: '予約できる日がありません。',
     clientFixed:
-      '入金・写真・カルテのある予約はお客様を変更できません。キャンセルして新しく予約してください。',
-    alreadyBooked: 'この日はすでにこのお客様のご予約があります。',
+      '入金・写真・ネイルカルテのある予約はお客様を変更できません。キャンセルして新しく予約してください。',
+    alreadyBooked: 'この日はすでにこのお客様の予約があります。',
   },
   move: {
     title: '予約の日時変更',

@@ -30,6 +30,6 @@ export default {
     day: 'この日はもう空きがありません。',
     week: 'この週はもう空きがありません。',
   },
-  poster: '空き状況の画像',
+  poster: '空き枠ストーリー',
   posterHint: '1週間の空きをSNS用の画像に',
 } satisfies TranslationWithoutPlurals<typeof english>;

@@ -26,7 +26,7 @@ export default {
   today: '今日',
   tomorrow: '明日',
   total: '合計',
-  undo: '元に戻す',
+  undo: '取り消す',
   deletedClient: '削除済みのお客様',
   walkIn: '飛び込みのお客様',
   stepOf: 'ステップ {{step}}/{{total}}',
@@ -40,9 +40,9 @@ export default {
   dial: {
     open: 'クイック追加',
     booking: '新規予約',
-    client: '新規のお客様',
+    client: 'お客様を追加',
     sale: 'クイック会計',
-    expense: '経費を入力',
+    expense: '経費を追加',
     photo: '写真を追加',
   },
   categories: {
@@ -72,7 +72,7 @@ export default {
   errors: {
     required: '入力してください。',
     tooLong: '{{max}}文字以内で入力してください。',
-    amount: '{{example}} のように金額を入力してください。',
+    amount: '{{example}}のように金額を入力してください。',
     zero: '0より大きい金額を入力してください。',
     wholeNumber: '{{min}}〜{{max}}の整数を入力してください。',
     missing: 'この記録はすでに削除されています。',

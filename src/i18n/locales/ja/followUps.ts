@@ -16,13 +16,13 @@ export default {
     },
     tomorrow: {
       chip: '明日',
-      title: '明日のご予約のリマインド',
-      nobody: '明日のご予約はありません。',
+      title: '明日の予約のリマインド',
+      nobody: '明日の予約はありません。',
     },
   },
   empty: {
     title: 'フォローは完了です',
-    message: '来店周期を過ぎたお客様、お誕生日、明日のご予約がここに表示されます。',
+    message: '来店周期を過ぎたお客様、お誕生日、明日の予約がここに表示されます。',
   },
   daysOverdue_other: '{{count}}日超過',
   inDays_other: '{{count}}日後',
@@ -35,7 +35,7 @@ export default {
   notification: {
     title: '今日のフォロー',
     overdue_other: '来店周期を過ぎたお客様 {{count}}名',
-    birthdays_other: '本日お誕生日：{{names}}',
+    birthdays_other: '今日のお誕生日：{{names}}',
   },
   permission: {
     undecided: {

@@ -55,7 +55,7 @@ export default {
       detail: 'Excel・CSV・vCard',
     },
     contacts: {
-      title: 'スマホの連絡先',
+      title: '端末の連絡先',
       detail: 'お客様だけを選んで取り込みます',
     },
     paste: {
@@ -63,7 +63,7 @@ export default {
       detail: '表計算・メモ・チャットからコピー',
     },
     otherApp: {
-      title: '他のサロンアプリからの乗り換えですか？',
+      title: 'ほかのサロンアプリからの乗り換えですか？',
       message:
         'Square、Fresha、Vagaro、Gongbiseoから顧客リストをExcelかCSVで書き出し、そのファイルを選んでください。',
     },
@@ -81,7 +81,7 @@ export default {
     deselectAll: 'すべて解除',
     noMatch: '該当する連絡先がありません。',
     empty: '選べる連絡先がありません。戻ってファイルを選ぶか、リストを貼り付けてください。',
-    denied: 'スマホの設定でTopcoatに連絡先へのアクセスを許可して、もう一度お試しください。',
+    denied: '端末の設定でTopcoatに連絡先へのアクセスを許可して、もう一度お試しください。',
     limited: 'Topcoatに許可した連絡先だけを表示しています。',
     noName: 'この連絡先には名前がありません。別の連絡先を選ぶか、直接入力してください。',
   },
@@ -151,7 +151,7 @@ export default {
   undo: {
     latest: '前回の取り込み',
     action: '取り込みを取り消す',
-    title: '元に戻しますか？',
+    title: '取り込みを取り消しますか？',
     message_other: '取り込んだ{{total}}名を削除します。その後に編集した内容も消えます。',
     done: '取り込みを取り消しました',
     openClient: '開く',

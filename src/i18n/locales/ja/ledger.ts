@@ -3,7 +3,7 @@ import type english from '../en/ledger';
 
 export default {
   paidBy: 'お支払い方法',
-  voided: '取消済み',
+  voided: '取り消し済み',
   types: {
     checkout: 'お会計',
     quickSale: 'クイック会計',
@@ -20,7 +20,7 @@ export default {
   handedBackBy: '返金方法',
   voidedOn: '{{date}}に取り消しました。売上には含まれません。',
   openBooking: '予約を見る',
-  openPayment: 'チップ・返金・取消',
+  openPayment: 'チップ・返金・取り消し',
   wallet: '残高とスタンプ',
   refusals: {
     badAmount: 'この金額は使えません。もう一度ご確認ください。',
@@ -30,7 +30,7 @@ export default {
     notBooked: 'この予約は完了またはキャンセル済みです。',
     stillBooked: '予約金をキャンセル料にできるのは、キャンセルか無断キャンセルの場合だけです。',
     nothingSold: 'メニューを選ぶか、商品の金額を入力してください。',
-    couponUnusable: 'このクーポンは使用済み、期限切れ、または他のお客様のものです。',
+    couponUnusable: 'このクーポンは使用済み、期限切れ、またはほかのお客様のものです。',
     walkInCannotOwe: '後払いは登録済みのお客様のみ利用できます。',
     clientDeleted: '削除されたお客様のため変更できません。お会計の返金はできます。',
     cannotUndo: '先に関連するお会計を取り消してください。',
@@ -103,7 +103,7 @@ export default {
     settled: '{{amount}}を受け取りました',
     writeOff: '免除する',
     writeOffTitle: '{{amount}}を免除しますか？',
-    writeOffMessage: '未収金がなくなり、本日の売上から同額が差し引かれます。',
+    writeOffMessage: '未収金がなくなり、今日の売上から同額が差し引かれます。',
     writtenOff: '{{amount}}を免除しました',
     showMore: 'もっと見る',
   },
@@ -117,21 +117,21 @@ export default {
     held: '{{amount}} お預かり中',
     stillHeld: '予約金{{amount}}をお預かりしたままです',
     undecided:
-      '{{date}}のご来店はなくなりました。払い戻し、残高への振替、キャンセル料から選んでください。',
+      '{{date}}の来店はなくなりました。払い戻し、残高への振替、キャンセル料から選んでください。',
     decide: '予約金を処理する',
     return: {
       title: '払い戻す',
-      detail: '本日お客様にお返しします。',
+      detail: '今日お客様にお返しします。',
       done: '予約金を払い戻しました',
     },
     credit: {
       title: '残高へ振り替える',
-      detail: '次回以降のご来店で使えます。',
+      detail: '次回以降の来店で使えます。',
       done: '予約金を残高へ振り替えました',
     },
     fee: {
       title: 'キャンセル料にする',
-      detail: '本日の売上になります。来店回数とスタンプは増えません。',
+      detail: '今日の売上になります。来店回数とスタンプは増えません。',
       done: '予約金をキャンセル料にしました',
     },
   },
@@ -150,8 +150,8 @@ export default {
   refund: {
     action: '返金',
     submit: '返金する',
-    hint: '上限は{{amount}}。本日の売上から差し引かれ、チップ・スタンプ・クーポンはそのままです。',
-    debtCancelled: '未収金の取消',
+    hint: '上限は{{amount}}。今日の売上から差し引かれ、チップ・スタンプ・クーポンはそのままです。',
+    debtCancelled: '未収金と相殺',
     paidBack: 'ご返金',
     toBalance: '残高へ戻す分',
     done: '{{amount}}を返金しました',

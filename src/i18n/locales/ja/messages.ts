@@ -2,8 +2,8 @@ import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/messages';
 
 export default {
-  to: '{{name}}様へ連絡',
-  action: '連絡',
+  to: '{{name}}様へメッセージ',
+  action: 'メッセージ',
   text: '本文',
   toPhone: 'SMSの宛先：{{phone}}',
   noPhone: '電話番号が未登録です。チャットアプリに共有するか、コピーしてください。',
@@ -41,7 +41,7 @@ export default {
       '{name}様、こんにちは。{date} {time}に{service}の空きが出ました。ご都合はいかがでしょうか？',
   },
   templates: {
-    title: 'メッセージの定型文',
+    title: 'メッセージ定型文',
     add: '定型文を追加',
     edited: '編集済み',
     name: '定型文の名前',

@@ -40,8 +40,8 @@ export default {
     done: '作品集から削除しました',
   },
   doNotPost: {
-    label: '掲載NG',
+    label: '写真掲載NG',
     warning: '写真の掲載を希望されていません（{{name}}）。',
-    confirm: 'それでも共有',
+    confirm: 'このまま共有',
   },
 } satisfies TranslationWithoutPlurals<typeof english>;

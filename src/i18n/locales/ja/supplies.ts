@@ -2,8 +2,8 @@ import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/supplies';
 
 export default {
-  title: '商材ガイド',
-  subtitle: 'メニュー別のおすすめ商材',
+  title: 'おすすめ商材',
+  subtitle: 'メニューごとに揃えたいもの',
   lookFor: '選び方',
   items: {
     lamp: {
@@ -53,7 +53,7 @@ export default {
     },
     gemGel: {
       name: 'ビジュー用ジェル',
-      use: '次のご来店までパーツを固定します。',
+      use: '次の来店までパーツを固定します。',
       tip: '透明なノンワイプで、硬化前にずれない硬さのもの。',
     },
     builderGel: {
