@@ -2,7 +2,7 @@ import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/backup';
 
 export default {
-  title: 'Sao lưu và khôi phục',
+  title: 'Sao lưu',
   last: 'Lần sao lưu gần nhất',
   never: 'Chưa có',
   onPhone: 'Trên máy này: {{onPhone}}',

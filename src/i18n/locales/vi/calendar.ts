@@ -13,7 +13,7 @@ export default {
     day: 'Ngày sau',
     week: 'Tuần sau',
   },
-  jump: 'Đến ngày',
+  jump: 'Chọn ngày',
   closed: 'Nghỉ',
   off: 'Nghỉ',
   closedDay: 'Ngày này tiệm nghỉ',
@@ -30,6 +30,6 @@ export default {
     day: 'Ngày này không còn giờ trống.',
     week: 'Tuần này không còn giờ trống.',
   },
-  poster: 'Ảnh giờ trống',
+  poster: 'Story giờ trống',
   posterHint: 'Ảnh giờ trống trong tuần để đăng mạng',
 } satisfies TranslationWithoutPlurals<typeof english>;

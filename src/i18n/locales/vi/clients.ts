@@ -2,12 +2,12 @@ import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/clients';
 
 export default {
-  add: 'Thêm khách',
-  search: 'Tên, số điện thoại, thẻ, ghi chú',
+  add: 'Khách mới',
+  search: 'Tên, số điện thoại, nhãn, ghi chú',
   vip: 'VIP',
-  overdue: 'Quá hạn',
+  overdue: 'Lâu chưa đến',
   noShows_other: '{{count}} lần không đến',
-  lastVisitOn: 'Lần cuối {{date}}',
+  lastVisitOn: 'Đến gần nhất {{date}}',
   noVisits: 'Chưa đến lần nào',
   noMatch: {
     title: 'Không tìm thấy khách nào',
@@ -32,7 +32,7 @@ export default {
     removePhoto: 'Xóa ảnh',
     preferencesExample: 'Độ dài, form móng, màu, đồ uống…',
     revisitDays: 'Chu kỳ quay lại (ngày)',
-    revisitHint: 'Quá số ngày này mà chưa có lịch hẹn, khách sẽ vào danh sách cần nhắc.',
+    revisitHint: 'Quá số ngày này mà chưa có lịch hẹn, khách sẽ vào danh sách lâu chưa đến.',
     noShows: 'Số lần không đến',
     noShowsHint: 'Tự đếm từ lịch hẹn. Đặt về 0 để bỏ đánh dấu.',
     doNotPostHint: 'Nhắc bạn trước khi chia sẻ ảnh của khách này.',
@@ -57,15 +57,15 @@ export default {
     spend: 'Chi nhiều nhất',
   },
   filters: {
-    tag: 'Thẻ',
-    tagTitle: 'Lọc theo thẻ',
-    noTags: 'Chưa có thẻ nào. Hãy thêm kiểu yêu thích hoặc lưu ý khi sửa thông tin khách.',
+    tag: 'Nhãn',
+    tagTitle: 'Lọc theo nhãn',
+    noTags: 'Chưa có nhãn nào. Hãy thêm kiểu yêu thích hoặc lưu ý khi sửa thông tin khách.',
   },
   tags: {
     add: 'Thêm {{tag}}',
     remove: 'Bỏ {{tag}}',
     placeholder: 'Nhập hoặc chọn bên dưới',
-    error: 'Tối đa {{most}} thẻ, mỗi thẻ không quá {{max}} ký tự.',
+    error: 'Tối đa {{most}} nhãn, mỗi nhãn không quá {{max}} ký tự.',
     common: {
       styleTags: 'French, Tráng gương, Màu nude, Mắt mèo, Ombre, Nhũ, Sơn thạch, Đính đá',
       cautionTags:
@@ -88,14 +88,14 @@ export default {
     copyNumber: 'Sao chép số',
     visits: 'Số lần đến',
     spend: 'Tổng chi',
-    lastVisit: 'Lần cuối',
+    lastVisit: 'Lần gần nhất',
     nextBooking: 'Lịch hẹn sắp tới',
     nothingBooked: 'Chưa có lịch hẹn',
     laterBookings_other: '{{count}} lịch hẹn sau đó',
     about: 'Thông tin',
     revisit: 'Chu kỳ quay lại',
     days_other: '{{count}} ngày',
-    history: 'Lịch sử làm móng',
+    history: 'Lịch sử đến tiệm',
     wholeHistory: 'Xem toàn bộ lịch sử',
     merge: 'Gộp với khách khác',
     credit: 'Số dư {{amount}}',
@@ -108,7 +108,7 @@ export default {
     confirm: 'Xóa vĩnh viễn',
     done: 'Đã xóa khách',
     message:
-      'Thông tin, ghi chú, sơ đồ móng, phiếu giảm giá và tem sẽ bị xóa. Các khoản đã thanh toán vẫn nằm trong báo cáo, không kèm tên. Bản sao lưu cũ vẫn còn khách này.',
+      'Thông tin, ghi chú, sơ đồ móng, phiếu giảm giá và điểm tích lũy sẽ bị xóa. Các khoản đã thanh toán vẫn nằm trong báo cáo, không kèm tên. Bản sao lưu cũ vẫn còn khách này.',
     bookings_other: '{{count}} lịch hẹn sắp tới sẽ bị xóa, gần nhất là {{first}}.',
     debt: 'Khoản nợ {{amount}} sẽ được xóa vào hôm nay.',
     balance: 'Số dư trả trước: {{amount}}',

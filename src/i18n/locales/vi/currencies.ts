@@ -14,7 +14,7 @@ export default {
   AOA: 'Kwanza Angola',
   AUD: 'Đô la Australia',
   CAD: 'Đô la Canada',
-  CHF: 'Franc Thụy sĩ',
+  CHF: 'Franc Thụy Sĩ',
   CNY: 'Nhân dân tệ',
   CZK: 'Koruna Cộng hòa Séc',
   DKK: 'Krone Đan Mạch',

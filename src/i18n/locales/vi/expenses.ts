@@ -11,14 +11,14 @@ export default {
   category: 'Danh mục',
   categories: {
     materials: 'Nguyên liệu',
-    rent: 'Tiền thuê',
+    rent: 'Mặt bằng',
     supplies: 'Vật tư',
     other: 'Khác',
   },
   noteExample: 'Chi cho việc gì?',
   empty: {
     title: 'Tháng này chưa có chi phí',
-    message: 'Ghi lại tiền nguyên liệu và tiền thuê để biết lợi nhuận thật.',
+    message: 'Ghi lại tiền nguyên liệu và tiền mặt bằng để biết lợi nhuận thật.',
   },
   repeat: {
     label: 'Lặp lại',

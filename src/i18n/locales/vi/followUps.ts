@@ -5,9 +5,9 @@ export default {
   title: 'Chăm sóc khách',
   groups: {
     overdue: {
-      chip: 'Quá hạn',
-      title: 'Quá hạn quay lại',
-      nobody: 'Không có khách nào quá hạn.',
+      chip: 'Lâu chưa đến',
+      title: 'Khách lâu chưa đến',
+      nobody: 'Không có khách nào lâu chưa đến.',
     },
     birthdays: {
       chip: 'Sinh nhật',
@@ -22,9 +22,9 @@ export default {
   },
   empty: {
     title: 'Đã xong hết rồi',
-    message: 'Khách quá hạn, sinh nhật và lịch hẹn ngày mai sẽ hiện ở đây để bạn nhắn tin.',
+    message: 'Khách lâu chưa đến, sinh nhật và lịch hẹn ngày mai sẽ hiện ở đây để bạn nhắn tin.',
   },
-  daysOverdue_other: 'Quá {{count}} ngày',
+  daysOverdue_other: 'Trễ {{count}} ngày',
   inDays_other: 'Còn {{count}} ngày',
   messagedToday: 'Đã nhắn hôm nay',
   messagedAgo_other: 'Đã nhắn {{count}} ngày trước',
@@ -34,13 +34,13 @@ export default {
   sendBy: 'Cách gửi lời nhắc',
   notification: {
     title: 'Khách cần chăm sóc hôm nay',
-    overdue_other: '{{count}} khách quá hạn quay lại',
+    overdue_other: '{{count}} khách lâu chưa đến',
     birthdays_other: 'Sinh nhật hôm nay: {{names}}',
   },
   permission: {
     undecided: {
       title: 'Nhận lời nhắc mỗi ngày',
-      message: 'Khách quá hạn và sinh nhật, lúc {{time}}.',
+      message: 'Khách lâu chưa đến và sinh nhật, lúc {{time}}.',
       action: 'Bật thông báo',
     },
     denied: {
@@ -54,9 +54,9 @@ export default {
     time: 'Giờ nhắc',
     on: 'Thông báo đang bật',
     preview: 'Nội dung hôm nay',
-    quiet: 'Hôm nay không có khách quá hạn hay sinh nhật nào.',
+    quiet: 'Hôm nay không có khách lâu chưa đến hay sinh nhật nào.',
     explanation:
-      'Ngày nào không có khách quá hạn hay sinh nhật thì sẽ không nhắc. Mỗi lần bạn mở Topcoat, lời nhắc được đặt trước {{days}} ngày.',
+      'Ngày nào không có khách lâu chưa đến hay sinh nhật thì sẽ không nhắc. Mỗi lần bạn mở Topcoat, lời nhắc được đặt trước {{days}} ngày.',
   },
   owed: 'Còn nợ',
   channels: {

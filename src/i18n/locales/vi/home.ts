@@ -19,7 +19,7 @@ export default {
     checkOut: 'Thanh toán',
   },
   overdue: {
-    title: 'Khách quá hạn',
+    title: 'Khách lâu chưa đến',
     some: 'Mời khách quay lại',
   },
   birthdays: {
@@ -36,12 +36,12 @@ export default {
   bookings: {
     title: 'Lịch hẹn hôm nay',
     none: 'Hôm nay chưa có lịch hẹn',
-    add: 'Thêm lịch hẹn',
+    add: 'Lịch hẹn mới',
   },
   shortcuts: {
     title: 'Lối tắt',
     portfolio: 'Bộ sưu tập',
     expenses: 'Chi phí',
-    supplies: 'Vật tư',
+    supplies: 'Gợi ý vật tư',
   },
 } satisfies TranslationWithoutPlurals<typeof english>;

@@ -8,7 +8,7 @@ export default {
     phone: 'Số điện thoại',
     birthday: 'Sinh nhật',
     notes: 'Ghi chú',
-    tags: 'Thẻ',
+    tags: 'Nhãn',
     cautions: 'Lưu ý',
     vip: 'VIP',
     balance: 'Số dư trả trước',
@@ -175,9 +175,9 @@ export default {
     result: 'Sau khi gộp',
     resultHint:
       'Mọi lịch hẹn, thanh toán, phiếu giảm giá và ảnh đều được giữ. Không thể hoàn tác sau khi gộp.',
-    rewards: 'Phần thưởng tem mới',
+    rewards: 'Phiếu thưởng mới',
     confirm: 'Gộp khách',
     done: 'Đã gộp khách',
-    tooLong: 'Ghi chú hoặc thẻ của hai khách gộp lại quá dài. Hãy rút gọn rồi gộp.',
+    tooLong: 'Ghi chú hoặc nhãn của hai khách gộp lại quá dài. Hãy rút gọn rồi gộp.',
   },
 } satisfies TranslationWithoutPlurals<typeof english>;

@@ -3,7 +3,7 @@ import type english from '../en/ledger';
 
 export default {
   paidBy: 'Thanh toán bằng',
-  voided: 'Đã hủy',
+  voided: 'Đã hoàn tác',
   types: {
     checkout: 'Thanh toán',
     quickSale: 'Bán nhanh',
@@ -21,7 +21,7 @@ export default {
   voidedOn: 'Đã hoàn tác lúc {{date}}. Không tính vào báo cáo.',
   openBooking: 'Xem lịch hẹn',
   openPayment: 'Tiền tip, hoàn tiền, hoàn tác',
-  wallet: 'Số dư và thẻ tích dấu',
+  wallet: 'Số dư và thẻ tích điểm',
   refusals: {
     badAmount: 'Số tiền không hợp lệ. Hãy kiểm tra lại.',
     badDay: 'Hãy chọn hôm nay hoặc ngày trước đó.',
@@ -40,10 +40,10 @@ export default {
     depositReleased: 'Tiền cọc này đã được xử lý. Hãy hoàn tác việc đó trước.',
     tooMuch: 'Nhập tối đa {{amount}}.',
     belowSpent: 'Khách đã dùng {{amount}} của lần nạp này nên không thể thấp hơn.',
-    settled: 'Hãy hoàn tác lần trả nợ ngày {{date}} trước.',
+    settled: 'Hãy hoàn tác lần thu nợ ngày {{date}} trước.',
     refunded: 'Hãy hoàn tác lần hoàn tiền ngày {{date}} trước.',
     rewardEarned:
-      'Dấu này đã được tính vào phiếu thưởng. Hãy hoàn tác thanh toán ngày {{date}} trước.',
+      'Điểm này đã được tính vào phiếu thưởng. Hãy hoàn tác thanh toán ngày {{date}} trước.',
     rewardSpent: 'Phiếu thưởng đã được dùng. Hãy hoàn tác thanh toán ngày {{date}} trước.',
   },
   entries: {
@@ -76,7 +76,7 @@ export default {
     },
   },
   topUp: {
-    title: 'Nạp số dư',
+    title: 'Nạp tiền',
     correct: 'Sửa lần nạp này',
     paid: 'Số tiền khách trả',
     bonus: 'Tặng thêm',
@@ -86,7 +86,7 @@ export default {
     done: 'Đã nạp {{amount}} vào số dư',
   },
   return: {
-    title: 'Trả lại phần còn lại',
+    title: 'Trả lại phần chưa dùng',
     hint: 'Còn {{amount}} trong số tiền khách đã trả.',
     lapses: 'Tiền tặng bị hủy',
     stays: 'Còn lại trong số dư',
@@ -99,7 +99,7 @@ export default {
     since: 'Từ {{date}}',
     settle: 'Thu nợ',
     settleTitle: 'Thu nợ của {{name}}',
-    record: 'Ghi nhận tiền trả',
+    record: 'Lưu khoản thu',
     stillOwed: 'Vẫn còn nợ',
     settled: 'Đã nhận {{amount}}',
     writeOff: 'Xóa nợ',
@@ -131,26 +131,26 @@ export default {
     },
     fee: {
       title: 'Giữ làm phí',
-      detail: 'Tính vào doanh thu hôm nay, không tính lượt đến và dấu.',
+      detail: 'Tính vào doanh thu hôm nay, không tính lần đến, không tích điểm.',
       done: 'Đã giữ tiền cọc làm phí',
     },
   },
   receipts: {
-    title: 'Tiền vào và ra',
+    title: 'Tiền thu và trả lại',
     caption: 'Chạm để sửa hình thức hoặc ngày.',
     tip: 'Tiền tip',
-    settlement: 'Trả nợ',
+    settlement: 'Thu nợ',
   },
   tip: {
     add: 'Thêm tip',
     submit: 'Lưu tiền tip',
-    hint: 'Tiền tip tính vào tiền đã nhận, không tính vào doanh thu.',
+    hint: 'Tiền tip tính vào thực thu, không tính vào doanh thu.',
     done: 'Đã lưu tiền tip {{amount}}',
   },
   refund: {
     action: 'Hoàn tiền',
     submit: 'Xác nhận hoàn tiền',
-    hint: 'Tối đa {{amount}}. Trừ vào doanh thu hôm nay. Tiền tip, dấu và phiếu giữ nguyên.',
+    hint: 'Tối đa {{amount}}. Trừ vào doanh thu hôm nay. Tiền tip, điểm và phiếu giữ nguyên.',
     debtCancelled: 'Trừ vào nợ',
     paidBack: 'Trả lại khách',
     toBalance: 'Hoàn vào số dư',
@@ -162,7 +162,7 @@ export default {
     sale: {
       title: 'Hoàn tác thanh toán này?',
       message:
-        'Dùng khi nhập nhầm. Thanh toán và tiền tip bị loại khỏi số liệu; lịch hẹn, số dư, phiếu và dấu trở lại như cũ.',
+        'Dùng khi nhập nhầm. Thanh toán và tiền tip bị loại khỏi số liệu; lịch hẹn, số dư, phiếu và điểm trở lại như cũ.',
       action: 'Hoàn tác thanh toán này',
     },
     fee: {

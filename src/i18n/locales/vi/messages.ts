@@ -36,7 +36,7 @@ export default {
     reminder:
       'Chào {name}! Tiệm nhắc bạn lịch {service} lúc {time}, {date}. Nếu có thay đổi, bạn báo trước giúp tiệm nhé.',
     thanks:
-      'Cảm ơn {name} đã ghé tiệm! Hẹn gặp lại bạn nhé.\nSố dư trả trước: {balance}\nTem tích lũy: {stamps}',
+      'Cảm ơn {name} đã ghé tiệm! Hẹn gặp lại bạn nhé.\nSố dư trả trước: {balance}\nĐiểm tích lũy: {stamps}',
     opening:
       'Chào {name}! Tiệm đang trống lịch lúc {time}, {date}, vừa đủ cho {service}. Bạn có muốn giữ chỗ không?',
   },
@@ -65,6 +65,6 @@ export default {
     time: 'Giờ',
     service: 'Dịch vụ',
     balance: 'Số dư',
-    stamps: 'Tem',
+    stamps: 'Điểm',
   },
 } satisfies TranslationWithoutPlurals<typeof english>;

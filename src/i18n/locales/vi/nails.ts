@@ -5,7 +5,7 @@ export default {
   title: 'Sơ đồ móng',
   section: 'Móng',
   start: 'Ghi sơ đồ móng',
-  chartLastVisit: 'Ghi sơ đồ lần ghé gần nhất',
+  chartLastVisit: 'Ghi sơ đồ lần đến gần nhất',
   sameAsLast: 'Giống lần trước',
   lastSet: 'Lần trước · {{date}}',
   thisVisit: 'Lần này',
@@ -18,7 +18,7 @@ export default {
   tapTroubled: 'Chạm vào móng cần đánh dấu.',
   tools: {
     color: 'Màu',
-    shape: 'Dáng',
+    shape: 'Form',
     trouble: 'Tình trạng',
   },
   length: 'Độ dài',

@@ -4,7 +4,7 @@ import type english from '../en/onboarding';
 export default {
   tagline: 'Khách, lịch hẹn và doanh thu gọn trong điện thoại. Không cần tài khoản.',
   basics: 'Cơ bản',
-  hours: 'Giờ làm',
+  hours: 'Giờ mở cửa',
   hoursQuestion: 'Bạn làm việc khi nào?',
   finish: 'Mở tiệm của tôi',
   restore: 'Khôi phục bản sao lưu',

@@ -41,6 +41,6 @@ export default {
   faults: {
     lastDayBeforeFirst: 'Ngày kết thúc không thể trước ngày bắt đầu.',
     endsBeforeStart: 'Giờ kết thúc phải sau giờ bắt đầu.',
-    noDays: 'Hãy chọn một thứ nằm trong khoảng ngày này.',
+    noDays: 'Hãy chọn ngày trong tuần có trong khoảng này.',
   },
 } satisfies TranslationWithoutPlurals<typeof english>;
