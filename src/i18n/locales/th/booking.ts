@@ -2,7 +2,7 @@ import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/booking';
 
 export default {
-  title: 'นัดหมาย',
+  title: 'รายละเอียดนัด',
   editTitle: 'แก้ไขนัด',
   editNote: 'แก้ไขโน้ต',
   status: {
@@ -48,7 +48,7 @@ export default {
     when: 'วันและเวลา',
     otherDate: 'วันอื่น',
     otherTime: 'เวลาอื่น',
-    noSlots: 'วันนี้ไม่มีคิวว่างยาว {{duration}}',
+    noSlots: 'วันที่เลือกไม่มีคิวว่างถึง {{duration}}',
     useNearest: 'ใช้ {{time}}',
     chooseClient: 'กรุณาเลือกลูกค้า',
   },
@@ -57,14 +57,14 @@ export default {
     closed: 'วันนั้นร้านปิด',
     outsideHours: 'ต้องเริ่มและเสร็จภายในเวลาทำการ {{time}}',
     overlap: 'ชนกับนัดของ {{name}} {{time}}',
-    timeOff: 'ตรงกับเวลาหยุด: {{name}} {{time}}',
+    timeOff: 'ตรงกับเวลาหยุดพัก: {{name}} {{time}}',
     missing: 'ไม่มีนัดนี้แล้ว',
     statusChanged: 'สถานะของนัดนี้เปลี่ยนไปแล้ว',
     clientMissing: 'ลูกค้ารายนี้ถูกลบแล้ว',
     noServices: 'กรุณาเลือกอย่างน้อยหนึ่งบริการ',
     invalidDetails: 'ตรวจสอบข้อมูลแล้วลองอีกครั้ง',
     nothingFree: 'ไม่มีวันไหนว่างเลย',
-    clientFixed: 'นัดนี้มีรายการเงิน รูป หรือบันทึกเล็บแล้ว จึงเปลี่ยนลูกค้าไม่ได้ ให้ยกเลิกแล้วสร้างนัดใหม่',
+    clientFixed: 'นัดนี้มีรายการเงิน รูป หรือผังเล็บแล้ว จึงเปลี่ยนลูกค้าไม่ได้ ให้ยกเลิกแล้วสร้างนัดใหม่',
     alreadyBooked: 'ลูกค้าคนนี้มีนัดในวันนั้นแล้ว',
   },
   move: {
@@ -87,7 +87,7 @@ export default {
   },
   series: {
     later_other: 'นี่เป็นนัดประจำ ยังมีอีก {{count}} ครั้ง',
-    deposits: 'มัดจำยังถูกเก็บไว้ เปิดแต่ละนัดเพื่อคืนหรือริบมัดจำ',
+    deposits: 'มัดจำยังถูกเก็บไว้ เปิดแต่ละนัดเพื่อคืนมัดจำหรือเก็บเป็นค่าธรรมเนียม',
     cancelOne: 'ยกเลิกเฉพาะนัดนี้',
     cancelRest: 'ยกเลิกนัดนี้และนัดที่เหลือ',
   },

@@ -19,7 +19,7 @@ export default {
   closedDay: 'วันหยุดประจำของร้าน',
   editHours: 'แก้ไขเวลาทำการ',
   bookings_other: '{{count}} นัด',
-  slots_other: 'คิวว่าง {{duration}} {{count}} คิว',
+  slots_other: 'ว่าง {{count}} คิว คิวละ {{duration}}',
   full: 'ไม่มีคิวว่าง {{duration}}',
   freeFor: 'ว่าง {{duration}}',
   bookAt: 'จอง {{time}}',
@@ -27,9 +27,9 @@ export default {
   fillGap: 'หาลูกค้าลงคิว',
   share: 'แชร์คิวว่าง',
   nothingToShare: {
-    day: 'วันดังกล่าวไม่มีคิวว่างแล้ว',
+    day: 'วันที่เลือกไม่มีคิวว่างแล้ว',
     week: 'สัปดาห์นี้ไม่มีคิวว่างแล้ว',
   },
-  poster: 'โปสเตอร์คิวว่าง',
+  poster: 'สตอรี่คิวว่าง',
   posterHint: 'รูปคิวว่างทั้งสัปดาห์สำหรับโพสต์',
 } satisfies TranslationWithoutPlurals<typeof english>;

@@ -2,7 +2,7 @@ import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/checkout';
 
 export default {
-  title: 'ชำระเงิน · {{name}}',
+  title: 'คิดเงิน · {{name}}',
   change: 'เปลี่ยนบริการหรือราคา',
   services: 'บริการ',
   price: 'ราคาค่าบริการ',
@@ -10,8 +10,8 @@ export default {
   addProduct: 'เพิ่มสินค้า',
   removeProduct: 'นำสินค้าออก',
   couponLost: 'คูปองมีมูลค่ามากกว่าราคา ส่วนเกิน {{amount}} จะใช้ไม่ได้อีก',
-  depositExcess: 'มัดจำที่เหลือ {{amount}} จะเก็บไว้ในยอดเงินของลูกค้า',
-  useBalance: 'ใช้ยอดเงินเติมล่วงหน้า',
+  depositExcess: 'มัดจำที่เหลือ {{amount}} จะเก็บเป็นเครดิตของลูกค้า',
+  useBalance: 'ใช้เครดิต',
   available: 'ใช้ได้ {{amount}}',
   deduct: 'จำนวนที่หัก',
   extras: 'ทิป แบ่งจ่าย หรือจ่ายทีหลัง',
@@ -23,7 +23,7 @@ export default {
   },
   splitDay: 'วันที่ ({{method}})',
   later: 'จ่ายทีหลัง',
-  laterHint: 'จะแสดงเป็นยอดค้างจนกว่าจะชำระ',
+  laterHint: 'จะแสดงเป็นยอดค้างชำระในหน้าลูกค้าและหน้าติดตามลูกค้าจนกว่าจะจ่ายครบ',
   allOfIt: 'ทั้งหมด',
   overpaid: 'ยอดที่แบ่งรวมกันเกิน {{amount}}',
   dueNow: 'ยอดชำระตอนนี้',
@@ -34,5 +34,5 @@ export default {
   chooseClient: 'เลือกลูกค้าเพื่อสะสมแสตมป์',
   removeClient: 'ขายให้ลูกค้าวอล์กอิน',
   earlierToday: 'ขายด่วนวันนี้',
-  invalid: 'โปรดตรวจสอบช่องที่เป็นสีแดง',
+  invalid: 'กรุณาตรวจสอบช่องที่เป็นสีแดง',
 } satisfies TranslationWithoutPlurals<typeof english>;

@@ -2,7 +2,7 @@ import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/clients';
 
 export default {
-  add: 'เพิ่มลูกค้า',
+  add: 'ลูกค้าใหม่',
   search: 'ชื่อ เบอร์โทร แท็ก หรือโน้ต',
   vip: 'VIP',
   overdue: 'เลยรอบ',
@@ -81,11 +81,11 @@ export default {
   page: {
     book: 'จองคิว',
     call: 'โทร',
-    topUp: 'เติมเงิน',
+    topUp: 'เติมเครดิต',
     noPhone: 'ยังไม่มีเบอร์โทร',
     notCalled: 'ยังไม่ได้โทรออก',
     copyNumber: 'คัดลอกเบอร์',
-    visits: 'จำนวนครั้ง',
+    visits: 'ครั้งที่มา',
     spend: 'ยอดรวม',
     lastVisit: 'มาล่าสุด',
     nextBooking: 'นัดครั้งถัดไป',
@@ -97,7 +97,7 @@ export default {
     history: 'ประวัติการใช้บริการ',
     wholeHistory: 'ดูประวัติทั้งหมด',
     merge: 'รวมกับลูกค้าคนอื่น',
-    credit: 'คงเหลือ {{amount}}',
+    credit: 'เครดิต {{amount}}',
     unpaid: 'ค้างชำระ {{amount}}',
     birthdayToday: 'วันเกิดวันนี้',
   },
@@ -109,9 +109,9 @@ export default {
     message:
       'ข้อมูล โน้ต ผังเล็บ คูปอง และแสตมป์จะถูกลบ ยอดชำระเดิมยังอยู่ในรายงานโดยไม่มีชื่อ ไฟล์สำรองเก่ายังมีข้อมูลลูกค้าคนนี้',
     bookings_other: 'นัดล่วงหน้า {{count}} นัดจะถูกลบ นัดถัดไปคือ {{first}}',
-    debt: 'ยอดค้างชำระ {{amount}} จะถูกตัดเป็นหนี้สูญวันนี้',
-    balance: 'ยอดเงินคงเหลือ: {{amount}}',
-    bonus: 'โบนัส {{amount}} จะถูกยกเลิก',
+    debt: 'ยอดค้างชำระ {{amount}} จะถูกตัดหนี้วันนี้',
+    balance: 'เครดิตคงเหลือ: {{amount}}',
+    bonus: 'โบนัส {{amount}} จะถูกตัด',
     return: 'คืนเงิน {{amount}}',
     fee: 'เก็บ {{amount}} เป็นค่าธรรมเนียม',
     photos_other: 'ลบผลงาน {{count}} รายการด้วย',

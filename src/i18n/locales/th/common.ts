@@ -39,7 +39,7 @@ export default {
   },
   dial: {
     open: 'เพิ่มด่วน',
-    booking: 'จองคิวใหม่',
+    booking: 'เพิ่มนัด',
     client: 'ลูกค้าใหม่',
     sale: 'ขายด่วน',
     expense: 'เพิ่มรายจ่าย',

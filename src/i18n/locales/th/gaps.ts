@@ -2,7 +2,7 @@ import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/gaps';
 
 export default {
-  title: 'เติมคิวว่าง',
+  title: 'หาลูกค้าลงคิว',
   nobody: 'ยังไม่มีลูกค้าที่เหมาะ',
   howChosen: 'จะแนะนำลูกค้าที่ถึงรอบ ยังไม่มีนัด และบริการประจำพอดีกับช่วงเวลานี้',
   over: 'ช่วงเวลานี้ผ่านไปแล้ว',

@@ -8,8 +8,8 @@ export default {
     evening: 'สวัสดีตอนเย็น',
   },
   income: 'รายได้วันนี้',
-  toCome: 'รออีก {{amount}}',
-  finished: 'วันนี้เสร็จครบทุกคิวแล้ว',
+  toCome: 'นัดที่เหลืออีก {{amount}}',
+  finished: 'วันนี้เสร็จครบทุกนัดแล้ว',
   progress: 'เสร็จ {{done}} จาก {{total}}',
   next: {
     title: 'ลูกค้าคนถัดไป',
@@ -42,6 +42,6 @@ export default {
     title: 'ทางลัด',
     portfolio: 'ผลงาน',
     expenses: 'รายจ่าย',
-    supplies: 'อุปกรณ์',
+    supplies: 'อุปกรณ์แนะนำ',
   },
 } satisfies TranslationWithoutPlurals<typeof english>;

@@ -32,7 +32,7 @@ export default {
     confirmation: 'สวัสดีค่ะคุณ{name} ยืนยันคิว{service} {date} เวลา {time} แล้วพบกันนะคะ',
     reminder:
       'สวัสดีค่ะคุณ{name} ขอแจ้งเตือนคิว{service} {date} เวลา {time} หากต้องการเลื่อนนัด รบกวนแจ้งล่วงหน้านะคะ',
-    thanks: 'ขอบคุณคุณ{name}ที่มาใช้บริการนะคะ แล้วพบกันใหม่ค่ะ\nยอดเงินคงเหลือ: {balance}\nแสตมป์: {stamps}',
+    thanks: 'ขอบคุณคุณ{name}ที่มาใช้บริการนะคะ แล้วพบกันใหม่ค่ะ\nเครดิตคงเหลือ: {balance}\nแสตมป์: {stamps}',
     opening: 'สวัสดีค่ะคุณ{name} มีคิวว่างสำหรับ{service} {date} เวลา {time} สนใจจองไหมคะ',
   },
   templates: {
@@ -59,7 +59,7 @@ export default {
     date: 'วันที่',
     time: 'เวลา',
     service: 'บริการ',
-    balance: 'ยอดคงเหลือ',
+    balance: 'เครดิต',
     stamps: 'แสตมป์',
   },
 } satisfies TranslationWithoutPlurals<typeof english>;

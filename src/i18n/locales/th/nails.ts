@@ -33,10 +33,10 @@ export default {
     repaired: 'ซ่อมแล้ว',
   },
   recurring: {
-    lifting: '{{nail}}ร่อน {{times}} ใน {{visits}} ครั้งล่าสุด',
-    broken: '{{nail}}เล็บหัก {{times}} ใน {{visits}} ครั้งล่าสุด',
-    repaired: '{{nail}}ต้องซ่อม {{times}} ใน {{visits}} ครั้งล่าสุด',
-    mixed: '{{nail}}มีปัญหา {{times}} ใน {{visits}} ครั้งล่าสุด',
+    lifting: 'เจล{{nail}}ร่อน {{times}} ใน {{visits}} ครั้งล่าสุด',
+    broken: 'เล็บ{{nail}}หัก {{times}} ใน {{visits}} ครั้งล่าสุด',
+    repaired: 'เล็บ{{nail}}ต้องซ่อม {{times}} ใน {{visits}} ครั้งล่าสุด',
+    mixed: 'เล็บ{{nail}}มีปัญหา {{times}} ใน {{visits}} ครั้งล่าสุด',
   },
   shapes: {
     square: 'เหลี่ยม',

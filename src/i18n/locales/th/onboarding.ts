@@ -2,12 +2,12 @@ import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/onboarding';
 
 export default {
-  tagline: 'ลูกค้า คิว และรายได้ ครบในมือถือ ไม่ต้องสมัครบัญชี',
+  tagline: 'ลูกค้า นัด และรายได้ ครบในมือถือ ไม่ต้องสมัครบัญชี',
   basics: 'พื้นฐาน',
   hours: 'เวลาทำการ',
   hoursQuestion: 'ร้านเปิดเวลาไหนบ้าง',
   finish: 'เปิดร้านของฉัน',
-  restore: 'กู้คืนจากข้อมูลสำรอง',
+  restore: 'กู้คืนข้อมูลสำรอง',
   stockPresets: {
     basicGel: 'ทาสีเจล',
     gelArt: 'เพ้นท์เจล',

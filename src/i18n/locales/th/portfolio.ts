@@ -40,8 +40,8 @@ export default {
     done: 'ลบออกจากผลงานแล้ว',
   },
   doNotPost: {
-    label: 'ห้ามโพสต์',
+    label: 'ห้ามโพสต์รูป',
     warning: '{{name}} ขอไม่ให้โพสต์รูปเหล่านี้',
-    confirm: 'แชร์ต่อไป',
+    confirm: 'ยืนยันแชร์',
   },
 } satisfies TranslationWithoutPlurals<typeof english>;

@@ -2,7 +2,7 @@ import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/supplies';
 
 export default {
-  title: 'คู่มืออุปกรณ์',
+  title: 'อุปกรณ์แนะนำ',
   subtitle: 'ของที่ควรมีสำหรับแต่ละบริการ',
   lookFor: 'วิธีเลือก',
   items: {

@@ -2,14 +2,14 @@ import type { TranslationWithoutPlurals } from '../../translation';
 import type english from '../en/timeOff';
 
 export default {
-  title: 'เวลาหยุด',
-  unnamed: 'หยุด',
+  title: 'เวลาหยุดพัก',
+  unnamed: 'หยุดพัก',
   hint: 'พักเที่ยง ธุระ และวันหยุด',
-  add: 'เพิ่มเวลาหยุด',
-  edit: 'แก้ไขเวลาหยุด',
-  empty: 'ยังไม่มีเวลาหยุด',
+  add: 'เพิ่มเวลาหยุดพัก',
+  edit: 'แก้ไขเวลาหยุดพัก',
+  empty: 'ยังไม่มีเวลาหยุดพัก',
   emptyHint: 'กันเวลาพักเที่ยง ธุระ หรือวันหยุดไว้ เวลานั้นจะจองไม่ได้และไม่ถูกแชร์เป็นคิวว่าง',
-  past: 'เวลาหยุดที่ผ่านมา',
+  past: 'เวลาหยุดพักที่ผ่านมา',
   kind: 'ประเภท',
   kinds: {
     hours: 'บางช่วง',
@@ -33,10 +33,10 @@ export default {
   starting: 'ตั้งแต่ {{date}}',
   until: 'ถึง {{date}}',
   clashes_other: 'มีนัดอยู่แล้ว {{count}} นัด',
-  toMove: 'นัดที่ตรงกับเวลาหยุด',
+  toMove: 'นัดที่ตรงกับเวลาหยุดพัก',
   toMoveHint: 'นัดยังอยู่จนกว่าจะเลื่อนหรือยกเลิก',
   saveAnyway: 'ยืนยันบันทึก',
-  removed: 'ลบเวลาหยุดแล้ว',
+  removed: 'ลบเวลาหยุดพักแล้ว',
   faults: {
     lastDayBeforeFirst: 'วันสุดท้ายต้องไม่อยู่ก่อนวันแรก',
     endsBeforeStart: 'เวลาสิ้นสุดต้องอยู่หลังเวลาเริ่ม',
