@@ -2,7 +2,7 @@ import type { Translation } from '../../translation';
 import type english from '../en/backup';
 
 export default {
-  title: 'Backup e restauração',
+  title: 'Backup',
   last: 'Último backup',
   never: 'Nenhum ainda',
   onPhone: 'Neste celular: {{onPhone}}',
@@ -51,7 +51,7 @@ export default {
     fromFile: 'Arquivo ou Google Drive',
     choose: 'Escolher arquivo de backup',
     chooseDetail: 'Um zip cujo nome começa com “topcoat”',
-    done: 'Salão restaurado',
+    done: 'Dados restaurados',
     undone: 'Restauração desfeita',
   },
   preview: {
@@ -84,15 +84,15 @@ export default {
     unopened: 'Dados que não abriram',
   },
   recovery: {
-    title: 'Seu salão não abriu',
+    title: 'Seus dados não abriram',
     nothingErased: 'Nada foi apagado',
     unreadable:
       'O armazenamento do celular não respondeu. Liberar espaço ou reiniciar o aparelho costuma resolver.',
     damaged:
       'Parte do que está salvo neste celular foi danificada. Recupere o que ainda pode ser lido: você vê o resultado antes de qualquer mudança.',
     newer:
-      'Ele foi salvo por uma versão mais nova do Topcoat. Atualize o app e ele abrirá como você deixou.',
-    stillFailing: 'Ainda não abriu.',
+      'Os dados foram salvos por uma versão mais nova do Topcoat. Atualize o app e eles abrirão como você deixou.',
+    stillFailing: 'Ainda não foi possível abrir.',
     others: 'Outras opções',
     othersCaption: 'Em qualquer opção, o que está salvo agora é guardado à parte antes.',
     rescue: 'Recuperar o que dá para ler',

@@ -11,11 +11,12 @@ export default {
     noShow: 'Faltou',
     cancelled: 'Cancelado',
     needsCheckout: 'Falta fechar',
-    imported: 'Visita importada',
+    imported: 'Atendimento importado',
   },
-  importedHint: 'A última visita dela, da lista que você importou. Não tem horário nem pagamento.',
+  importedHint:
+    'O último atendimento dela, da lista que você importou. Não tem horário nem pagamento.',
   repeats: 'Recorrente',
-  nextBooking: 'Próximo horário: {{when}}',
+  nextBooking: 'Próximo agendamento: {{when}}',
   actions: {
     complete: 'Concluir',
     cancel: 'Cancelar horário',
@@ -57,9 +58,9 @@ export default {
   refusal: {
     invalidTime: 'Escolha o horário de início.',
     closed: 'Você não atende nesse dia.',
-    outsideHours: 'Precisa começar e terminar no seu expediente, {{time}}.',
-    overlap: 'Conflita com {{name}}, {{time}}.',
-    timeOff: 'Horário bloqueado: {{name}}, {{time}}.',
+    outsideHours: 'Precisa começar e terminar no seu horário de atendimento, {{time}}.',
+    overlap: 'Coincide com o agendamento de {{name}}, {{time}}.',
+    timeOff: 'Coincide com uma folga: {{name}}, {{time}}.',
     missing: 'Este agendamento não existe mais.',
     statusChanged: 'A situação deste agendamento já mudou.',
     clientMissing: 'Esta cliente foi excluída.',
@@ -68,10 +69,10 @@ export default {
     nothingFree: 'Nenhuma dessas datas está livre.',
     clientFixed:
       'Este agendamento já tem valores, fotos ou ficha das unhas, então a cliente não pode mudar. Cancele e crie outro.',
-    alreadyBooked: 'Esta cliente já tem horário nesse dia.',
+    alreadyBooked: 'Esta cliente já tem agendamento nesse dia.',
   },
   move: {
-    title: 'Remarcar horário',
+    title: 'Remarcar agendamento',
     confirm: 'Remarcar',
   },
   repeat: {
@@ -95,7 +96,7 @@ export default {
     later_one: 'Este agendamento se repete mais {{count}} vez.',
     later_other: 'Este agendamento se repete mais {{count}} vezes.',
     deposits:
-      'Os sinais continuam retidos. Abra cada agendamento para devolver ou ficar com o sinal.',
+      'Os sinais continuam reservados. Abra cada agendamento para devolver ou ficar com o sinal.',
     cancelOne: 'Cancelar só este',
     cancelRest: 'Cancelar este e os próximos',
   },

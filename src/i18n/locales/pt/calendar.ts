@@ -17,7 +17,7 @@ export default {
   closed: 'Fechado',
   off: 'Folga',
   closedDay: 'Você não atende neste dia',
-  editHours: 'Alterar expediente',
+  editHours: 'Alterar horário de atendimento',
   bookings_one: '{{count}} agendamento',
   bookings_other: '{{count}} agendamentos',
   slots_one: '{{count}} horário livre de {{duration}}',
@@ -32,6 +32,6 @@ export default {
     day: 'Não há mais horários livres neste dia.',
     week: 'Não há mais horários livres nesta semana.',
   },
-  poster: 'Arte de horários livres',
+  poster: 'Story de horários',
   posterHint: 'Os horários da semana em uma imagem para postar',
 } satisfies Translation<typeof english>;

@@ -13,7 +13,7 @@ export default {
   continue: 'Continuar',
   date: 'Data',
   delete: 'Excluir',
-  dismiss: 'Dispensar',
+  dismiss: 'Fechar janela',
   done: 'Pronto',
   edit: 'Editar',
   note: 'Observação',
@@ -38,12 +38,12 @@ export default {
     settings: 'Ajustes',
   },
   dial: {
-    open: 'Adicionar rápido',
+    open: 'Criar novo',
     booking: 'Novo agendamento',
     client: 'Nova cliente',
     sale: 'Venda rápida',
     expense: 'Nova despesa',
-    photo: 'Nova foto',
+    photo: 'Adicionar fotos',
   },
   categories: {
     gel: 'Gel',

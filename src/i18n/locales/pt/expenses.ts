@@ -3,7 +3,7 @@ import type english from '../en/expenses';
 
 export default {
   title: 'Despesas',
-  add: 'Adicionar despesa',
+  add: 'Nova despesa',
   edit: 'Editar despesa',
   delete: 'Excluir despesa',
   saved: 'Despesa de {{date}} salva',

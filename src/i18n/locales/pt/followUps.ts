@@ -5,9 +5,9 @@ export default {
   title: 'Retornos',
   groups: {
     overdue: {
-      chip: 'Em atraso',
-      title: 'Retorno em atraso',
-      nobody: 'Nenhum retorno em atraso.',
+      chip: 'Atrasados',
+      title: 'Retornos atrasados',
+      nobody: 'Nenhum retorno atrasado.',
     },
     birthdays: {
       chip: 'Aniversários',
@@ -22,7 +22,7 @@ export default {
   },
   empty: {
     title: 'Tudo em dia',
-    message: 'Retornos em atraso, aniversários e agendamentos de amanhã aparecem aqui.',
+    message: 'Retornos atrasados, aniversários e agendamentos de amanhã aparecem aqui.',
   },
   daysOverdue_one: '{{count}} dia de atraso',
   daysOverdue_other: '{{count}} dias de atraso',
@@ -37,8 +37,8 @@ export default {
   sendBy: 'Como enviar os lembretes',
   notification: {
     title: 'Retornos de hoje',
-    overdue_one: '{{count}} cliente com retorno em atraso',
-    overdue_other: '{{count}} clientes com retorno em atraso',
+    overdue_one: '{{count}} cliente com retorno atrasado',
+    overdue_other: '{{count}} clientes com retorno atrasado',
     birthdays_one: 'Aniversariante de hoje: {{names}}',
     birthdays_other: 'Aniversariantes de hoje: {{names}}',
   },
@@ -59,9 +59,9 @@ export default {
     time: 'Horário do lembrete',
     on: 'As notificações estão ativadas',
     preview: 'O que ele diz hoje',
-    quiet: 'Nada hoje: sem retornos em atraso nem aniversários.',
+    quiet: 'Nada hoje: sem retornos atrasados nem aniversários.',
     explanation:
-      'Ele não toca nos dias sem retorno em atraso nem aniversário. Sempre que você abre o Topcoat, os lembretes são programados para {{days}} dias.',
+      'Ele não toca nos dias sem retorno atrasado nem aniversário. Sempre que você abre o Topcoat, os lembretes são programados para {{days}} dias.',
   },
   owed: 'A receber',
   channels: {

@@ -2,7 +2,7 @@ import type { Translation } from '../../translation';
 import type english from '../en/gaps';
 
 export default {
-  title: 'Preencher este horário',
+  title: 'Preencher vaga',
   nobody: 'Ninguém para sugerir',
   howChosen:
     'Aparecem aqui as clientes na hora de voltar, sem agendamento e cujo serviço de sempre cabe neste horário.',

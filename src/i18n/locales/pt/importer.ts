@@ -9,11 +9,11 @@ export default {
     birthday: 'Aniversário',
     notes: 'Anotações',
     tags: 'Tags',
-    cautions: 'Cuidados',
+    cautions: 'Alertas',
     vip: 'VIP',
     balance: 'Saldo pré-pago',
     stamps: 'Selos',
-    lastVisit: 'Última visita',
+    lastVisit: 'Último atendimento',
     givenName: 'Primeiro nome',
     middleName: 'Nome do meio',
     familyName: 'Sobrenome',
@@ -32,7 +32,7 @@ export default {
   refusals: {
     tooLarge: 'O arquivo passa de 50 MB. Exporte sem fotos ou divida em arquivos menores.',
     tooManyRows: 'A lista tem mais de 20.000 linhas. Divida e importe uma parte por vez.',
-    empty: 'Não há clientes nela. Confira se existem linhas abaixo dos títulos.',
+    empty: 'Não há clientes nesta lista. Confira se existem linhas abaixo dos títulos.',
     oldExcel:
       'É um arquivo .xls antigo ou tem senha. Salve como .xlsx ou CSV, sem senha, e escolha de novo.',
     damaged: 'O arquivo está danificado ou incompleto. Salve ou baixe de novo.',
@@ -64,7 +64,7 @@ export default {
       detail: 'De uma planilha, nota ou conversa',
     },
     otherApp: {
-      title: 'Vindo de outro app de salão?',
+      title: 'Usava outro app de salão?',
       message:
         'Exporte sua lista do Fresha, Square, Vagaro ou Gongbiseo em Excel ou CSV e escolha esse arquivo.',
     },
@@ -103,7 +103,7 @@ export default {
   },
   encoding: {
     title: 'Codificação do texto',
-    hint: 'Mude se os acentos falharem',
+    hint: 'Mude se os acentos saírem errados',
     automatic: 'Automática',
   },
   dateOrder: {
@@ -146,7 +146,7 @@ export default {
     tooLong: 'Longo demais, por isso foi encurtado.',
     cut: 'Longo demais, por isso o final foi cortado.',
     invalidPhone: 'Não é um telefone de 7 a 15 dígitos.',
-    invalidDate: 'Não é um dia e mês válidos.',
+    invalidDate: 'O dia ou o mês não é válido.',
     invalidAmount: 'O valor não está claro, então o saldo não entra.',
   },
   done: {

@@ -3,7 +3,7 @@ import type english from '../en/ledger';
 
 export default {
   paidBy: 'Forma de pagamento',
-  voided: 'Anulado',
+  voided: 'Desfeito',
   types: {
     checkout: 'Pagamento',
     quickSale: 'Venda rápida',
@@ -36,7 +36,7 @@ export default {
       'A cliente foi excluída, então isso não pode mudar. Ainda dá para reembolsar os pagamentos.',
     cannotUndo: 'Desfaça primeiro o pagamento ligado a isto.',
     creditSpent:
-      'Parte desse crédito já foi usada. Desfaça primeiro esse uso, no histórico do saldo.',
+      'Parte desse saldo já foi usada. Desfaça primeiro esse uso, no histórico do saldo.',
     creditReturned:
       'Parte disso foi devolvida. Desfaça primeiro a devolução, no histórico do saldo.',
     depositReleased:
@@ -52,7 +52,7 @@ export default {
     topUp: 'Recarga',
     opening: 'Saldo inicial',
     deposit: 'Sinal',
-    release: 'Sinal virou crédito',
+    release: 'Sinal virou saldo',
     use: 'Uso do saldo',
     refund: 'Reembolso no saldo',
     return: 'Devolução',
@@ -83,17 +83,17 @@ export default {
     correct: 'Corrigir esta recarga',
     paid: 'Valor pago',
     bonus: 'Bônus',
-    bonusHint: 'Crédito extra que você dá de presente. Opcional.',
+    bonusHint: 'Saldo extra que você dá de presente. Opcional.',
     after: 'Novo saldo',
     submit: 'Adicionar ao saldo',
     done: 'Recarga de {{amount}} feita',
   },
   return: {
     title: 'Devolver o que sobrou',
-    hint: 'Restam {{amount}} do que ela pagou.',
+    hint: 'Valor pago e ainda não usado: {{amount}}.',
     lapses: 'Bônus cancelado',
     stays: 'Fica no saldo dela',
-    submit: 'Devolver dinheiro',
+    submit: 'Devolver valor',
     done: 'Devolução de {{amount}} feita',
   },
   debt: {
@@ -114,14 +114,14 @@ export default {
   deposit: {
     take: 'Receber sinal',
     add: 'Aumentar o sinal',
-    release: 'Devolver ou deixar como crédito',
+    release: 'Devolver ou deixar como saldo',
     submit: 'Salvar sinal',
-    hint: 'Fica reservado para este horário e é descontado no pagamento.',
+    hint: 'Fica reservado para este agendamento e é descontado no pagamento.',
     taken: 'Sinal de {{amount}} salvo',
     held: 'Reservado: {{amount}}',
     stillHeld: 'Ainda há um sinal de {{amount}} reservado',
     undecided:
-      'O horário de {{date}} não vale mais. Devolva o sinal, deixe como crédito ou retenha como taxa.',
+      'O agendamento de {{date}} não vale mais. Devolva o sinal, deixe como saldo ou retenha como taxa.',
     decide: 'Decidir agora',
     return: {
       title: 'Devolver',
@@ -129,13 +129,13 @@ export default {
       done: 'Sinal devolvido',
     },
     credit: {
-      title: 'Deixar como crédito',
-      detail: 'Ela pode usar em qualquer visita.',
-      done: 'O sinal virou crédito',
+      title: 'Deixar como saldo',
+      detail: 'Ela pode usar em qualquer atendimento.',
+      done: 'O sinal virou saldo',
     },
     fee: {
       title: 'Reter como taxa',
-      detail: 'Receita de hoje, sem visita e sem selo.',
+      detail: 'Receita de hoje, sem contar atendimento e sem selo.',
       done: 'Sinal retido como taxa',
     },
   },
@@ -148,7 +148,7 @@ export default {
   tip: {
     add: 'Gorjeta',
     submit: 'Salvar gorjeta',
-    hint: 'A gorjeta conta como dinheiro recebido, não como receita.',
+    hint: 'A gorjeta conta como valor recebido, não como receita.',
     done: 'Gorjeta de {{amount}} salva',
   },
   refund: {

@@ -53,7 +53,7 @@ export default {
     },
     gemGel: {
       name: 'Cola em gel para pedrarias',
-      use: 'Segura as pedras até a próxima visita.',
+      use: 'Segura as pedras até a próxima manutenção.',
       tip: 'Transparente, sem goma e firme, para nada deslizar antes da cura.',
     },
     builderGel: {
