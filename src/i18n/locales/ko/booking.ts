@@ -17,7 +17,7 @@ export default {
   repeats: '정기 예약',
   nextBooking: '다음 예약: {{when}}',
   actions: {
-    complete: '시술 완료',
+    complete: '완료하기',
     cancel: '예약 취소',
     reinstate: '예약 되살리기',
     rebook: '다음 예약 잡기',

@@ -17,7 +17,7 @@ export default {
   repeats: 'นัดประจำ',
   nextBooking: 'นัดครั้งถัดไป: {{when}}',
   actions: {
-    complete: 'เสร็จสิ้น',
+    complete: 'คิดเงิน',
     cancel: 'ยกเลิกนัด',
     reinstate: 'คืนสถานะนัด',
     rebook: 'นัดครั้งถัดไป',
