@@ -171,7 +171,6 @@ test('a refused undo names the client and what to cancel first', async () => {
   fixture.addBooking(fixture.rows('clients')[0], '2027-03-11T10:00');
   await renderAt('/import', fixture);
   await tap('Undo');
-  await tap('Delete');
   expect(screen.getByText('Anna Lee has a booking now. Cancel it first.')).toBeOnTheScreen();
 });
 

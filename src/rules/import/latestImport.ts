@@ -32,6 +32,11 @@ export function findUndoableImport(salon: Tables<'clients'>, today: Day) {
 
 type Dependant = 'payment' | 'balance' | 'booking' | 'coupon' | 'photo';
 
+export interface UndoImportRefusal {
+  code: Dependant;
+  client: Client;
+}
+
 /** What has happened to a client since her import, and would be left without her. */
 function dependantOf(salon: Salon, { id }: Client): Dependant | undefined {
   if (rowsOfClient(salon, 'payments', id).some(({ voidedAt }) => !voidedAt)) return 'payment';
@@ -43,34 +48,38 @@ function dependantOf(salon: Salon, { id }: Client): Dependant | undefined {
   return rowsOfClient(salon, 'portfolio', id).length > 0 ? 'photo' : undefined;
 }
 
-/** A cancelled booking or an undone payment stays, as it does when a client is deleted. */
-function removalsOf(salon: Salon, client: Client): Change[] {
+/** Returns the first client whose records prevent undoing the import, with the reason. */
+export function findUndoRefusal(salon: Salon, importNumber: number): UndoImportRefusal | undefined {
+  for (const client of clientsOfImport(salon, importNumber)) {
+    const code = dependantOf(salon, client);
+    if (code) return { code, client };
+  }
+  return undefined;
+}
+
+/** A voided payment stays. A cancelled booking is removed, since its note may name the client. */
+function getRemovals(salon: Salon, client: Client): Change[] {
   const card = findRow(salon, 'stampCards', client.id);
-  const visits = rowsOfClient(salon, 'bookings', client.id).filter((booking) => !isTimed(booking));
   return [
     removeRow('clients', client),
     ...(card ? [removeRow('stampCards', card)] : []),
-    ...visits.map((visit) => removeRow('bookings', visit)),
-    ...(['balanceTxs', 'coupons', 'nailCharts'] as const).flatMap((table) =>
+    ...(['bookings', 'balanceTxs', 'coupons', 'nailCharts'] as const).flatMap((table) =>
       rowsOfClient(salon, table, client.id).map((row) => removeRow(table, row)),
     ),
   ];
 }
 
 /** Removes the clients of an import with all that came with them. Its value is how many. */
-export const undoImport: Rule<
-  { importNumber: number },
-  number,
-  { code: Dependant; client: Client }
-> = (salon, { importNumber }) => {
+export const undoImport: Rule<{ importNumber: number }, number, UndoImportRefusal> = (
+  salon,
+  { importNumber },
+) => {
+  const refusal = findUndoRefusal(salon, importNumber);
+  if (refusal) return refuse(refusal);
   const clients = clientsOfImport(salon, importNumber);
-  for (const client of clients) {
-    const code = dependantOf(salon, client);
-    if (code) return refuse({ code, client });
-  }
   return accept(
     'importUndone',
-    clients.flatMap((client) => removalsOf(salon, client)),
+    clients.flatMap((client) => getRemovals(salon, client)),
     clients.length,
   );
 };

@@ -99,6 +99,15 @@ describe('undoing an import', () => {
     expect(desk.rows('balanceTxs')).toEqual([]);
   });
 
+  test('leaves no cancelled booking that names a removed client', () => {
+    const fixture = createSalon();
+    bringIn(fixture, 'Name\nZuleika');
+    const details = { status: 'cancelled', note: 'Zuleika is ill' };
+    fixture.addBooking(named(fixture, 'Zuleika'), '2027-03-11T10:00', details);
+    fixture.run(undoImport, { importNumber: 1 });
+    expect(JSON.stringify(fixture.salon)).not.toContain('Zuleika');
+  });
+
   test('is refused while one of them is booked', () => {
     const desk = createSalon();
     bringIn(desk);
