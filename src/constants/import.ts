@@ -25,6 +25,7 @@ export const COLUMN_ROLES = [
   'reading',
   'givenReading',
   'familyReading',
+  'countryCode',
   'areaCode',
   'birthMonth',
   'preferences',

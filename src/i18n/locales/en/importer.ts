@@ -25,6 +25,7 @@ export default {
     noShows: 'No-shows',
     doNotPost: 'Do not post',
     tipSizes: 'Tip sizes',
+    countryCode: 'Country code',
   },
   refusals: {
     tooLarge: 'This file is over 50 MB. Export it without photos, or split it into smaller files.',
@@ -154,8 +155,8 @@ export default {
     latest: 'Latest import',
     action: 'Undo import',
     title: 'Undo this import?',
-    message_one: '{{total}} client is deleted, with any changes you made since.',
-    message_other: '{{total}} clients are deleted, with any changes you made to them since.',
+    message_one: '{{total}} client will be deleted, with any changes you made since.',
+    message_other: '{{total}} clients will be deleted, with any changes you made to them since.',
     done: 'Import undone',
     openClient: 'Open',
     refusals: {

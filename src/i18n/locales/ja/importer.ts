@@ -28,6 +28,7 @@ export default {
     noShows: '無断キャンセル',
     doNotPost: '写真掲載NG',
     tipSizes: 'チップサイズ',
+    countryCode: '国番号',
   },
   refusals: {
     tooLarge: 'ファイルが50MBを超えています。写真なしで書き出すか、ファイルを分けてください。',

@@ -28,6 +28,7 @@ export default {
     noShows: '노쇼 횟수',
     doNotPost: '사진 게시 금지',
     tipSizes: '팁 사이즈',
+    countryCode: '국가번호',
   },
   refusals: {
     tooLarge: '파일이 50MB를 넘어요. 사진 없이 내보내거나 여러 파일로 나눠 주세요.',

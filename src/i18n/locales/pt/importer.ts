@@ -28,6 +28,7 @@ export default {
     noShows: 'Faltas',
     doNotPost: 'Não postar',
     tipSizes: 'Tamanhos das tips',
+    countryCode: 'DDI',
   },
   refusals: {
     tooLarge: 'O arquivo passa de 50 MB. Exporte sem fotos ou divida em arquivos menores.',

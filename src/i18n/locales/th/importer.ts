@@ -28,6 +28,7 @@ export default {
     noShows: 'ไม่มาตามนัด',
     doNotPost: 'ห้ามโพสต์รูป',
     tipSizes: 'ไซซ์ทิป',
+    countryCode: 'รหัสประเทศ',
   },
   refusals: {
     tooLarge: 'ไฟล์ใหญ่เกิน 50 MB ลองส่งออกโดยไม่รวมรูป หรือแบ่งเป็นหลายไฟล์',

@@ -28,6 +28,7 @@ export default {
     noShows: 'Số lần không đến',
     doNotPost: 'Không đăng ảnh',
     tipSizes: 'Cỡ móng úp',
+    countryCode: 'Mã quốc gia',
   },
   refusals: {
     tooLarge: 'Tệp lớn hơn 50 MB. Hãy xuất lại không kèm ảnh, hoặc chia thành nhiều tệp nhỏ.',

@@ -1,12 +1,14 @@
 import {
   findPhoneNumbersInText,
+  getCountries,
+  getCountryCallingCode,
   isSupportedCountry,
   parsePhoneNumberFromString,
 } from 'libphonenumber-js/max';
 
 import { normalizeDigits } from '@/utils/digits';
 
-import { cleanPhone, digitsOf, isValidPhone, MIN_PHONE_DIGITS } from '../../phone';
+import { cleanPhone, digitsOf, isValidPhone, looksLikePhone, MIN_PHONE_DIGITS } from '../../phone';
 
 export const MOBILE_LABEL = /cel|mobil|iphone|móvel|whats|휴대|핸드폰|携帯|di động|มือถือ/i;
 export const FAX_LABEL = /fax|pager|팩스|호출기|ファ[ッ]?クス|ポケベル|แฟกซ์|โทรสาร/i;
@@ -18,6 +20,16 @@ const NUMBER = /\(?\+?[ (]*(?:\d{2,4}\/)?\d[\d ().‐-―−ー_-]*/g;
 /** The `(0)` in `+44 (0)7400…` is dialled only without the country code. */
 const TRUNK_PREFIX = /(\+\d{1,3}) ?\(0\) ?/g;
 const LONGEST_PHONE_CELL = 200;
+const CALLING_CODES = new Set<string>(
+  getCountries().map((country) => getCountryCallingCode(country)),
+);
+
+/** The area code, exchange and line number of a phone that is split over three columns. */
+const PHONE_PARTS = [/^\(?\d{1,5}\)?$/, /^\d{1,5}$/, /^\d{1,4}$/];
+export const PHONE_PART_COUNT = PHONE_PARTS.length;
+
+export const isPhonePart = (text: string, partIndex: number): boolean =>
+  PHONE_PARTS[partIndex]?.test(normalizeDigits(text)) ?? false;
 
 /** A spreadsheet that shows 8.21E+11 also saves it so, and the other digits are gone for good. */
 export function isRounded(typed: string): boolean {
@@ -62,7 +74,30 @@ export function createPhoneReader(region = '') {
       .filter(isValidPhone);
   }
 
+  const localCallingCode = defaultCountry && getCountryCallingCode(defaultCountry);
+
+  /** Returns `typed` unchanged if it is local or already international. */
+  function addCountryCode(typed: string, countryCode: string): string {
+    const callingCode = digitsOf(normalizeDigits(countryCode)).replace(/^0+/, '');
+    const isForeign = CALLING_CODES.has(callingCode) && callingCode !== localCallingCode;
+    if (!isForeign || typed.includes('+') || !looksLikePhone(typed)) return typed;
+    const number = parsePhoneNumberFromString(typed, { defaultCallingCode: callingCode });
+    return number?.isPossible() ? number.formatInternational() : typed;
+  }
+
+  /** Restores the leading zeros that a spreadsheet drops from each part, as in 10, 2000, 1. */
+  function joinParts(parts: readonly string[], countryCode: string): string {
+    const [area, exchange = '', line = ''] = parts.map(cleanPhone);
+    const candidates = [exchange, exchange.padStart(3, '0')].flatMap((paddedExchange) =>
+      [4, 3].map((lineLength) => `${area}-${paddedExchange}-${line.padStart(lineLength, '0')}`),
+    );
+    const isValid = (phone: string) => parse(addCountryCode(phone, countryCode))?.isValid();
+    return candidates.find(isValid) ?? `${area}-${exchange}-${line}`;
+  }
+
   return {
+    addCountryCode,
+    joinParts,
     /** Every usable number in a cell, each spelt as it was typed. */
     numbersIn(typed: string): string[] {
       if (typed.length > LONGEST_PHONE_CELL || isRounded(typed)) return [];

@@ -3,6 +3,7 @@ import type { Day } from '@/types/primitives';
 import { normalizeDigits } from '@/utils/digits';
 
 import { digitsOf, MIN_PHONE_DIGITS } from '../../phone';
+import { isPhonePart, PHONE_PART_COUNT } from '../cells/phones';
 import { LETTER, meansNothing, meansYes } from '../cells/text';
 import { readingsOf } from '../cells/writtenDate';
 import {
@@ -64,6 +65,34 @@ function rolesOfNamePair(first: string[], second: string[]): [ColumnRole, Column
   return all(first, /[\u3400-\u9fff]/) ? ['familyName', 'givenName'] : ['givenName', 'familyName'];
 }
 
+const hasPhoneRole = (column: Column) => hasRole([column], 'areaCode', ...PHONE_ROLES);
+
+function isSplitPhone(parts: readonly SampledColumn[]): boolean {
+  const [area, exchange, line] = parts;
+  const holdsPart = (column: SampledColumn, partIndex: number) =>
+    (!column.role || hasPhoneRole(column)) &&
+    mostly(column.cells, (cell) => isPhonePart(cell, partIndex));
+  if (!area || !exchange || !line || !parts.every(holdsPart)) return false;
+  if (hasPhoneRole(area)) return true;
+  // Without headings, only the lengths distinguish a phone from a split date or from counts.
+  return (
+    parts.every(({ heading }) => heading === '') &&
+    mostly(exchange.cells, ({ length }) => length === 3 || length === 4) &&
+    mostly(line.cells, ({ length }) => length === 4)
+  );
+}
+
+/** Gives a phone role to each run of adjacent columns that holds the parts of one number. */
+function assignSplitPhoneRoles(columns: readonly SampledColumn[]): void {
+  for (let index = 0; index < columns.length; index++) {
+    const parts = columns.slice(index, index + PHONE_PART_COUNT);
+    if (!isSplitPhone(parts)) continue;
+    const role = hasRole(parts, 'mobile') ? 'mobile' : 'phone';
+    for (const column of parts) column.role = role;
+    index += PHONE_PART_COUNT - 1;
+  }
+}
+
 /** Gives a role, from what they hold, to the columns whose headings did not give one. */
 export function fillInRoles(sampled: readonly SampledColumn[], today: Day): Column[] {
   const columns = sampled.map((column) => ({
@@ -71,6 +100,7 @@ export function fillInRoles(sampled: readonly SampledColumn[], today: Day): Colu
     kind: column.role ? undefined : kindOfColumn(column.cells),
   }));
   const hasKnownHeadings = columns.some(({ role }) => role);
+  assignSplitPhoneRoles(columns);
   const free = (kind: Kind) =>
     columns.filter(
       ({ role, heading, kind: own }) =>
