@@ -70,7 +70,8 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     ['expo-dev-client', { addGeneratedScheme: false }],
-    ['expo-localization', { supportedLocales: LANGUAGES }],
+    // Without `supportsRTL: false`, an Arabic or Hebrew system language mirrors every Android screen.
+    ['expo-localization', { supportedLocales: LANGUAGES, supportsRTL: false }],
     ['expo-image-picker', { microphonePermission: false }],
     'expo-contacts',
     [

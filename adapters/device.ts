@@ -5,11 +5,16 @@ import { getNetworkStateAsync } from 'expo-network';
 
 import type { Device } from '@/services/device';
 
+/** On Xiaomi phones `regionCode` is an unvalidated system property, and Intl throws on a bad tag. */
+function parseRegionCode(regionCode: string | null | undefined): string | undefined {
+  return regionCode?.toUpperCase().match(/^(?:[A-Z]{2}|\d{3})$/)?.[0];
+}
+
 export function createDevice(): Device {
   const locales = getLocales();
   return {
     languages: locales.flatMap(({ languageCode }) => languageCode ?? []),
-    region: locales[0]?.regionCode ?? undefined,
+    region: parseRegionCode(locales[0]?.regionCode),
     uses24HourClock: getCalendars()[0]?.uses24hourClock ?? false,
     decimalMark: locales[0]?.decimalSeparator ?? '.',
     appVersion: Constants.expoConfig?.version ?? '',
@@ -18,7 +23,7 @@ export function createDevice(): Device {
       return isConnected !== false && isInternetReachable !== false;
     },
     openSettings,
-    // iOS rejects when she cancels its "Call?" prompt.
+    // iOS rejects when the user cancels its "Call?" prompt.
     call: (phone) => openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() => false),
   };
 }

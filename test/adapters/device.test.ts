@@ -38,6 +38,17 @@ test('null locale fields get defaults', () => {
 });
 
 test.each([
+  ['vn', 'VN'],
+  ['419', '419'],
+  ['EEA', undefined],
+  ['', undefined],
+])('region code %j gives region %j', (regionCode, expected) => {
+  getLocales.mockReturnValue([{ languageCode: 'en', regionCode }]);
+
+  expect(createDevice().region).toBe(expected);
+});
+
+test.each([
   [{ isConnected: true, isInternetReachable: true }, true],
   [{ isConnected: true, isInternetReachable: false }, false],
   [{ isConnected: false }, false],

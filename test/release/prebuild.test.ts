@@ -70,6 +70,13 @@ for (const kakaoKey of ['', '0123abcd']) {
       assert.match(infoPlist(), /<string>topcoat<\/string>/);
     });
 
+    test('Android does not mirror the layout for a right-to-left system language', () => {
+      assert.match(
+        read('android/app/src/main/res/values/strings.xml'),
+        /name="ExpoLocalization_supportsRTL"[^>]*>false</,
+      );
+    });
+
     test("Gradle can find Notifee's and Kakao's libraries, and the reminder has its icon", () => {
       assert.match(
         read('android/gradle.properties'),
