@@ -46,6 +46,8 @@ export function Segments<Value extends string | number>(props: SegmentsProps<Val
             onPress={() => props.onChange(value)}
           >
             <View
+              // Android creates a flattened view from its changed props only, without the radius.
+              collapsable={false}
               className={clsx(
                 'grow flex-row items-center justify-center gap-1 rounded-button px-1.5',
                 selected && thumb.surface,
