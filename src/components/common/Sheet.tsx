@@ -1,11 +1,6 @@
-import {
-  type BottomSheetBackgroundProps,
-  BottomSheetModal,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
+import { type BottomSheetBackgroundProps, BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useCallback, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,18 +8,14 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { useConfirmDiscard } from '@/hooks/useDiscardGuard';
 import { durations, GUTTER } from '@/theme/tokens';
 
-import { IconButton } from './IconButton';
+import { SheetBody, type SheetLayout } from './SheetBody';
 import { IsInSheetContext } from './sheetContext';
-import { Text } from './Text';
+import { SheetContainer } from './SheetProvider';
 
 interface SheetProps {
   title: string;
   onClose: () => void;
-  /**
-   * `fit` is as high as its content. `tall` scrolls above a fixed footer. `list` is as tall, and
-   * leaves scrolling and padding to its children.
-   */
-  layout?: 'fit' | 'tall' | 'list';
+  layout?: SheetLayout;
   /** Makes closing ask first. */
   isDirty?: boolean;
   footer?: ReactNode;
@@ -45,7 +36,6 @@ const Handle = () => <View className="mt-2 h-1 w-10 self-center rounded-full bg-
  * context of the screen's, and the state of any text field among them must live among them too.
  */
 export function Sheet({ title, onClose, layout = 'fit', isDirty, footer, children }: SheetProps) {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const confirmDiscard = useConfirmDiscard();
   const isFocused = useIsFocused();
@@ -89,17 +79,6 @@ export function Sheet({ title, onClose, layout = 'fit', isDirty, footer, childre
     [],
   );
 
-  const paddingBottom = insets.bottom + GUTTER;
-  const heading = (
-    <View className="flex-row items-center pb-1 pl-4 pr-1.5">
-      <Text bold size="subtitle" role="heading" className="flex-1 py-2" numberOfLines={2}>
-        {title}
-      </Text>
-      <IconButton icon="close" label={t('common.close')} onPress={askToClose} />
-    </View>
-  );
-  const dialog = { role: 'dialog', 'aria-modal': true, 'aria-label': title } as const;
-
   return (
     <BottomSheetModal
       ref={modal}
@@ -114,40 +93,16 @@ export function Sheet({ title, onClose, layout = 'fit', isDirty, footer, childre
       enableContentPanningGesture={layout !== 'list'}
       keyboardBlurBehavior="restore"
       animationConfigs={SLIDE}
+      containerComponent={SheetContainer}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
       onDismiss={() => handlers.current?.onClose()}
     >
       <IsInSheetContext value>
-        {layout === 'fit' ? (
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View {...dialog} onAccessibilityEscape={askToClose}>
-              {heading}
-              <View className="gap-4 px-4" style={{ paddingBottom }}>
-                {children}
-                {footer}
-              </View>
-            </View>
-          </BottomSheetScrollView>
-        ) : (
-          <View
-            {...dialog}
-            onAccessibilityEscape={askToClose}
-            className="flex-1"
-            style={{ paddingBottom }}
-          >
-            {heading}
-            {layout === 'list' ? (
-              <View className="flex-1">{children}</View>
-            ) : (
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                <View className="gap-4 px-4 pb-4">{children}</View>
-              </BottomSheetScrollView>
-            )}
-            {footer && <View className="gap-2 border-t border-line px-4 pt-3">{footer}</View>}
-          </View>
-        )}
+        <SheetBody title={title} layout={layout} footer={footer} onRequestClose={askToClose}>
+          {children}
+        </SheetBody>
       </IsInSheetContext>
     </BottomSheetModal>
   );

@@ -7,6 +7,7 @@ import { type Feedback, FeedbackContext, type Question } from '@/hooks/useFeedba
 import { useAppStore } from '@/hooks/useStore';
 import { faultOccurred } from '@/store/faults';
 
+import { Layer } from '../common/Layer';
 import { ConfirmDialog } from './ConfirmDialog';
 import { type Notice, Snackbar } from './Snackbar';
 
@@ -47,7 +48,9 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
 
   return (
     <FeedbackContext value={feedback}>
-      <Portal.Host>{children}</Portal.Host>
+      <Layer isCovered={!!question} className="flex-1">
+        <Portal.Host>{children}</Portal.Host>
+      </Layer>
       {question && <ConfirmDialog question={question} onAnswer={answer} />}
       {notice && <Snackbar notice={notice} onDismiss={dismissNotice} />}
     </FeedbackContext>

@@ -10,6 +10,7 @@ import { GUTTER } from '@/theme/tokens';
 import type { IconName } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { IconWell } from '../common/IconWell';
+import { useScrollToFocusedInput } from '../form/useScrollToFocusedInput';
 import { goBack } from './goBack';
 import { Header, type HeaderProps } from './Header';
 
@@ -20,9 +21,10 @@ interface BodyProps {
 }
 
 function Body({ scrolls = true, paddingBottom, children }: BodyProps & { paddingBottom: number }) {
+  const scrollProps = useScrollToFocusedInput();
   if (!scrolls) return <View className="flex-1">{children}</View>;
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+    <ScrollView {...scrollProps} keyboardShouldPersistTaps="handled" tabIndex={0}>
       <View className="gap-4 px-4 pt-4" style={{ paddingBottom }}>
         {children}
       </View>
@@ -61,7 +63,12 @@ export function Screen({ icon, tone, footer, scrolls, children, ...header }: Scr
   );
   return (
     // Android draws edge to edge and no longer resizes the window, so it needs the padding too.
-    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-screen">
+    <KeyboardAvoidingView
+      behavior="padding"
+      // Lets the keyboard cover the footer's safe-area padding.
+      keyboardVerticalOffset={footer ? -bottom : 0}
+      className="flex-1 bg-screen"
+    >
       <Header {...header} leading={leading} />
       <Body scrolls={scrolls} paddingBottom={GUTTER + (footer ? 0 : bottom)}>
         {children}
