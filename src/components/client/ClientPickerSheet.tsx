@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSalonParts, useSetting } from '@/hooks/useSalon';
 import { clientsByName } from '@/rules/client/nameOrder';
 import { searchClients } from '@/rules/client/search';
+import { rankMergeCandidates } from '@/rules/merge/mergeCandidates';
 import type { Client } from '@/types/client';
 
 import { Button } from '../common/Button';
@@ -16,21 +17,22 @@ import { ClientList } from './list/ClientList';
 
 interface ChoicesProps {
   canCreate?: boolean;
-  excludeId?: string;
+  /** Leaves this client out, and lists its likely duplicates first. */
+  mergeTarget?: Client;
   /** The sheet stays open until the caller unmounts it. */
   onPick: (client: Client) => void;
 }
 
 function Choices(props: ChoicesProps & { onCreate: (typed: string) => void }) {
-  const { canCreate, excludeId, onPick, onCreate } = props;
+  const { canCreate, mergeTarget, onPick, onCreate } = props;
   const { t } = useTranslation();
   const { clients } = useSalonParts('clients');
   const language = useSetting('language');
   const [query, setQuery] = useState('');
-  const offered = useMemo(
-    () => clientsByName(clients, language).filter(({ id }) => id !== excludeId),
-    [clients, language, excludeId],
-  );
+  const offered = useMemo(() => {
+    const sortedClients = clientsByName(clients, language);
+    return mergeTarget ? rankMergeCandidates(sortedClients, mergeTarget) : sortedClients;
+  }, [clients, language, mergeTarget]);
   const found = useMemo(() => searchClients(offered, query), [offered, query]);
   const typed = query.trim();
   return (

@@ -84,6 +84,9 @@ export function MergeConfirmSheet({ kept, other, onClose }: MergeConfirmSheetPro
         <Card className="gap-2">
           <TotalRow title={t('clients.page.visits')} value={number(totals.visitCount)} />
           <TotalRow title={labels.balance} value={money(totals.balance)} />
+          {totals.debt > 0 && (
+            <TotalRow title={t('ledger.debt.title')} value={money(totals.debt)} />
+          )}
           <TotalRow title={labels.stamps} value={`${totals.stampCount}/${totals.stampTarget}`} />
           {totals.newRewardCount > 0 && (
             <TotalRow title={t('importer.merge.rewards')} value={number(totals.newRewardCount)} />

@@ -8,7 +8,6 @@ import { MergeConfirmSheet } from './MergeConfirmSheet';
 /** Asks for the other client, then shows the result of merging that client into `client`. */
 export function MergeSheet({ client, onClose }: { client: Client; onClose: () => void }) {
   const [other, setOther] = useState<Client>();
-  if (!other)
-    return <ClientPickerSheet excludeId={client.id} onPick={setOther} onClose={onClose} />;
+  if (!other) return <ClientPickerSheet mergeTarget={client} onPick={setOther} onClose={onClose} />;
   return <MergeConfirmSheet kept={client} other={other} onClose={onClose} />;
 }

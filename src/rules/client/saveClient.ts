@@ -33,7 +33,11 @@ const detailsSchema = clientSchema
     noShowCount: z.int().min(0).max(CLIENT_LIMITS.noShows),
   })
   .partial()
-  .extend({ name: text('name').min(1) });
+  .extend({
+    name: text('name')
+      .min(1)
+      .overwrite((name) => name.replace(/\s{2,}/g, ' ')),
+  });
 
 /** With an id it edits that client: a field left out stays as it is, and a blank one is cleared. */
 export type ClientDetails = z.input<typeof detailsSchema> & { id?: string };

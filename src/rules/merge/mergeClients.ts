@@ -5,6 +5,7 @@ import type { Salon } from '@/types/salon';
 import { dayOf } from '@/utils/days';
 import { sumBy } from '@/utils/sum';
 
+import { owedBy } from '../ledger/debts';
 import { addStamps, stampCardOf } from '../loyalty/stamps';
 import { addRow, applyChanges, type Change, removeRow, updateRow } from '../salon/changes';
 import { CLIENT_TABLE_NAMES, rowsOfClient } from '../salon/clientRows';
@@ -44,6 +45,7 @@ export function getMergeTotals(salon: Salon, merge: Merge, now: LocalTime) {
   return {
     visitCount: sumBy(ids, (id) => visitsOf(salon, id).length),
     balance: sumBy(ids, (id) => findRow(salon, 'clients', id)?.balance ?? 0),
+    debt: sumBy(ids, (id) => owedBy(salon, id)),
     stampCount: card.stamps,
     stampTarget: salon.settings.stampRule.target,
     newRewardCount: card.rewardsEarned - sumBy(ids, (id) => stampCardOf(salon, id).rewardsEarned),

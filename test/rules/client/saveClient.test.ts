@@ -67,3 +67,7 @@ test('suggestions are the most used tags that she has not chosen yet', () => {
   expect(suggestTags(known, ['french'], '')).toEqual(['Ombré', 'Chrome']);
   expect(suggestTags(known, [], 'ombre')).toEqual(['Ombré']);
 });
+
+test('repeated spaces in a name are collapsed', () => {
+  expect(createSalon().run(saveClient, { name: 'Maria  Lopez ' }).name).toBe('Maria Lopez');
+});

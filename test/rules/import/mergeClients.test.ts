@@ -150,8 +150,18 @@ test('getMergeTotals predicts the visits, balance, stamps and new rewards', () =
   ).toEqual({
     visitCount: 1,
     balance: 30_000,
+    debt: 0,
     stampCount: 3,
     stampTarget: 10,
     newRewardCount: 1,
   });
+});
+
+test('getMergeTotals includes the debt of the other client', () => {
+  const fixture = createSalon();
+  const [kept, other] = [fixture.addClient(), fixture.addClient()];
+  const booking = fixture.addBooking(other, '2027-03-09T10:00');
+  fixture.run(checkOut, { bookingId: booking.id, method: 'cash', later: 10_000 });
+  const merge = { keptId: kept.id, otherId: other.id };
+  expect(getMergeTotals(fixture.salon, merge, fixture.now).debt).toBe(10_000);
 });

@@ -111,9 +111,9 @@ export default {
     done: 'Client deleted',
     message:
       'Details, notes, nail charts, coupons and stamps are erased. Past payments stay in your reports with no name. Older backups still hold this client.',
-    bookings_one: '{{count}} future booking is removed, on {{first}}.',
-    bookings_other: '{{count}} future bookings are removed, from {{first}}.',
-    debt: 'The {{amount}} still owed is written off today.',
+    bookings_one: '{{count}} future booking will be removed: {{first}}.',
+    bookings_other: '{{count}} future bookings will be removed. The first is on {{first}}.',
+    debt: 'The {{amount}} still owed will be written off, which lowers today’s income.',
     balance: 'Prepaid balance: {{amount}}',
     bonus: 'The bonus of {{amount}} lapses.',
     return: 'Return {{amount}}',

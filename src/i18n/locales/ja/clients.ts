@@ -111,7 +111,7 @@ export default {
     message:
       'カルテ、メモ、ネイルカルテ、クーポン、スタンプを消去します。過去のお会計は名前なしで売上に残ります。以前のバックアップには情報が残ります。',
     bookings_other: '今後の予約{{count}}件を削除します（次回：{{first}}）。',
-    debt: '未収金{{amount}}は今日付で免除されます。',
+    debt: '未収金{{amount}}は免除され、その分今日の売上が減ります。',
     balance: 'プリペイド残高：{{amount}}',
     bonus: 'ボーナス分の{{amount}}は失効します。',
     return: '{{amount}}を返金する',

@@ -110,7 +110,7 @@ export default {
     message:
       '고객 정보, 메모, 네일 차트, 쿠폰, 스탬프가 지워져요. 지난 결제는 이름 없이 매출에 남아요. 이전 백업에는 이 고객이 그대로 있어요.',
     bookings_other: '예정된 예약 {{count}}건이 삭제돼요. 가장 빠른 예약: {{first}}',
-    debt: '남은 미수금({{amount}})은 오늘 날짜로 면제돼요.',
+    debt: '남은 미수금({{amount}})은 면제되고, 그만큼 오늘 매출이 줄어요.',
     balance: '선불권 잔액: {{amount}}',
     bonus: '보너스({{amount}})는 소멸돼요.',
     return: '{{amount}} 환불하기',

@@ -117,7 +117,7 @@ export default {
       'Dados, anotações, mapas das unhas, cupons e selos serão apagados. Os pagamentos antigos ficam nos relatórios, sem nome. Backups anteriores ainda guardam esta cliente.',
     bookings_one: '{{count}} agendamento futuro será removido, em {{first}}.',
     bookings_other: '{{count}} agendamentos futuros serão removidos, a partir de {{first}}.',
-    debt: 'A dívida de {{amount}} será perdoada hoje.',
+    debt: 'A dívida de {{amount}} será perdoada e descontada da receita de hoje.',
     balance: 'Saldo pré-pago: {{amount}}',
     bonus: 'O bônus de {{amount}} será cancelado.',
     return: 'Devolver {{amount}}',

@@ -110,7 +110,7 @@ export default {
     message:
       'Thông tin, ghi chú, sơ đồ móng, phiếu giảm giá và điểm tích lũy sẽ bị xóa. Các khoản đã thanh toán vẫn nằm trong báo cáo, không kèm tên. Bản sao lưu cũ vẫn còn khách này.',
     bookings_other: '{{count}} lịch hẹn sắp tới sẽ bị xóa, gần nhất là {{first}}.',
-    debt: 'Khoản nợ {{amount}} sẽ được xóa vào hôm nay.',
+    debt: 'Khoản nợ {{amount}} sẽ được xóa và trừ vào doanh thu hôm nay.',
     balance: 'Số dư trả trước: {{amount}}',
     bonus: 'Phần tặng thêm {{amount}} sẽ bị hủy.',
     return: 'Trả lại {{amount}}',
