@@ -1,43 +1,46 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { JoinedList } from '../common/JoinedList';
 import { ListRow } from '../common/Rows';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { Screen } from '../layout/Screen';
+import type { LicenceNotice } from './licenceNotices';
 
-interface Notice {
-  name: string;
-  licence: string;
-  text: string;
-}
+/** Licence files are wrapped at about 80 columns, which is wider than a phone. */
+const unwrapParagraphs = (text: string) =>
+  text
+    .split(/\n\s*\n/)
+    .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
+    .join('\n\n');
 
 export function LicencesScreen() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const [notices, setNotices] = useState<Notice[]>([]);
-  const [shown, setShown] = useState<Notice>();
+  const [notices, setNotices] = useState<LicenceNotice[]>([]);
+  const [openNotice, setOpenNotice] = useState<LicenceNotice>();
   useEffect(() => {
-    void import('../../../assets/licences.json').then((file) => setNotices(file.default));
+    void import('./licenceNotices').then(({ LICENCE_NOTICES }) => setNotices(LICENCE_NOTICES));
   }, []);
 
   return (
     <Screen title={t('about.licences')} icon="scale-balance" tone="neutral" scrolls={false}>
-      <LegendList
-        recycleItems
-        data={notices}
-        keyExtractor={({ name }) => name}
-        estimatedItemSize={56}
-        contentContainerStyle={{ paddingBottom: bottom }}
-        renderItem={({ item }) => (
-          <ListRow title={item.name} detail={item.licence} onPress={() => setShown(item)} />
+      <JoinedList
+        items={notices}
+        bottomInset={bottom}
+        renderRow={(notice) => (
+          <ListRow
+            title={notice.name}
+            detail={notice.licence}
+            onPress={() => setOpenNotice(notice)}
+          />
         )}
       />
-      {shown && (
-        <Sheet title={shown.name} layout="tall" onClose={() => setShown(undefined)}>
-          <Text size="caption">{shown.text || shown.licence}</Text>
+      {openNotice && (
+        <Sheet title={openNotice.name} onClose={() => setOpenNotice(undefined)}>
+          <Text size="label">{unwrapParagraphs(openNotice.text || openNotice.licence)}</Text>
         </Sheet>
       )}
     </Screen>
