@@ -51,6 +51,14 @@ describe('the day view', () => {
     expect(screen.getByText('Thu, Mar 11')).toBeOnTheScreen();
   });
 
+  test('a selected day expires at midnight', async () => {
+    const { services } = await renderCalendar();
+    await pickDateTime('Go to date', '2027-04-02');
+    services.clock.set('2027-03-11T08:00');
+    await act(async () => jest.advanceTimersByTime(60_000));
+    expect(screen.getByText('Thu, Mar 11')).toBeOnTheScreen();
+  });
+
   test('sharing a day with no free time shows a message instead of the share sheet', async () => {
     const { services } = await renderCalendar(createBookingFixture({ now: `${TODAY}T20:30` }));
     await tap('Share free times');
@@ -129,5 +137,27 @@ describe('the time off form', () => {
     expect(await getStoredTimeOff()).toEqual([]);
     await tap('Undo');
     expect(await getStoredTimeOff()).toEqual([timeOff]);
+  });
+});
+
+describe('"New booking" in the speed dial', () => {
+  async function openNewBooking() {
+    await tap('Quick add');
+    await tap('New booking', 'menuitem');
+  }
+
+  test('starts on the day shown in the calendar', async () => {
+    const { router } = await renderCalendar();
+    await tap('Next day');
+    await openNewBooking();
+    expect(router.getPathnameWithParams()).toBe('/booking/new?day=2027-03-11');
+  });
+
+  test('ignores the calendar day on another tab', async () => {
+    const { router } = await renderCalendar();
+    await tap('Next day');
+    await tap('Home', 'tab');
+    await openNewBooking();
+    expect(router.getPathnameWithParams()).toBe('/booking/new');
   });
 });

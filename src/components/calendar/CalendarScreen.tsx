@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { DEFAULT_DURATION_MIN } from '@/constants/limits';
-import { useCalendarDay } from '@/hooks/booking/useCalendarDay';
+import { useCalendarDay, useLinkedCalendarDay } from '@/hooks/booking/useCalendarDay';
 import { useShareFreeTimes } from '@/hooks/booking/useShareFreeTimes';
 import { useStableCallback } from '@/hooks/booking/useStableCallback';
 import { useTabClearance } from '@/hooks/useLayout';
@@ -36,7 +36,8 @@ export function CalendarScreen() {
   const paddingBottom = useTabClearance();
   const isToggleInHeader = useWindowDimensions().fontScale <= MAX_HEADER_TOGGLE_FONT_SCALE;
   const scrollRef = useRef<ScrollView>(null);
-  const [day, setDay] = useCalendarDay();
+  const { day, selectDay } = useCalendarDay();
+  useLinkedCalendarDay();
   const [view, setView] = useState<CalendarView>('day');
   const [presetIds, setPresetIds] = useState<string[]>([]);
   const services = servicesFor(useSalonParts('presets'), presetIds);
@@ -46,7 +47,7 @@ export function CalendarScreen() {
   const days = daysIn(range);
 
   const stepRange = useStableCallback((direction: number) =>
-    setDay(addDays(day, direction * days.length)),
+    selectDay(addDays(day, direction * days.length)),
   );
   const openBookingForm = useStableCallback((start: LocalTime) =>
     router.push({
@@ -58,7 +59,7 @@ export function CalendarScreen() {
     router.push({ pathname, params: { day } }),
   );
   function openDay(selectedDay: Day) {
-    setDay(selectedDay);
+    selectDay(selectedDay);
     setView('day');
   }
 
@@ -84,7 +85,7 @@ export function CalendarScreen() {
   return (
     <TabScreen title={t('common.tabs.calendar')} actions={actions} scrolls={false}>
       {!isToggleInHeader && <View className="px-4 pt-3">{viewToggle}</View>}
-      <CalendarBar view={view} day={day} range={range} onStep={stepRange} onJump={setDay} />
+      <CalendarBar view={view} day={day} range={range} onStep={stepRange} onJump={selectDay} />
       <ScrollView
         key={view}
         ref={scrollRef}
@@ -92,7 +93,7 @@ export function CalendarScreen() {
         stickyHeaderIndices={isWeek ? WEEK_HEADER_INDICES : undefined}
       >
         <View className="gap-1 px-4 pb-1 pt-2">
-          {!isWeek && <DayStrip value={day} onChange={setDay} />}
+          {!isWeek && <DayStrip value={day} onChange={selectDay} />}
           <ServiceSelector value={presetIds} onChange={setPresetIds} />
         </View>
         <View>{isWeek && <WeekHeader days={days} onOpenDay={openDay} />}</View>

@@ -1,10 +1,11 @@
 import { clsx } from 'clsx';
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useCalendarDay } from '@/hooks/booking/useCalendarDay';
 import { useBackButton } from '@/hooks/useBackButton';
 import { shadows } from '@/theme/tokens';
 
@@ -27,6 +28,8 @@ const MENU_LIFT = BUTTON_LIFT + 60;
 
 function Menu({ bottom, onClose }: { bottom: number; onClose: () => void }) {
   const { t } = useTranslation();
+  const { day } = useCalendarDay();
+  const isOnCalendar = usePathname() === '/calendar';
   useBackButton(onClose);
   return (
     <>
@@ -46,7 +49,8 @@ function Menu({ bottom, onClose }: { bottom: number; onClose: () => void }) {
                 className="min-w-38 flex-row items-center justify-between gap-3 rounded-button bg-dial py-1.5 pl-3.5 pr-2"
                 onPress={() => {
                   onClose();
-                  router.push(href);
+                  const params = isOnCalendar && name === 'booking' ? { day } : {};
+                  router.push({ pathname: href, params });
                 }}
               >
                 <Text bold size="label" maxFontSizeMultiplier={1.5}>

@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 
 import { useIdleWork } from '@/hooks/useIdleWork';
 
+import { CalendarDayProvider } from '../calendar/CalendarDayProvider';
 import { DeferredUpdates } from './DeferredUpdates';
 import { NotchedTabBar } from './NotchedTabBar';
 import { SpeedDial } from './SpeedDial';
@@ -17,7 +18,7 @@ function TabPreloader({ preloadRoute }: { preloadRoute: (route: string) => void 
 
 export function TabsLayout() {
   return (
-    <>
+    <CalendarDayProvider>
       <Tabs
         screenOptions={{ headerShown: false, freezeOnBlur: true }}
         screenLayout={({ navigation, children }) => (
@@ -38,6 +39,6 @@ export function TabsLayout() {
         ))}
       </Tabs>
       <SpeedDial />
-    </>
+    </CalendarDayProvider>
   );
 }

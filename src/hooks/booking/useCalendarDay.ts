@@ -1,24 +1,25 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import { type Day, daySchema } from '@/types/primitives';
 
-import { useToday } from '../useClock';
+import { requiredContext } from '../requiredContext';
 
-/** The day on show: the one that a link or she chose, or else today, turning over at midnight. */
-export function useCalendarDay(): [Day, (day: Day) => void] {
-  const today = useToday();
+export const [CalendarDayContext, useCalendarDay] = requiredContext<{
+  day: Day;
+  selectDay: (day: Day) => void;
+}>('useCalendarDay');
+
+/** Selects the day in the route's `day` parameter. */
+export function useLinkedCalendarDay(): void {
+  const { selectDay } = useCalendarDay();
   const navigation = useNavigation<{ setParams: (params: { day: undefined }) => void }>();
-  const linked = daySchema.safeParse(useLocalSearchParams().day).data;
-  const [chosen, setChosen] = useState(linked);
-  const choose = useCallback((day: Day) => setChosen(day === today ? undefined : day), [today]);
+  const linkedDay = daySchema.safeParse(useLocalSearchParams().day).data;
 
-  // The tab stays mounted, so a link is used up; otherwise the same one would not work twice.
+  // The tab stays mounted, so the parameter is cleared to let the same link work twice.
   useEffect(() => {
-    if (!linked) return;
-    choose(linked);
+    if (!linkedDay) return;
+    selectDay(linkedDay);
     navigation.setParams({ day: undefined });
-  }, [linked, choose, navigation]);
-
-  return [chosen ?? today, choose];
+  }, [linkedDay, selectDay, navigation]);
 }
