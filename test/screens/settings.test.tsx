@@ -78,6 +78,16 @@ test('changing the currency previews it, then relabels without converting', asyn
   expect((await getPresets(stored))[0].price).toBe(4500);
 });
 
+test('a currency that would lose decimals is refused without a confirmation', async () => {
+  const fixture = createSalon({ currency: 'USD' });
+  fixture.addBooking(fixture.addClient(), '2027-03-10T10:00', { price: 4550 });
+  await renderApp({ salon: fixture.salon, url: '/settings' });
+  await tap(/Currency/);
+  await tap(/KRW/, 'radio');
+
+  expect(screen.getByText(/KRW has no decimals.*\$45\.50/)).toBeOnTheScreen();
+});
+
 test('the chosen theme is stored', async () => {
   const { stored } = await renderApp({ salon: createSalon().salon, url: '/settings' });
   await tap('Dark', 'radio');

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Currency } from '@/constants/currencies';
+import { useDryRun } from '@/hooks/useDryRun';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormats } from '@/hooks/useFormats';
 import { usePerform } from '@/hooks/usePerform';
@@ -17,28 +18,34 @@ export function CurrencyRow() {
   const { t } = useTranslation();
   const { money, locale } = useFormats();
   const { confirm, showSuccess, showError } = useFeedback();
+  const dryRun = useDryRun();
   const perform = usePerform();
   const current = useSetting('currency');
   const [isChoosing, setIsChoosing] = useState(false);
 
-  async function choose(chosen: Currency) {
-    if (chosen === current) return setIsChoosing(false);
+  function confirmChange(currency: Currency) {
     const example = stockPrice(current, 1);
-    const isWanted = await confirm({
-      title: t('settings.currency.question', { currency: chosen }),
+    return confirm({
+      title: t('settings.currency.question', { currency }),
       message: t('settings.currency.preview', {
         before: money(example),
-        after: moneyFormats(locale, chosen).money(relabelled(example, current, chosen)),
+        after: moneyFormats(locale, currency).money(relabelled(example, current, currency)),
       }),
       confirmLabel: t('settings.currency.change'),
     });
-    if (!isWanted) return;
+  }
 
-    const outcome = await perform(changeCurrency, chosen);
+  async function selectCurrency(currency: Currency) {
+    if (currency === current) return setIsChoosing(false);
+    let outcome = dryRun(changeCurrency, currency);
+    if (outcome.ok) {
+      if (!(await confirmChange(currency))) return;
+      outcome = await perform(changeCurrency, currency);
+    }
     setIsChoosing(false);
     if (outcome.ok) return showSuccess(t('common.saved'));
     const { code, amount } = outcome.refusal;
-    showError(t(`settings.currency.${code}`, { currency: chosen, amount: money(amount) }));
+    showError(t(`settings.currency.${code}`, { currency, amount: money(amount) }));
   }
 
   return (
@@ -51,7 +58,11 @@ export function CurrencyRow() {
         onPress={() => setIsChoosing(true)}
       />
       {isChoosing && (
-        <CurrencySheet value={current} onChoose={choose} onClose={() => setIsChoosing(false)} />
+        <CurrencySheet
+          value={current}
+          onChoose={selectCurrency}
+          onClose={() => setIsChoosing(false)}
+        />
       )}
     </>
   );
