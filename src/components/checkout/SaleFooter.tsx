@@ -12,8 +12,12 @@ import type { PaymentMethod } from '@/types/ledger';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { WASH } from '../common/tones';
+import { DoubleTapGuard } from '../layout/DoubleTapGuard';
 import { AmountRows } from '../ledger/Breakdown';
 import { MethodRadioGroup } from '../ledger/MethodTiles';
+
+/** The fixed footer must leave room for the form above it. */
+const MAX_FONT_SCALE = 1.4;
 
 interface SaleFooterProps {
   sale: SaleForm;
@@ -65,10 +69,10 @@ function SubmitRow({ sale, onSubmit }: SaleFooterProps) {
         aria-label={`${t('checkout.dueNow')} ${money(dueNow)}`}
         className={clsx('grow justify-center rounded-button border px-3 py-1', WASH.success)}
       >
-        <Text size="caption" color="success">
+        <Text size="caption" color="success" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {t('checkout.dueNow')}
         </Text>
-        <Text bold size="subtitle" color="success">
+        <Text bold size="subtitle" color="success" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {money(dueNow)}
         </Text>
       </View>
@@ -77,6 +81,7 @@ function SubmitRow({ sale, onSubmit }: SaleFooterProps) {
         label={t(isFullyCovered ? 'checkout.finish' : 'checkout.pay')}
         onPress={sale.form.handleSubmit(onSubmit, () => showError(t('checkout.invalid')))}
       />
+      <DoubleTapGuard />
     </View>
   );
 }

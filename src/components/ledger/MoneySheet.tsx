@@ -1,5 +1,6 @@
 import { Watch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { z } from 'zod';
 
 import { useEntryId } from '@/hooks/ledger/useLedger';
@@ -16,6 +17,7 @@ import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { DateTimeField } from '../form/DateTimeField';
 import { MoneyField } from '../form/TextField';
+import { DoubleTapGuard } from '../layout/DoubleTapGuard';
 import { type Amounts, Breakdown } from './Breakdown';
 import { MethodField } from './MethodTiles';
 
@@ -74,7 +76,12 @@ export function MoneySheet(props: MoneySheetProps) {
       title={props.title}
       isDirty={formState.isDirty}
       onClose={onClose}
-      footer={<Button label={props.submitLabel} onPress={submit} />}
+      footer={
+        <View>
+          <Button label={props.submitLabel} onPress={submit} />
+          <DoubleTapGuard />
+        </View>
+      }
     >
       <MoneyField control={control} name="amount" label={t('common.amount')} hint={props.hint} />
       <Watch control={control} name="amount" render={renderOutcome} />

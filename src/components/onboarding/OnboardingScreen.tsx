@@ -13,6 +13,7 @@ import { shadows } from '@/theme/tokens';
 import { Button } from '../common/Button';
 import { Steps } from '../common/Steps';
 import { Text } from '../common/Text';
+import { DoubleTapGuard } from '../layout/DoubleTapGuard';
 import { HoursEditor, useShowHoursRefusal } from '../settings/HoursEditor';
 import { WelcomeStep } from './WelcomeStep';
 
@@ -20,10 +21,9 @@ function Page({ actions, children }: { actions: ReactNode; children: ReactNode }
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View className="flex-1 bg-sheet" style={{ paddingTop: top, paddingBottom: bottom }}>
-      <ScrollView contentContainerClassName="grow justify-center gap-4 px-4 py-6">
-        {children}
-      </ScrollView>
+      <ScrollView contentContainerClassName="grow justify-center gap-4 p-4">{children}</ScrollView>
       <View className="w-full max-w-92 gap-1 self-center px-4 py-2">{actions}</View>
+      <DoubleTapGuard />
     </View>
   );
 }

@@ -25,9 +25,9 @@ export function WelcomeStep({ steps, currency, onCurrencyChange }: WelcomeStepPr
   const [isChoosingCurrency, setIsChoosingCurrency] = useState(false);
   const currencyName = t(`currencies.${currency}`);
   return (
-    <View className="w-full max-w-84 gap-5 self-center">
+    <View className="w-full max-w-84 gap-4 self-center">
       <Wordmark caption={t('onboarding.tagline')} />
-      <Card className="gap-4">
+      <Card className="gap-3">
         {steps}
         <Labelled label={t('settings.language')}>
           <LanguageTiles />

@@ -6,6 +6,7 @@ import { useRow } from '@/hooks/useSalon';
 import type { Booking } from '@/types/booking';
 
 import { IconButton } from '../../common/IconButton';
+import { DoubleTapGuard } from '../../layout/DoubleTapGuard';
 import { MissingScreen } from '../../layout/MissingScreen';
 import { Screen } from '../../layout/Screen';
 import { BookingMoney } from '../../ledger/BookingMoney';
@@ -32,7 +33,6 @@ function FoundBooking({ booking, opensCheckout, isNew }: Arrival & { booking: Bo
   const [sheet, setSheet] = useState<BookingSheet | undefined>(
     opensCheckout && isBooked ? { name: 'checkout' } : undefined,
   );
-  const isCompleted = booking.status === 'completed';
   // Sections below the fold or behind the checkout sheet mount after the first paint.
   const areSectionsMounted = useDeferredValue(true, false);
   const part = { booking, client, onOpen: setSheet };
@@ -40,40 +40,44 @@ function FoundBooking({ booking, opensCheckout, isNew }: Arrival & { booking: Bo
     isBooked ? router.push(`/booking/${booking.id}/edit`) : setSheet({ name: 'note' });
 
   return (
-    <Screen
-      title={t('booking.title')}
-      icon="calendar-check-outline"
-      actions={
-        <IconButton
-          icon="pencil-outline"
-          tone="gold"
-          label={t(isBooked ? 'booking.editTitle' : 'booking.editNote')}
-          onPress={edit}
-        />
-      }
-      footer={(isBooked || client) && <MainAction {...part} />}
-    >
-      <BookingSummary booking={booking} client={client} />
-      {isBooked && <ConflictBanner booking={booking} />}
-      {isCompleted && <BookingMoney booking={booking} />}
-      <NextStep {...part} isNew={isNew} />
-      {(areSectionsMounted || !opensCheckout) && <BookingActions {...part} />}
-      {areSectionsMounted && (
-        <>
-          {!isCompleted && <BookingMoney booking={booking} />}
-          <BookingNails booking={booking} />
-          <BookingPhotos booking={booking} />
-        </>
-      )}
-      {sheet && (
-        <BookingSheets
-          sheet={sheet}
-          booking={booking}
-          client={client}
-          onClose={() => setSheet(undefined)}
-        />
-      )}
-    </Screen>
+    <>
+      <Screen
+        title={t('booking.title')}
+        icon="calendar-check-outline"
+        actions={
+          <IconButton
+            icon="pencil-outline"
+            tone="gold"
+            label={t(isBooked ? 'booking.editTitle' : 'booking.editNote')}
+            onPress={edit}
+          />
+        }
+        footer={(isBooked || client) && <MainAction {...part} />}
+      >
+        <BookingSummary booking={booking} client={client} />
+        {isBooked && <ConflictBanner booking={booking} />}
+        {!isBooked && <BookingMoney booking={booking} />}
+        <NextStep {...part} isNew={isNew} />
+        {(areSectionsMounted || !opensCheckout) && <BookingActions {...part} />}
+        {areSectionsMounted && (
+          <>
+            {isBooked && <BookingMoney booking={booking} />}
+            <BookingNails booking={booking} />
+            <BookingPhotos booking={booking} />
+          </>
+        )}
+        {sheet && (
+          <BookingSheets
+            sheet={sheet}
+            booking={booking}
+            client={client}
+            onClose={() => setSheet(undefined)}
+          />
+        )}
+      </Screen>
+      {/* A new status puts different buttons in the same positions. */}
+      <DoubleTapGuard key={booking.status} />
+    </>
   );
 }
 

@@ -18,6 +18,7 @@ import { Button } from '../../common/Button';
 import { Section } from '../../common/Section';
 import { Text } from '../../common/Text';
 import { MoneyField, TextField } from '../../form/TextField';
+import { DoubleTapGuard } from '../../layout/DoubleTapGuard';
 import { goBack } from '../../layout/goBack';
 import { Screen } from '../../layout/Screen';
 import { ServiceTiles } from '../ServiceTiles';
@@ -83,44 +84,47 @@ export function BookingForm({ draft, firstDay, booking }: BookingFormProps) {
   );
 
   return (
-    <Screen
-      title={t(booking ? 'booking.editTitle' : 'common.dial.booking')}
-      icon={booking ? 'calendar-edit' : 'calendar-plus'}
-      footer={
-        <>
-          <ChosenTime {...time} />
-          <Button label={t('common.save')} onPress={save} />
-        </>
-      }
-    >
-      <Section title={t('booking.form.client')}>
-        <FieldError error={errors.clientId} />
-        <ClientChoice
-          clientId={clientId}
-          day={start ? dayOf(start) : firstDay}
-          bookingId={time.bookingId}
-          onChange={chooseClient}
-        />
-      </Section>
-      <Section
-        title={t('booking.form.services')}
-        trailing={
-          services.length > 0 && (
-            <Text bold color="gold">
-              {money(listPriceOf(services))}
-            </Text>
-          )
+    <>
+      <Screen
+        title={t(booking ? 'booking.editTitle' : 'common.dial.booking')}
+        icon={booking ? 'calendar-edit' : 'calendar-plus'}
+        footer={
+          <>
+            <ChosenTime {...time} />
+            <Button label={t('common.save')} onPress={save} />
+          </>
         }
       >
-        <FieldError error={errors.services} />
-        <ServiceTiles value={services} booked={booking?.services} onChange={chooseServices} />
-      </Section>
-      <MoneyField control={form.control} name="price" label={t('booking.form.price')} />
-      <Section title={t('booking.form.when')}>
-        <FieldError error={errors.start} />
-        {isTimePickerMounted && <TimePicker {...time} firstDay={firstDay} />}
-      </Section>
-      <TextField control={form.control} name="note" label={t('common.note')} multiline />
-    </Screen>
+        <Section title={t('booking.form.client')}>
+          <FieldError error={errors.clientId} />
+          <ClientChoice
+            clientId={clientId}
+            day={start ? dayOf(start) : firstDay}
+            bookingId={time.bookingId}
+            onChange={chooseClient}
+          />
+        </Section>
+        <Section
+          title={t('booking.form.services')}
+          trailing={
+            services.length > 0 && (
+              <Text bold color="gold">
+                {money(listPriceOf(services))}
+              </Text>
+            )
+          }
+        >
+          <FieldError error={errors.services} />
+          <ServiceTiles value={services} booked={booking?.services} onChange={chooseServices} />
+        </Section>
+        <MoneyField control={form.control} name="price" label={t('booking.form.price')} />
+        <Section title={t('booking.form.when')}>
+          <FieldError error={errors.start} />
+          {isTimePickerMounted && <TimePicker {...time} firstDay={firstDay} />}
+        </Section>
+        <TextField control={form.control} name="note" label={t('common.note')} multiline />
+      </Screen>
+      <DoubleTapGuard />
+    </>
   );
 }
