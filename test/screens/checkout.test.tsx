@@ -160,3 +160,31 @@ test('the hidden date of a cleared split part does not block the checkout', asyn
   await tap('Take payment');
   expectAmountRow('Paid ₩50,000');
 });
+
+test('a late checkout names the day that its income counts for', async () => {
+  const fixture = createLedgerFixture();
+  await openCheckout(fixture, fixture.book(50_000, '2027-03-09'));
+  expect(screen.getByText(/income for Tue, Mar 9/)).toBeOnTheScreen();
+});
+
+describe('a debt from an earlier visit', () => {
+  async function openCheckoutWithDebt() {
+    const fixture = createLedgerFixture();
+    fixture.checkOutBooking(fixture.book(50_000, '2027-02-17'), { later: 15_000 });
+    await openCheckout(fixture);
+  }
+
+  test('is shown at checkout without changing the total', async () => {
+    await openCheckoutWithDebt();
+    expect(screen.getByText('Owes ₩15,000')).toBeOnTheScreen();
+    expectAmountRow('To pay now ₩50,000');
+  });
+
+  test('can be settled on the booking after checkout', async () => {
+    await openCheckoutWithDebt();
+    await tap('Take payment');
+    await tap('Settle');
+    await tap('Record payment');
+    expect(screen.getByText('₩15,000 received')).toBeOnTheScreen();
+  });
+});

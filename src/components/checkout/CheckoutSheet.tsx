@@ -13,6 +13,7 @@ import { Disclosure } from '../common/Disclosure';
 import { Sheet } from '../common/Sheet';
 import { MoneyField } from '../form/TextField';
 import { BillCard } from './BillCard';
+import { CheckoutNotices } from './CheckoutNotices';
 import { PaymentFields } from './PaymentFields';
 import { ProductFields } from './ProductFields';
 import { SaleFooter } from './SaleFooter';
@@ -47,6 +48,7 @@ export function CheckoutSheet({ booking, onClose }: { booking: Booking; onClose:
           <ProductFields sale={sale} />
         </Disclosure>
       </BillCard>
+      <CheckoutNotices clientId={booking.clientId} paymentDay={sale.payer.date} />
       <PaymentFields sale={sale} />
     </Sheet>
   );

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { useToday } from '@/hooks/useClock';
 import { useSalon } from '@/hooks/useSalon';
 import { isStandingSale, paymentsOfBooking } from '@/rules/ledger/payments';
 import type { Booking } from '@/types/booking';
@@ -15,6 +16,7 @@ import { PaymentList, PaymentRow } from './PaymentRow';
 /** A booking's deposit until it is checked out, and its payments. */
 export function BookingMoney({ booking }: { booking: Booking }) {
   const { t } = useTranslation();
+  const today = useToday();
   const payments = useSalon((salon) => paymentsOfBooking(salon, booking));
   const sale = payments.find(isStandingSale);
   const others = payments.filter((payment) => payment !== sale);
@@ -27,7 +29,11 @@ export function BookingMoney({ booking }: { booking: Booking }) {
     );
   return (
     <Section title={t('ledger.types.checkout')}>
-      <DebtBanner clientId={booking.clientId} paymentId={sale.id} />
+      {/* On the day of the visit the client is present, and can settle earlier debts too. */}
+      <DebtBanner
+        clientId={booking.clientId}
+        paymentId={sale.date === today ? undefined : sale.id}
+      />
       <RowGroup>
         <PaymentSummary payment={sale} />
         {others.map((payment) => (

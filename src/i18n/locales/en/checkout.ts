@@ -32,4 +32,6 @@ export default {
   removeClient: 'Sell to a walk-in',
   earlierToday: 'Today’s quick sales',
   invalid: 'Check the field marked in red.',
+  incomeDay: 'Counts as income for {{date}}',
+  earlierDebt: 'Not in this total. You can settle it after checkout.',
 };

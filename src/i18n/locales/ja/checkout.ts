@@ -35,4 +35,6 @@ export default {
   removeClient: 'お客様の指定を外す',
   earlierToday: '今日のクイック会計',
   invalid: '赤く表示された項目を確認してください。',
+  incomeDay: '{{date}}の売上として記録されます',
+  earlierDebt: '今回の合計には含まれません。お会計のあとで精算できます。',
 } satisfies TranslationWithoutPlurals<typeof english>;

@@ -35,4 +35,6 @@ export default {
   removeClient: '비회원으로 결제',
   earlierToday: '오늘의 바로 결제',
   invalid: '빨간색으로 표시된 항목을 확인해 주세요.',
+  incomeDay: '{{date}} 매출로 기록돼요',
+  earlierDebt: '이번 합계에는 포함되지 않아요. 결제 후에 받을 수 있어요.',
 } satisfies TranslationWithoutPlurals<typeof english>;

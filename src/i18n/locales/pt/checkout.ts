@@ -35,4 +35,6 @@ export default {
   removeClient: 'Vender sem cadastro',
   earlierToday: 'Vendas rápidas de hoje',
   invalid: 'Confira o campo marcado em vermelho.',
+  incomeDay: 'Entra na receita de {{date}}',
+  earlierDebt: 'Não entra neste total. Dá para acertar depois de fechar a conta.',
 } satisfies Translation<typeof english>;

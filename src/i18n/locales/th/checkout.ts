@@ -35,4 +35,6 @@ export default {
   removeClient: 'ขายให้ลูกค้าวอล์กอิน',
   earlierToday: 'ขายด่วนวันนี้',
   invalid: 'กรุณาตรวจสอบช่องที่เป็นสีแดง',
+  incomeDay: 'นับเป็นรายได้ของ {{date}}',
+  earlierDebt: 'ไม่รวมในยอดนี้ รับชำระได้หลังคิดเงิน',
 } satisfies TranslationWithoutPlurals<typeof english>;

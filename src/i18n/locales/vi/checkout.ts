@@ -35,4 +35,6 @@ export default {
   removeClient: 'Bán cho khách vãng lai',
   earlierToday: 'Bán nhanh hôm nay',
   invalid: 'Hãy kiểm tra ô được đánh dấu đỏ.',
+  incomeDay: 'Tính vào doanh thu {{date}}',
+  earlierDebt: 'Chưa tính vào lần này. Có thể thu nợ sau khi thanh toán.',
 } satisfies TranslationWithoutPlurals<typeof english>;
