@@ -1,3 +1,6 @@
+import { markNoShow } from '@/rules/booking/status';
+import { takeDeposit } from '@/rules/ledger/deposit';
+
 import { createLedgerFixture } from '../support/ledger';
 import { renderApp, screen, tap } from '../support/renderApp';
 import { createSalon } from '../support/salon';
@@ -46,4 +49,21 @@ test('"Needs checkout" shows older bookings on request', async () => {
   expect(screen.queryByText('Oldest')).toBeNull();
   await tap('Show more');
   expect(screen.getByText('Oldest')).toBeOnTheScreen();
+});
+
+test('a booking that runs over its end time can be checked out from its card', async () => {
+  const fixture = createSalon();
+  fixture.addBooking(fixture.addClient(), '2027-03-10T10:00');
+  await renderApp({ salon: fixture.salon, now: '2027-03-10T11:10' });
+  expect(screen.getByRole('button', { name: 'Check out' })).toBeOnTheScreen();
+});
+
+test('the undecided deposit of a no-show links to its booking', async () => {
+  const fixture = createLedgerFixture();
+  const bookingId = fixture.book(50_000, '2027-03-09').id;
+  fixture.run(takeDeposit, { bookingId, amount: 20_000, method: 'cash' });
+  fixture.run(markNoShow, { bookingId });
+  await renderApp({ salon: fixture.salon });
+  await tap(/A deposit of ₩20,000 is still held/);
+  expect(screen.getByRole('button', { name: 'Decide now' })).toBeOnTheScreen();
 });

@@ -19,6 +19,7 @@ import { NeedsCheckout } from './NeedsCheckout';
 import { NextClientCard } from './NextClientCard';
 import { Shortcuts } from './Shortcuts';
 import { TodaysBookings } from './TodaysBookings';
+import { UndecidedDeposits } from './UndecidedDeposits';
 
 function partOfDay(now: LocalTime) {
   if (minuteOf(now) < minuteOf('12:00')) return 'morning';
@@ -50,6 +51,7 @@ export function HomeScreen() {
       <IncomeCard bookings={bookings} />
       <NextClientCard bookings={bookings} />
       <FollowUpTiles />
+      <UndecidedDeposits />
       <NeedsCheckout />
       <TodaysBookings bookings={bookings} />
       <BackupNudge />

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/report/useIsLargeText';
 import { useToday } from '@/hooks/useClock';
 import { useFormats } from '@/hooks/useFormats';
 import { useSalon } from '@/hooks/useSalon';
@@ -20,6 +21,7 @@ const MAX_LARGE_AMOUNT_LENGTH = 11;
 export function IncomeCard({ bookings }: { bookings: readonly Booking[] }) {
   const { t } = useTranslation();
   const { money } = useFormats();
+  const isLargeText = useIsLargeText();
   const today = useToday();
   const income = useSalon((salon) => reportFor(salon, { from: today, to: today }).income);
   const { done, total, stillToEarn } = progressOf(bookings);
@@ -28,7 +30,7 @@ export function IncomeCard({ bookings }: { bookings: readonly Booking[] }) {
 
   return (
     <Touchable
-      className="flex-row flex-wrap items-center gap-x-2 gap-y-3 rounded-hero bg-navy px-4.5 py-4"
+      className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5 rounded-hero bg-navy px-4.5 py-4"
       style={shadows.card}
       onPress={() => router.navigate('/reports')}
     >
@@ -51,7 +53,7 @@ export function IncomeCard({ bookings }: { bookings: readonly Booking[] }) {
         )}
       </View>
       <View className="items-center gap-1">
-        <NailFan done={done} total={total} />
+        {!isLargeText && <NailFan done={done} total={total} />}
         {total > 0 && (
           <Text size="caption" color="white">
             {t('home.progress', { done, total })}

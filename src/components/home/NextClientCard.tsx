@@ -6,7 +6,7 @@ import { useNow } from '@/hooks/useClock';
 import { useFormats } from '@/hooks/useFormats';
 import { useRow } from '@/hooks/useSalon';
 import { spanOf } from '@/rules/booking/diary';
-import { nextBookingOf } from '@/rules/workday';
+import { findCurrentBooking } from '@/rules/workday';
 import { shadows } from '@/theme/tokens';
 import type { Booking } from '@/types/booking';
 import { minuteOf } from '@/utils/minutes';
@@ -37,7 +37,7 @@ export function NextClientCard({ bookings }: { bookings: readonly Booking[] }) {
   const { t } = useTranslation();
   const { duration, time, timeRange } = useFormats();
   const currentMinute = minuteOf(useNow());
-  const booking = nextBookingOf(bookings, currentMinute);
+  const booking = findCurrentBooking(bookings, currentMinute);
   const client = useRow('clients', booking?.clientId);
   if (!booking || !client) return null;
 
@@ -45,6 +45,12 @@ export function NextClientCard({ bookings }: { bookings: readonly Booking[] }) {
   const hasStarted = start <= currentMinute;
   const serviceNames = booking.services.map(({ name }) => name).join(' + ');
   const preferences = [...client.styleTags, client.preferences].filter(Boolean).join(' · ');
+
+  function formatTiming(): string {
+    if (!hasStarted) return t('home.next.in', { duration: duration(start - currentMinute) });
+    if (currentMinute < end) return t('home.next.until', { time: time(end) });
+    return t('booking.status.needsCheckout');
+  }
 
   return (
     <View className="rounded-panel border border-gold-line bg-card" style={shadows.card}>
@@ -58,9 +64,7 @@ export function NextClientCard({ bookings }: { bookings: readonly Booking[] }) {
           {t(hasStarted ? 'home.next.now' : 'home.next.title')}
         </Text>
         <Text size="label" color="gold">
-          {hasStarted
-            ? t('home.next.until', { time: time(end) })
-            : t('home.next.in', { duration: duration(start - currentMinute) })}
+          {formatTiming()}
         </Text>
       </View>
       <View className="gap-2.5 p-3.5 pt-3">
@@ -86,9 +90,7 @@ export function NextClientCard({ bookings }: { bookings: readonly Booking[] }) {
           <Icon name="chevron-right" />
         </Touchable>
         <CautionBand client={client} />
-        <DetailLine icon="note-text-outline" text={booking.note} />
-        <DetailLine icon="heart-outline" text={preferences} />
-        <LastSetCard clientId={client.id} before={booking} />
+        {/* Above the details, which can extend past the bottom of a small screen. */}
         {hasStarted && (
           <Button
             icon="check"
@@ -96,6 +98,9 @@ export function NextClientCard({ bookings }: { bookings: readonly Booking[] }) {
             onPress={() => router.push(`/booking/${booking.id}?checkout=1`)}
           />
         )}
+        <DetailLine icon="note-text-outline" text={booking.note} />
+        <DetailLine icon="heart-outline" text={preferences} />
+        <LastSetCard clientId={client.id} before={booking} />
       </View>
     </View>
   );

@@ -1,10 +1,12 @@
 import type { Booking } from '@/types/booking';
 import type { BalanceTx, PaymentMethod } from '@/types/ledger';
 import type { Tables } from '@/types/salon';
+import { memoizeByReference } from '@/utils/memoize';
 
 import { type Change, updateRow } from '../salon/changes';
 import { findRow } from '../salon/queries';
 import { accept, refuse } from '../salon/rule';
+import { byStart } from '../visits';
 import { balanceHistoryOf, receiptOfEntry } from './balance';
 import { creditEntries, feePayment, paymentEntries } from './creditEntries';
 import { type Entries, post } from './entries';
@@ -54,6 +56,16 @@ export const takeDeposit: LedgerRule<{ bookingId: string } & Omit<Credit, 'bonus
   if (!added.ok) return added;
   return accept('depositTaken', [...added.changes, ...hold(booking, credit.amount)], added.value);
 };
+
+const filterUndecided = memoizeByReference((page: readonly Booking[]) =>
+  page.filter(({ deposit, status }) => deposit && status !== 'booked'),
+);
+
+/** Cancelled and no-show bookings that still hold a deposit, oldest first. */
+export const getBookingsWithUndecidedDeposit = (salon: Tables<'bookings'>): Booking[] =>
+  Object.values(salon.bookings)
+    .flatMap((page) => filterUndecided(page))
+    .sort(byStart);
 
 export type DepositFate = 'return' | 'credit' | 'fee';
 
