@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useScheduleText } from '@/hooks/booking/useScheduleText';
+import { useIsLargeText } from '@/hooks/report/useIsLargeText';
 import { useToday } from '@/hooks/useClock';
 import { useFormats } from '@/hooks/useFormats';
 import { useRow } from '@/hooks/useSalon';
@@ -36,6 +37,7 @@ export const AppointmentCard = memo(function AppointmentCard(props: AppointmentC
   const { money } = useFormats();
   const text = useScheduleText();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const client = useRow('clients', booking.clientId);
   const { tone, icon, labelKey } = statusLookOf(booking, today);
   const name = client?.name ?? t('common.deletedClient');
@@ -53,47 +55,49 @@ export const AppointmentCard = memo(function AppointmentCard(props: AppointmentC
       style={shadows.card}
     >
       <View className={clsx('w-1 self-stretch', FILL[tone])} />
-      <Touchable
-        className="flex-1 flex-row items-center gap-1 px-3 py-2.5"
-        onPress={() => router.push(`/booking/${booking.id}`)}
-      >
-        <View className="flex-1 items-start gap-1">
-          <View className="max-w-full flex-row flex-wrap items-center gap-x-2 gap-y-1">
-            <Text bold size="label" color={tone} className="shrink">
-              {when}
-            </Text>
-            {!isUpcoming && <Badge tone={tone} icon={icon} label={t(labelKey)} />}
-          </View>
-          {!hidesClient && (
-            <Text bold color={client ? 'main' : 'muted'} numberOfLines={2}>
-              {name}
-            </Text>
-          )}
-          {booking.services.length > 0 && (
-            <Text size="caption" color="muted">
-              {`${booking.services.map((line) => line.name).join(' + ')} · `}
-              <Text bold size="caption" color="gold">
-                {money(booking.price)}
+      <View className={clsx('flex-1', !isLargeText && 'flex-row items-center')}>
+        <Touchable
+          className={clsx('flex-row items-center gap-1 px-3 py-2.5', !isLargeText && 'flex-1')}
+          onPress={() => router.push(`/booking/${booking.id}`)}
+        >
+          <View className="flex-1 items-start gap-1">
+            <View className="max-w-full flex-row flex-wrap items-center gap-x-2 gap-y-1">
+              <Text bold size="label" color={tone} className="shrink">
+                {when}
               </Text>
-            </Text>
-          )}
-          {!hidesClient && isBooked && !!client?.cautionTags.length && (
-            <Badge tone="danger" icon="alert" label={client.cautionTags.join(' · ')} />
-          )}
-        </View>
-        {!canComplete && <Icon name="chevron-right" />}
-      </Touchable>
-      {canComplete && (
-        <Button
-          compact
-          variant="tinted"
-          tone="success"
-          className="mr-3 max-w-[40%]"
-          label={t('booking.actions.complete')}
-          accessibilityHint={name}
-          onPress={() => router.push(`/booking/${booking.id}?checkout=1`)}
-        />
-      )}
+              {!isUpcoming && <Badge tone={tone} icon={icon} label={t(labelKey)} />}
+            </View>
+            {!hidesClient && (
+              <Text bold color={client ? 'main' : 'muted'} numberOfLines={2}>
+                {name}
+              </Text>
+            )}
+            {booking.services.length > 0 && (
+              <Text size="caption" color="muted">
+                {`${booking.services.map((line) => line.name).join(' + ')} · `}
+                <Text bold size="caption" color="gold">
+                  {money(booking.price)}
+                </Text>
+              </Text>
+            )}
+            {!hidesClient && isBooked && !!client?.cautionTags.length && (
+              <Badge tone="danger" icon="alert" label={client.cautionTags.join(' · ')} />
+            )}
+          </View>
+          {!canComplete && <Icon name="chevron-right" />}
+        </Touchable>
+        {canComplete && (
+          <Button
+            compact
+            variant="tinted"
+            tone="success"
+            className={isLargeText ? 'mx-3 mb-3' : 'mr-3 max-w-[40%]'}
+            label={t('booking.actions.complete')}
+            accessibilityHint={name}
+            onPress={() => router.push(`/booking/${booking.id}?checkout=1`)}
+          />
+        )}
+      </View>
     </View>
   );
 });

@@ -2,6 +2,7 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/report/useIsLargeText';
 import { useFormats } from '@/hooks/useFormats';
 import type { Span } from '@/rules/slots';
 import type { Day } from '@/types/primitives';
@@ -23,7 +24,13 @@ export const FreeTimeHeading = memo(function FreeTimeHeading(props: FreeTimeHead
   const { day, start, end, hasSlots, canFill, onBook } = props;
   const { t } = useTranslation();
   const { time, timeRange, duration } = useFormats();
+  const isLargeText = useIsLargeText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const fillAction = {
+    icon: 'account-search-outline',
+    label: t('calendar.fillGap'),
+    onPress: () => setIsSheetOpen(true),
+  } as const;
   return (
     <View className="min-h-11 flex-row items-center gap-1">
       <View className="flex-1">
@@ -34,16 +41,12 @@ export const FreeTimeHeading = memo(function FreeTimeHeading(props: FreeTimeHead
           {timeRange(start, end)}
         </Text>
       </View>
-      {canFill && (
-        <Button
-          compact
-          variant="quiet"
-          icon="account-search-outline"
-          className="max-w-[50%]"
-          label={t('calendar.fillGap')}
-          onPress={() => setIsSheetOpen(true)}
-        />
-      )}
+      {canFill &&
+        (isLargeText ? (
+          <IconButton {...fillAction} tone="gold" />
+        ) : (
+          <Button {...fillAction} compact variant="quiet" className="max-w-[50%]" />
+        ))}
       {!hasSlots && (
         <IconButton
           icon="plus"

@@ -68,7 +68,12 @@ export function GapSheet({ day, span, onClose }: Gap & { onClose: () => void }) 
               message={t(isOver ? 'gaps.over' : 'gaps.howChosen')}
             />
           )}
-          <Button variant="quiet" icon="plus" label={t('gaps.bookAnyone')} onPress={() => book()} />
+          <Button
+            variant="quiet"
+            icon="plus"
+            label={t(suggestions.length > 0 ? 'gaps.bookAnyone' : 'home.bookings.add')}
+            onPress={() => book()}
+          />
         </View>
       </Sheet>
       {invited && (

@@ -1,8 +1,10 @@
+import { clsx } from 'clsx';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PAYMENT_METHODS } from '@/constants/money';
+import { useIsLargeText } from '@/hooks/report/useIsLargeText';
 import { useFormats } from '@/hooks/useFormats';
 import type { PaymentMethod } from '@/types/ledger';
 
@@ -33,23 +35,36 @@ interface MethodRadioGroupProps extends MethodTilesProps {
 export function MethodRadioGroup({ label, value, amounts, onChange }: MethodRadioGroupProps) {
   const { t } = useTranslation();
   const { money } = useFormats();
+  const isLargeText = useIsLargeText();
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row gap-2">
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
       {PAYMENT_METHODS.map((method) => (
         <Tile
           key={method}
           selected={method === value}
-          className="flex-1 items-center justify-end px-1 py-1.5"
+          // Equal widths would split a long label mid-word at a large font scale.
+          className={clsx('items-center justify-end px-1 py-1.5', isLargeText ? 'grow' : 'flex-1')}
           onPress={() => onChange(method)}
         >
           {amounts?.[method] ? (
-            <Text bold size="caption" color="gold" className="py-0.5 text-center">
+            <Text
+              bold
+              size="caption"
+              color="gold"
+              className="py-0.5 text-center"
+              maxFontSizeMultiplier={1.5}
+            >
               {money(amounts[method])}
             </Text>
           ) : (
             <Icon name={METHOD_ICONS[method]} color={method === value ? 'gold' : 'muted'} />
           )}
-          <Text bold={method === value} size="caption" className="text-center">
+          <Text
+            bold={method === value}
+            size="caption"
+            className="text-center"
+            maxFontSizeMultiplier={1.5}
+          >
             {t(`common.methods.${method}`)}
           </Text>
         </Tile>

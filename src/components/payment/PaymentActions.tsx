@@ -38,12 +38,12 @@ export function PaymentActions({ payment, canRefund }: { payment: Payment; canRe
   const [sheet, setSheet] = useState<'tip' | 'refund'>();
   const closeSheet = () => setSheet(undefined);
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       {canRefund && (
         <Button
           variant="tinted"
           tone="neutral"
-          className="flex-1"
+          className="min-w-[48%] shrink grow"
           icon="cash-refund"
           label={t('ledger.refund.action')}
           onPress={() => setSheet('refund')}
@@ -52,7 +52,7 @@ export function PaymentActions({ payment, canRefund }: { payment: Payment; canRe
       {payment.kind === 'sale' && (
         <Button
           variant="tinted"
-          className="flex-1"
+          className="min-w-[48%] shrink grow"
           icon="hand-coin-outline"
           label={t('ledger.tip.add')}
           onPress={() => setSheet('tip')}

@@ -40,13 +40,15 @@ export function DayHoursCard({ weekday, value, onChange, children }: DayHoursCar
     <View className="rounded-panel border border-line bg-card px-3.5 py-1">
       <View className="flex-row items-center gap-2.5">
         <View className={clsx('h-2.5 w-2.5 rounded-full', FILL[tone])} />
-        <Text bold size="heading" className="flex-1">
-          {day.charAt(0).toUpperCase() + day.slice(1)}
-        </Text>
-        <Badge
-          tone={tone}
-          label={t(value.open ? 'settings.hours.open' : 'settings.hours.closed')}
-        />
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 py-1">
+          <Text bold size="heading" className="shrink">
+            {day.charAt(0).toUpperCase() + day.slice(1)}
+          </Text>
+          <Badge
+            tone={tone}
+            label={t(value.open ? 'settings.hours.open' : 'settings.hours.closed')}
+          />
+        </View>
         <Switch label={day} value={value.open} onChange={(open) => onChange({ ...value, open })} />
       </View>
       {value.open && (
@@ -64,7 +66,7 @@ export function DayHoursCard({ weekday, value, onChange, children }: DayHoursCar
                     <Text size="caption" color="muted">
                       {t(`settings.hours.${end}`)}
                     </Text>
-                    <Text bold size="heading" color="warning">
+                    <Text bold size="heading" color="warning" className="text-center">
                       {show(value[end])}
                     </Text>
                   </View>

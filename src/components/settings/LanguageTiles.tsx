@@ -1,5 +1,6 @@
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { LANGUAGE_NAMES, LANGUAGES } from '@/constants/languages';
 import { useChangeLanguage } from '@/hooks/settings/useChangeLanguage';
@@ -11,10 +12,14 @@ import { Tile } from '../common/Tile';
 
 const NO_FONT = { fontFamily: undefined, fontWeight: undefined };
 
+/** Three columns keep onboarding's currency field visible on a 640 dp screen. */
+const MAX_THREE_COLUMN_FONT_SCALE = 1.05;
+
 export function LanguageTiles({ onChosen }: { onChosen?: () => void }) {
   const { t } = useTranslation();
   const current = useSetting('language');
   const changeLanguage = useChangeLanguage();
+  const hasThreeColumns = useWindowDimensions().fontScale <= MAX_THREE_COLUMN_FONT_SCALE;
   return (
     <View
       role="radiogroup"
@@ -25,7 +30,10 @@ export function LanguageTiles({ onChosen }: { onChosen?: () => void }) {
         <Tile
           key={language}
           selected={language === current}
-          className="min-h-12 grow basis-2/5 items-center justify-center px-2"
+          className={clsx(
+            'min-h-12 grow items-center justify-center',
+            hasThreeColumns ? 'basis-[30%]' : 'min-w-[47%] px-1',
+          )}
           onPress={() => changeLanguage(language).then(onChosen)}
         >
           <Text style={[NO_FONT, TYPEFACES[language][language === current ? 'bold' : 'regular']]}>

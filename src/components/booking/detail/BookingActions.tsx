@@ -30,7 +30,7 @@ function ReleaseButtons({ booking, onOpen }: BookingPartProps) {
   const { markNoShow, cancel } = useBookingActions(booking.id);
   const hasLater = useSalon((salon) => laterInSeries(salon, booking).length > 0);
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <Button
         {...ROW_BUTTON}
         tone="danger"
@@ -72,7 +72,7 @@ export function BookingActions({ booking, client, onOpen }: BookingPartProps) {
   if (booking.status !== 'booked') {
     if (!client) return null;
     return (
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button {...ROW_BUTTON} {...messageAction} />
         {callAction && <Button {...ROW_BUTTON} {...callAction} />}
       </View>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useScheduleText } from '@/hooks/booking/useScheduleText';
+import { useIsLargeText } from '@/hooks/report/useIsLargeText';
 import { useToday } from '@/hooks/useClock';
 import { useRow, useSalon, useSalonParts } from '@/hooks/useSalon';
 import { isDue, suggestClients } from '@/rules/booking/suggestions';
@@ -15,6 +16,7 @@ import { Avatar } from '../../client/Avatar';
 import { CautionBand } from '../../client/CautionBand';
 import { ClientPickerSheet } from '../../client/ClientPickerSheet';
 import { Button } from '../../common/Button';
+import { IconButton } from '../../common/IconButton';
 import { Text } from '../../common/Text';
 import { Touchable } from '../../common/Touchable';
 import { BookedClient } from '../BookedClient';
@@ -69,6 +71,7 @@ function ChosenClient(props: { client: Client; bookingId?: string; onChange: () 
   const { t } = useTranslation();
   const text = useScheduleText();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const detail = useSalon((salon) => {
     const next = futureBookingsOf(salon, client.id, today).find(({ id }) => id !== bookingId);
     if (next) return t('booking.nextBooking', { when: text.moment(next.start) });
@@ -84,7 +87,18 @@ function ChosenClient(props: { client: Client; bookingId?: string; onChange: () 
         <BookedClient
           client={client}
           detail={detail}
-          trailing={<Button compact variant="quiet" label={label} onPress={onChange} />}
+          trailing={
+            isLargeText ? (
+              <IconButton
+                icon="account-switch-outline"
+                tone="gold"
+                label={label}
+                onPress={onChange}
+              />
+            ) : (
+              <Button compact variant="quiet" label={label} onPress={onChange} />
+            )
+          }
         />
       </View>
       <CautionBand client={client} />
