@@ -24,7 +24,7 @@ import { createRandom, type Random } from './random';
 import { createSalonBuilder } from './salonBuilder';
 import { bookDay, checkOutBookings, getScaledPrice, recordExpenses } from './simulateDay';
 
-export const SAMPLE_SIZES = {
+const SAMPLE_SIZES = {
   demo: { clientCount: 84, visitCount: 720, visitsPerDay: 3 },
   usual: { clientCount: 500, visitCount: 5000, visitsPerDay: 6 },
   tenfold: { clientCount: 5000, visitCount: 50_000, visitsPerDay: 6 },

@@ -36,7 +36,7 @@ export interface KakaoLogin {
   unlink(): Promise<void>;
 }
 
-export interface CloudServices {
+interface CloudServices {
   backend: BackendClient;
   vault: SessionVault;
   kakao: KakaoLogin;

@@ -11,7 +11,7 @@ export type PhotoPick =
   { status: 'picked'; path: FilePath } | { status: 'cancelled' | PhotoProblem };
 
 /** A decoded image, already turned upright. */
-export interface Picture extends PixelSize {
+interface Picture extends PixelSize {
   /** Writes the pixels alone, with none of the original's metadata. `quality` is from 0 to 1. */
   saveJpeg(to: FilePath, size: PixelSize, quality: number): Promise<void>;
   close(): void;

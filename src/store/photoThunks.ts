@@ -17,7 +17,7 @@ const PURPOSE_NOTE = 'photoPurpose';
  * Turns an original into a stored photo and its thumbnail, and removes it, since it may hold her
  * home's location. Gives the photo's name, or undefined for a file that is no image.
  */
-export async function storePhoto(
+async function storePhoto(
   { photos, files, clock, newId }: Pick<Services, 'photos' | 'files' | 'clock' | 'newId'>,
   original: FilePath,
 ): Promise<string | undefined> {

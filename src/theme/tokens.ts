@@ -11,8 +11,6 @@ export const TAB_BAR_HEIGHT = 60;
 /** Room at the end of a tab's content for the tab bar and the speed dial. */
 export const TAB_CLEARANCE = 150;
 
-export const PRESSED_OPACITY = 0.7;
-
 export const fontSizes = {
   caption: 12,
   label: 14,

@@ -10,8 +10,7 @@ describe('the release export', () => {
 
   for (const platform of ['android', 'ios']) {
     test(`for ${platform} holds the real adapters and nothing from development`, () => {
-      const { modules, bytecode } = readReleaseBundle(platform);
-      const sources = modules.map(({ source }) => source);
+      const { sources, bytecode } = readReleaseBundle(platform);
       assert.ok(sources.includes('/adapters/phoneServices.ts'));
       assert.deepEqual(
         sources.filter((source) => /^\/(dev|test|bench|server)\//.test(source)),
@@ -23,7 +22,7 @@ describe('the release export', () => {
 
     test(`for ${platform} ships only the font weights and the icon set in use`, () => {
       const fontNames = readReleaseBundle(platform)
-        .modules.flatMap(({ source }) => /(\w+)\.ttf$/.exec(source)?.[1] ?? [])
+        .sources.flatMap((source) => /(\w+)\.ttf$/.exec(source)?.[1] ?? [])
         // expo-router imports this font on Android for its native tabs, even when they are unused.
         .filter((fontName) => fontName !== 'MaterialSymbols_400Regular');
       assert.deepEqual(fontNames.sort(), [

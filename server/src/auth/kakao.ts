@@ -1,7 +1,7 @@
 import { parse } from 'lossless-json';
 import { z } from 'zod';
 
-export type KakaoVerdict = { kakaoId: string } | 'rejected' | 'unavailable';
+type KakaoVerdict = { kakaoId: string } | 'rejected' | 'unavailable';
 
 export type KakaoVerifier = (accessToken: string) => Promise<KakaoVerdict>;
 

@@ -4,7 +4,7 @@ import type { Salon, Table } from '@/types/salon';
 export const INDEX_KEY = 'index';
 
 /** Android writes a value of over about 2 MB and then cannot read it, so stay far below that. */
-export const MAX_PART_BYTES = 256 * 1024;
+const MAX_PART_BYTES = 256 * 1024;
 
 const MAX_UTF8_BYTES_PER_UNIT = 3;
 
@@ -17,7 +17,7 @@ export interface StoredIndex {
 
 export const partKey = (pageName: string, part: number) => `${pageName}/${part}`;
 
-export const partKeysOf = (pageName: string, lengths: readonly number[] = []) =>
+const partKeysOf = (pageName: string, lengths: readonly number[] = []) =>
   lengths.map((_, part) => partKey(pageName, part));
 
 export const allPartKeys = ({ pages }: StoredIndex) =>

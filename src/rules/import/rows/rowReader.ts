@@ -2,7 +2,7 @@ import type { Column, ColumnRole, Line, Problem, ProblemCause } from '@/types/im
 
 import { cleanCell, oneLine } from '../cells/text';
 
-export interface PlacedColumn extends Column {
+interface PlacedColumn extends Column {
   at: number;
   /** Where Google says what kind of number this column holds, as "Phone 1 - Label". */
   labelAt: number;
