@@ -17,7 +17,7 @@ test('acceptance check 10: offline, Drive says so and a local backup is shared',
   await phone.open({ salon });
   await context.setOffline(true);
   await phone.openTab('Settings');
-  await phone.tapRow('Backup');
+  await phone.tapRow(/^Backup/);
 
   await test.step('Google Drive shows the offline message', async () => {
     await phone.tapRow('Google Drive');
@@ -103,7 +103,7 @@ test('an upload asks first if the salon did not come from the latest cloud copy'
   await phone.tap('Replace my data');
 
   await phone.openTab('Settings');
-  await phone.tapRow('Backup');
+  await phone.tapRow(/^Backup/);
   await phone.tapRow('Back up to the cloud');
   await expect(phone.text('The cloud has a different backup')).toBeVisible();
 });
