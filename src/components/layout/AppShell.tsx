@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useFonts } from 'expo-font';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -6,6 +5,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { FONT_FILES } from '@/theme/fonts';
 
 import { JobProvider } from '../backup/JobProvider';
+import { SheetProvider } from '../common/SheetProvider';
 import { FeedbackProvider } from '../feedback/FeedbackProvider';
 import { AppearanceProvider } from './AppearanceProvider';
 import { CrashBoundary } from './CrashBoundary';
@@ -26,9 +26,9 @@ export function AppShell() {
             <UnsavedWorkBanner />
             <CrashBoundary>
               <JobProvider>
-                <BottomSheetModalProvider>
+                <SheetProvider>
                   <RootStack />
-                </BottomSheetModalProvider>
+                </SheetProvider>
               </JobProvider>
             </CrashBoundary>
           </FeedbackProvider>
