@@ -20,12 +20,18 @@ const MS_PER_MINUTE = 60_000;
 const MINUS = '−';
 const YEAR_FIRST_LANGUAGES: Language[] = ['ko', 'ja'];
 
+/**
+ * On Android, Hermes's default matcher accepts only an exact match, so a locale such as `vi-US` or
+ * `en-KR` would resolve to the system language. `lookup` falls back to the locale's own language.
+ */
+const localeMatcher = 'lookup';
+
 /** On Hermes every Intl call crosses into the platform, so formatters and results are kept. */
 function dateFormat(locale: string, options: Intl.DateTimeFormatOptions) {
   let format: Intl.DateTimeFormat | undefined;
   const results = new Map<Day | number, string>();
   return (moment: Day | number): string => {
-    format ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+    format ??= new Intl.DateTimeFormat(locale, { ...options, localeMatcher, timeZone: 'UTC' });
     const text = results.get(moment) ?? format.format(new Date(moment));
     results.set(moment, text);
     return text;
@@ -35,6 +41,7 @@ function dateFormat(locale: string, options: Intl.DateTimeFormatOptions) {
 export function moneyFormats(locale: string, currency: Currency) {
   const { decimals, mark } = CURRENCIES[currency];
   const format = new Intl.NumberFormat(locale, {
+    localeMatcher,
     style: 'currency',
     currency,
     minimumFractionDigits: decimals,
@@ -55,7 +62,7 @@ export function moneyFormats(locale: string, currency: Currency) {
 /** Dates, times, numbers and money as her language and region write them. */
 export function createFormats({ language, currency, device, t }: FormatOptions) {
   const locale = device.region ? `${language}-${device.region}` : language;
-  const decimal = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+  const decimal = new Intl.NumberFormat(locale, { localeMatcher, maximumFractionDigits: 1 });
   const date = dateFormat(locale, { year: 'numeric', month: 'short', day: 'numeric' });
   const shortDate = dateFormat(locale, { month: 'short', day: 'numeric' });
   const weekday = dateFormat(locale, { weekday: 'long' });
