@@ -37,7 +37,8 @@ export function DateTimeEntry(props: DateTimeEntryProps) {
   return (
     <>
       <TouchableOpacity
-        role="button"
+        // TouchableOpacity does not forward `role`.
+        accessibilityRole="button"
         aria-label={props.label}
         aria-valuetext={props.valueText}
         activeOpacity={0.7}

@@ -17,7 +17,7 @@ function openPicker(mode, value) {
   const labels = { label: 'Start', valueText: value, doneLabel: 'Done', cancelLabel: 'Cancel' };
   const appearance = { scheme: 'light', surface: 'white', accent: 'gold', scrim: 'black' };
   render(<DateTimeEntry {...{ mode, value, onChange, appearance }} {...labels} locale="en" />);
-  fireEvent.press(screen.getByLabelText('Start'));
+  fireEvent.press(screen.getByRole('button', { name: 'Start' }));
   return onChange;
 }
 
