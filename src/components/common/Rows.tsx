@@ -2,6 +2,7 @@ import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
+import { useIsLargeText } from '@/hooks/report/useIsLargeText';
 import type { Tone } from '@/theme/palette';
 
 import { Icon, type IconName } from './Icon';
@@ -41,19 +42,26 @@ interface ListRowProps {
 
 export function ListRow(props: ListRowProps) {
   const { title, detail, icon, tone, leading, value, trailing, onPress } = props;
+  // At a large font scale the title needs the full width, or it breaks mid-word.
+  const isLargeText = useIsLargeText();
   const className = 'min-h-14 flex-row items-center gap-3 px-3.5 py-2.5';
   const content = (
     <>
-      {icon ? <IconWell icon={icon} tone={tone} size={34} /> : leading}
+      {icon ? !isLargeText && <IconWell icon={icon} tone={tone} size={34} /> : leading}
       <View className="flex-1">
         <Text size="label">{title}</Text>
+        {!!value && isLargeText && (
+          <Text size="label" color="muted">
+            {value}
+          </Text>
+        )}
         {!!detail && (
           <Text size="caption" color="muted">
             {detail}
           </Text>
         )}
       </View>
-      {!!value && (
+      {!!value && !isLargeText && (
         <Text size="label" color="muted" className="max-w-[45%] text-right" numberOfLines={2}>
           {value}
         </Text>

@@ -20,7 +20,8 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
       placeholder={label}
       value={value}
       onChangeText={onChange}
-      autoCapitalize="none"
+      // Search ignores case, and the query can become the name of a new client.
+      autoCapitalize="words"
       autoCorrect={false}
       enterKeyHint="search"
       leading={<Icon name="magnify" size={22} />}

@@ -37,7 +37,14 @@ export function SheetBody({ title, layout, footer, onRequestClose, children }: S
   } as const;
   const heading = (
     <View className="flex-row items-center pb-1 pl-4 pr-1.5">
-      <Text bold size="subtitle" role="heading" className="flex-1 py-2" numberOfLines={2}>
+      <Text
+        bold
+        size="subtitle"
+        role="heading"
+        className="flex-1 py-2"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
+      >
         {title}
       </Text>
       <IconButton icon="close" label={t('common.close')} onPress={onRequestClose} />
