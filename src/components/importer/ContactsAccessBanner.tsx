@@ -1,13 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '@/hooks/useServices';
-
 import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
+import { OpenSettingsButton } from '../common/OpenSettingsButton';
 
 export function ContactsAccessBanner({ access }: { access: 'denied' | 'limited' }) {
   const { t } = useTranslation();
-  const { device } = useServices();
   return (
     <Banner
       isAlert
@@ -15,14 +12,7 @@ export function ContactsAccessBanner({ access }: { access: 'denied' | 'limited' 
       icon="account-lock-outline"
       message={t(`importer.contacts.${access}`)}
     >
-      <Button
-        compact
-        variant="tinted"
-        tone="warning"
-        icon="cog-outline"
-        label={t('photos.openSettings')}
-        onPress={() => device.openSettings()}
-      />
+      <OpenSettingsButton />
     </Banner>
   );
 }

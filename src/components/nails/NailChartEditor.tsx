@@ -19,6 +19,7 @@ import { dayOf } from '@/utils/days';
 
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
+import { useScrollToFocusedInput } from '../form/useScrollToFocusedInput';
 import { goBack } from '../layout/goBack';
 import { Screen } from '../layout/Screen';
 import { NailPicker } from './NailPicker';
@@ -34,6 +35,7 @@ export function NailChartEditor({ booking, client }: { booking: Booking; client:
   const { date } = useFormats();
   const { showSuccess, showError } = useFeedback();
   const handsHeight = useColumnWidth() / HANDS_ASPECT_RATIO;
+  const scrollProps = useScrollToFocusedInput();
   const perform = usePerform();
   const saved = useSalon((salon) => chartOf(salon, booking));
   const { lastChart, recurring } = useNailHistory(client.id, booking);
@@ -97,7 +99,7 @@ export function NailChartEditor({ booking, client }: { booking: Booking; client:
       >
         <NailPicker set={editor.set} selected={editor.selected} onTap={editor.tap} />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView {...scrollProps} keyboardShouldPersistTaps="handled">
         <View className="gap-3 px-4 pb-4 pt-1">
           <NailTools editor={editor} />
           <RecurringTroubleNotes troubles={recurring} />

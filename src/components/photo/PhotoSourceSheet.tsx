@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/hooks/useStore';
 import type { PhotoProblem, PhotoSource } from '@/services/photos';
 import { addPhoto } from '@/store/photoThunks';
@@ -10,6 +9,7 @@ import type { PhotoPurpose } from '@/types/portfolio';
 
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
+import { OpenSettingsButton } from '../common/OpenSettingsButton';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 
@@ -20,7 +20,6 @@ interface Setback {
 
 function SetbackBanner({ source, problem }: Setback) {
   const { t } = useTranslation();
-  const { device } = useServices();
   const key = problem === 'denied' ? (`${source}Denied` as const) : problem;
   return (
     <Banner
@@ -30,16 +29,7 @@ function SetbackBanner({ source, problem }: Setback) {
       title={t(`photos.${key}.title`)}
       message={t(`photos.${key}.message`)}
     >
-      {problem === 'denied' && (
-        <Button
-          compact
-          variant="tinted"
-          tone="warning"
-          icon="cog-outline"
-          label={t('photos.openSettings')}
-          onPress={() => device.openSettings()}
-        />
-      )}
+      {problem === 'denied' && <OpenSettingsButton />}
     </Banner>
   );
 }
