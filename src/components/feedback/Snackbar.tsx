@@ -42,7 +42,7 @@ export function Snackbar({ notice, onDismiss }: { notice: Notice; onDismiss: () 
       />
       <View className="pointer-events-none flex-1 flex-row items-center gap-2 px-3.5 py-3">
         <Icon name={kind === 'error' ? 'alert-circle' : 'check-circle'} color="white" />
-        <Text color="white" className="flex-1">
+        <Text color="white" className="flex-1" maxFontSizeMultiplier={1.4}>
           {message}
         </Text>
       </View>
@@ -54,7 +54,7 @@ export function Snackbar({ notice, onDismiss }: { notice: Notice; onDismiss: () 
             return action.onPress();
           }}
         >
-          <Text bold color="white" className="underline">
+          <Text bold color="white" className="underline" maxFontSizeMultiplier={1.4}>
             {action.label}
           </Text>
         </Touchable>
