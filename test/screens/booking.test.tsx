@@ -56,6 +56,18 @@ describe('the booking form', () => {
     expect(screen.getByText('Choose a start time.')).toBeOnTheScreen();
   });
 
+  test('"Choose a time" sets a start on the linked day', async () => {
+    const fixture = createBookingFixture();
+    const clientId = fixture.addClient().id;
+    const presetId = fixture.getPreset('basicGel').id;
+    const url = `/booking/new?day=2027-03-12&clientId=${clientId}&presetIds=${presetId}`;
+    const { getStoredBookings } = await renderRoute(fixture, url);
+    await tap('Choose a time');
+    await tap('14:00 – 15:00', 'radio');
+    await tap('Save');
+    expect(await getStoredBookings()).toMatchObject([{ start: '2027-03-12T14:00' }]);
+  });
+
   test('shows a field error for a negative price', async () => {
     const { getStoredBookings } = await renderFilledForm();
     await type('Price', '-5');

@@ -22,6 +22,7 @@ import { DoubleTapGuard } from '../../layout/DoubleTapGuard';
 import { goBack } from '../../layout/goBack';
 import { Screen } from '../../layout/Screen';
 import { ServiceTiles } from '../ServiceTiles';
+import { ChooseTimeButton } from '../time/ChooseTimeButton';
 import { ChosenTime } from '../time/ChosenTime';
 import { TimePicker } from '../time/TimePicker';
 import { ClientChoice } from './ClientChoice';
@@ -90,7 +91,7 @@ export function BookingForm({ draft, firstDay, booking }: BookingFormProps) {
         icon={booking ? 'calendar-edit' : 'calendar-plus'}
         footer={
           <>
-            <ChosenTime {...time} />
+            {start ? <ChosenTime {...time} /> : <ChooseTimeButton {...time} firstDay={firstDay} />}
             <Button label={t('common.save')} onPress={save} />
           </>
         }
@@ -124,7 +125,8 @@ export function BookingForm({ draft, firstDay, booking }: BookingFormProps) {
         </Section>
         <TextField control={form.control} name="note" label={t('common.note')} multiline />
       </Screen>
-      <DoubleTapGuard />
+      {/* Selecting a client or a first start time can reveal a service tile at the tap position. */}
+      <DoubleTapGuard key={`${clientId}:${start !== undefined}`} />
     </>
   );
 }

@@ -50,6 +50,7 @@ export default {
     noSlots: 'No free time of {{duration}} on this day.',
     useNearest: 'Use {{time}}',
     chooseClient: 'Choose a client.',
+    chooseTime: 'Choose a time',
   },
   refusal: {
     invalidTime: 'Choose a start time.',

@@ -51,6 +51,7 @@ export default {
     noSlots: 'この日は{{duration}}の空きがありません。',
     useNearest: '{{time}}にする',
     chooseClient: 'お客様を選んでください。',
+    chooseTime: '日時を選ぶ',
   },
   refusal: {
     invalidTime: '開始時間を選んでください。',

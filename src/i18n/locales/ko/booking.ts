@@ -51,6 +51,7 @@ export default {
     noSlots: '이날은 {{duration}} 시술이 가능한 시간이 없어요.',
     useNearest: '{{time}} 선택',
     chooseClient: '고객을 선택해 주세요.',
+    chooseTime: '시간 선택',
   },
   refusal: {
     invalidTime: '시작 시간을 선택해 주세요.',

@@ -54,6 +54,7 @@ export default {
     noSlots: 'Não há horário livre de {{duration}} neste dia.',
     useNearest: 'Usar {{time}}',
     chooseClient: 'Escolha uma cliente.',
+    chooseTime: 'Escolher horário',
   },
   refusal: {
     invalidTime: 'Escolha o horário de início.',

@@ -51,6 +51,7 @@ export default {
     noSlots: 'วันที่เลือกไม่มีคิวว่างถึง {{duration}}',
     useNearest: 'ใช้ {{time}}',
     chooseClient: 'กรุณาเลือกลูกค้า',
+    chooseTime: 'เลือกเวลา',
   },
   refusal: {
     invalidTime: 'กรุณาเลือกเวลาเริ่ม',

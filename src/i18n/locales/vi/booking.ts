@@ -51,6 +51,7 @@ export default {
     noSlots: 'Ngày này không còn giờ trống đủ {{duration}}.',
     useNearest: 'Chọn {{time}}',
     chooseClient: 'Hãy chọn khách.',
+    chooseTime: 'Chọn giờ',
   },
   refusal: {
     invalidTime: 'Hãy chọn giờ bắt đầu.',
