@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useToday } from '@/hooks/useClock';
 import { useSalon } from '@/hooks/useSalon';
 import { isStandingSale, paymentsOfBooking } from '@/rules/ledger/payments';
 import type { Booking } from '@/types/booking';
@@ -13,10 +12,15 @@ import { BookingDeposit } from './BookingDeposit';
 import { DebtBanner } from './DebtBanner';
 import { PaymentList, PaymentRow } from './PaymentRow';
 
+interface BookingMoneyProps {
+  booking: Booking;
+  /** Shows the client's total debt instead of only this booking's. */
+  showsAllDebts?: boolean;
+}
+
 /** A booking's deposit until it is checked out, and its payments. */
-export function BookingMoney({ booking }: { booking: Booking }) {
+export function BookingMoney({ booking, showsAllDebts }: BookingMoneyProps) {
   const { t } = useTranslation();
-  const today = useToday();
   const payments = useSalon((salon) => paymentsOfBooking(salon, booking));
   const sale = payments.find(isStandingSale);
   const others = payments.filter((payment) => payment !== sale);
@@ -29,11 +33,7 @@ export function BookingMoney({ booking }: { booking: Booking }) {
     );
   return (
     <Section title={t('ledger.types.checkout')}>
-      {/* On the day of the visit the client is present, and can settle earlier debts too. */}
-      <DebtBanner
-        clientId={booking.clientId}
-        paymentId={sale.date === today ? undefined : sale.id}
-      />
+      <DebtBanner clientId={booking.clientId} paymentId={showsAllDebts ? undefined : sale.id} />
       <RowGroup>
         <PaymentSummary payment={sale} />
         {others.map((payment) => (

@@ -30,6 +30,7 @@ function FoundBooking({ booking, opensCheckout, isNew }: Arrival & { booking: Bo
   const { t } = useTranslation();
   const client = useRow('clients', booking.clientId);
   const isBooked = booking.status === 'booked';
+  const [wasBookedOnMount] = useState(isBooked);
   const [sheet, setSheet] = useState<BookingSheet | undefined>(
     opensCheckout && isBooked ? { name: 'checkout' } : undefined,
   );
@@ -56,7 +57,7 @@ function FoundBooking({ booking, opensCheckout, isNew }: Arrival & { booking: Bo
       >
         <BookingSummary booking={booking} client={client} />
         {isBooked && <ConflictBanner booking={booking} />}
-        {!isBooked && <BookingMoney booking={booking} />}
+        {!isBooked && <BookingMoney booking={booking} showsAllDebts={wasBookedOnMount} />}
         <NextStep {...part} isNew={isNew} />
         {(areSectionsMounted || !opensCheckout) && <BookingActions {...part} />}
         {areSectionsMounted && (
