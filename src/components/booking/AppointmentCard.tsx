@@ -45,9 +45,6 @@ export const AppointmentCard = memo(function AppointmentCard(props: AppointmentC
   const isBooked = booking.status === 'booked';
   const isUpcoming = isBooked && day >= today;
   const canComplete = isBooked && day <= today;
-  const when = isTimed(booking)
-    ? `${showDate ? `${text.day(day)} · ` : ''}${text.span(spanOf(booking))}`
-    : text.day(day);
 
   return (
     <View
@@ -62,9 +59,16 @@ export const AppointmentCard = memo(function AppointmentCard(props: AppointmentC
         >
           <View className="flex-1 items-start gap-1">
             <View className="max-w-full flex-row flex-wrap items-center gap-x-2 gap-y-1">
-              <Text bold size="label" color={tone} className="shrink">
-                {when}
-              </Text>
+              {(showDate || !isTimed(booking)) && (
+                <Text bold size="label" color={tone}>
+                  {text.day(day)}
+                </Text>
+              )}
+              {isTimed(booking) && (
+                <Text bold={!showDate} size="label" color={tone} className="shrink">
+                  {text.span(spanOf(booking))}
+                </Text>
+              )}
               {!isUpcoming && <Badge tone={tone} icon={icon} label={t(labelKey)} />}
             </View>
             {!hidesClient && (

@@ -19,7 +19,8 @@ export const StampCircles = memo(function StampCircles(props: StampCirclesProps)
   const { target, showsNext } = props;
   // The reward's circle stays open on a card that is past a lowered target.
   const stamps = Math.min(props.stamps, target - 1);
-  const width = `${100 / Math.ceil(target / Math.ceil(target / MOST_IN_A_ROW))}%` as const;
+  // Just under 100, because Yoga wraps a row whose float32 widths sum to more than its own.
+  const width = `${99.9 / Math.ceil(target / Math.ceil(target / MOST_IN_A_ROW))}%` as const;
   return (
     <View aria-hidden className="-mx-0.5 flex-row flex-wrap gap-y-1.5">
       {Array.from({ length: target }, (_, at) => {

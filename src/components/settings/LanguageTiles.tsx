@@ -32,11 +32,14 @@ export function LanguageTiles({ onChosen }: { onChosen?: () => void }) {
           selected={language === current}
           className={clsx(
             'min-h-12 grow items-center justify-center',
-            hasThreeColumns ? 'basis-[30%]' : 'min-w-[47%] px-1',
+            hasThreeColumns ? 'basis-[30%]' : 'basis-2/5',
           )}
           onPress={() => changeLanguage(language).then(onChosen)}
         >
-          <Text style={[NO_FONT, TYPEFACES[language][language === current ? 'bold' : 'regular']]}>
+          <Text
+            maxFontSizeMultiplier={1.7}
+            style={[NO_FONT, TYPEFACES[language][language === current ? 'bold' : 'regular']]}
+          >
             {LANGUAGE_NAMES[language]}
           </Text>
         </Tile>
