@@ -168,10 +168,10 @@ test('a late checkout names the day that its income counts for', async () => {
 });
 
 describe('a debt from an earlier visit', () => {
-  async function openCheckoutWithDebt() {
+  async function openCheckoutWithDebt(day = '2027-03-10') {
     const fixture = createLedgerFixture();
     fixture.checkOutBooking(fixture.book(50_000, '2027-02-17'), { later: 15_000 });
-    await openCheckout(fixture);
+    await openCheckout(fixture, fixture.book(50_000, day));
   }
 
   test('is shown at checkout without changing the total', async () => {
@@ -180,11 +180,14 @@ describe('a debt from an earlier visit', () => {
     expectAmountRow('To pay now ₩50,000');
   });
 
-  test('can be settled on the booking after checkout', async () => {
-    await openCheckoutWithDebt();
-    await tap('Take payment');
-    await tap('Settle');
-    await tap('Record payment');
-    expect(screen.getByText('₩15,000 received')).toBeOnTheScreen();
-  });
+  test.each(['2027-03-10', '2027-03-09'])(
+    'can be settled after checking out a booking on %s',
+    async (day) => {
+      await openCheckoutWithDebt(day);
+      await tap('Take payment');
+      await tap('Settle');
+      await tap('Record payment');
+      expect(screen.getByText('₩15,000 received')).toBeOnTheScreen();
+    },
+  );
 });
