@@ -31,6 +31,8 @@ spawnNode(
     EXPO_PUBLIC_DEV_SERVER_URL: serverUrl,
     // Without a terminal the debugger cannot be opened, so Expo need not download it.
     EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
+    // Metro cannot serve a lazy chunk from outside its project root, which is dev/.
+    EXPO_NO_METRO_LAZY: '1',
     ...expoEnvironment,
   },
 );

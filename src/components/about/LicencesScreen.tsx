@@ -9,13 +9,6 @@ import { Text } from '../common/Text';
 import { Screen } from '../layout/Screen';
 import type { LicenceNotice } from './licenceNotices';
 
-/** Licence files are wrapped at about 80 columns, which is wider than a phone. */
-const unwrapParagraphs = (text: string) =>
-  text
-    .split(/\n\s*\n/)
-    .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
-    .join('\n\n');
-
 export function LicencesScreen() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
@@ -40,7 +33,7 @@ export function LicencesScreen() {
       />
       {openNotice && (
         <Sheet title={openNotice.name} onClose={() => setOpenNotice(undefined)}>
-          <Text size="label">{unwrapParagraphs(openNotice.text || openNotice.licence)}</Text>
+          <Text size="label">{openNotice.text || openNotice.licence}</Text>
         </Sheet>
       )}
     </Screen>

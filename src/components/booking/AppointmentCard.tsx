@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useScheduleText } from '@/hooks/booking/useScheduleText';
-import { useIsLargeText } from '@/hooks/report/useIsLargeText';
 import { useToday } from '@/hooks/useClock';
 import { useFormats } from '@/hooks/useFormats';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useRow } from '@/hooks/useSalon';
 import { isTimed, spanOf } from '@/rules/booking/diary';
 import { shadows } from '@/theme/tokens';

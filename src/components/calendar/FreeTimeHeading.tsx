@@ -2,8 +2,8 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsLargeText } from '@/hooks/report/useIsLargeText';
 import { useFormats } from '@/hooks/useFormats';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Span } from '@/rules/slots';
 import type { Day } from '@/types/primitives';
 

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER } from '@/theme/tokens';
 
+import { LIST_KEYBOARD_PROPS } from './listKeyboardProps';
 import { RowGroup } from './Rows';
 
 interface CardListProps<Item> {
@@ -28,7 +29,7 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
     <LegendList
       data={useMemo(() => rows.slice(0, limit), [rows, limit])}
       recycleItems={false}
-      keyboardShouldPersistTaps="handled"
+      {...LIST_KEYBOARD_PROPS}
       keyExtractor={({ id }) => id}
       estimatedItemSize={ROW_HEIGHT}
       onEndReached={() => rows.length > limit && setLimit(limit + PAGE)}

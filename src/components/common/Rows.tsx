@@ -2,7 +2,7 @@ import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { useIsLargeText } from '@/hooks/report/useIsLargeText';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Tone } from '@/theme/palette';
 
 import { Icon, type IconName } from './Icon';

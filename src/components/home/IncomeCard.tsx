@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsLargeText } from '@/hooks/report/useIsLargeText';
 import { useToday } from '@/hooks/useClock';
 import { useFormats } from '@/hooks/useFormats';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useSalon } from '@/hooks/useSalon';
 import { reportFor } from '@/rules/report/report';
 import { progressOf } from '@/rules/workday';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PAYMENT_METHODS } from '@/constants/money';
-import { useIsLargeText } from '@/hooks/report/useIsLargeText';
 import { useFormats } from '@/hooks/useFormats';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { PaymentMethod } from '@/types/ledger';
 
 import { Icon, type IconName } from '../common/Icon';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsLargeText } from '@/hooks/report/useIsLargeText';
 import { useFormats } from '@/hooks/useFormats';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { sumBy } from '@/utils/sum';
 
 import { Button } from '../common/Button';

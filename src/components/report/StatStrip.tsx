@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useIsLargeText } from '@/hooks/report/useIsLargeText';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';

@@ -44,13 +44,16 @@ export async function driveApp(page, baseURL) {
       return route.abort();
     },
   );
+  // An empty page on the app's origin, from which its storage can be written before launch.
+  const blankUrl = `${baseURL}/blank`;
+  await page.route(blankUrl, (route) => route.fulfill({ contentType: 'text/html', body: '' }));
 
   const app = {
     problems,
     allowOrigin: (address) => allowedOrigins.add(new URL(address).origin),
     /** Launches at a route, with the clock running on from `now`. With no salon it is fresh. */
     async open({ salon = undefined, url = '/', now = NOW } = {}) {
-      await page.goto(`${baseURL}/metadata.json`);
+      await page.goto(blankUrl);
       await page.clock.setSystemTime(await page.evaluate((time) => Date.parse(time), now));
       if (salon) {
         const storage = createMemoryStorage();

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useScheduleText } from '@/hooks/booking/useScheduleText';
-import { useIsLargeText } from '@/hooks/report/useIsLargeText';
 import { useToday } from '@/hooks/useClock';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useRow, useSalon, useSalonParts } from '@/hooks/useSalon';
 import { isDue, suggestClients } from '@/rules/booking/suggestions';
 import { futureBookingsOf, lastVisitOf } from '@/rules/visits';

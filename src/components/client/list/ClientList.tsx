@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 
 import type { Client } from '@/types/client';
 
+import { LIST_KEYBOARD_PROPS } from '../../common/listKeyboardProps';
 import { ClientRow } from './ClientRow';
 
 const ESTIMATED_ROW_HEIGHT = 84;
@@ -52,7 +53,7 @@ export function ClientList(props: ClientListProps) {
       renderItem={({ item }) => <ClientRow client={item} {...rowProps} />}
       extraData={rowProps}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-      keyboardShouldPersistTaps="handled"
+      {...LIST_KEYBOARD_PROPS}
       drawDistance={scrolledKey === resetKey ? DRAW_DISTANCE.scrolling : DRAW_DISTANCE.initial}
       onScrollBeginDrag={handleScrollStart}
       contentContainerStyle={{ paddingBottom }}
