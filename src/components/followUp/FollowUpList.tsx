@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useDrawDistance } from '@/hooks/useDrawDistance';
 import { useFormats } from '@/hooks/useFormats';
 import { UPCOMING_BIRTHDAY_DAYS } from '@/rules/followUp/birthdays';
 import type { FollowUps } from '@/rules/followUp/followUps';
@@ -37,6 +38,7 @@ export function FollowUpList(props: FollowUpListProps) {
   const { t } = useTranslation();
   const { number } = useFormats();
   const { bottom } = useSafeAreaInsets();
+  const drawDistanceProps = useDrawDistance();
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
   const items = useMemo(
     () => buildListItems(followUps, filter, rowLimit),
@@ -89,6 +91,7 @@ export function FollowUpList(props: FollowUpListProps) {
 
   return (
     <LegendList
+      {...drawDistanceProps}
       data={items}
       extraData={props}
       keyExtractor={getItemKey}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { useScheduleText } from '@/hooks/booking/useScheduleText';
 import { useToday } from '@/hooks/useClock';
+import { useDrawDistance } from '@/hooks/useDrawDistance';
 import { useColumnWidth } from '@/hooks/useLayout';
 import { type DayGroup, getGridRows, GRID_COLUMNS, type GridRow } from '@/rules/portfolio/grid';
 import { GUTTER } from '@/theme/tokens';
@@ -61,11 +62,13 @@ interface PortfolioGridProps {
 export function PortfolioGrid({ items, isOneClient, onEndReached }: PortfolioGridProps) {
   const rows = useMemo(() => getGridRows(items), [items]);
   const rowHeight = (useColumnWidth() - GUTTER * 2) / GRID_COLUMNS + HEADING_HEIGHT;
+  const drawDistanceProps = useDrawDistance();
   // Rendered in a second pass, so that the tiles do not delay the start of the screen transition.
   const isReady = useDeferredValue(true, false);
   if (!isReady) return null;
   return (
     <LegendList
+      {...drawDistanceProps}
       data={rows}
       keyExtractor={({ key }) => key}
       renderItem={({ item: row }) => <Row row={row} isOneClient={isOneClient} />}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePeriod } from '@/hooks/report/usePeriod';
 import { useToday } from '@/hooks/useClock';
+import { useTrailingValue } from '@/hooks/useTrailingValue';
 import { dayStandingFor, type Period } from '@/rules/report/periods';
 
 import { ListRow, RowGroup } from '../common/Rows';
@@ -18,10 +19,11 @@ import { TillSection } from './TillSection';
 import { TopClients } from './TopClients';
 import { VisitStats } from './VisitStats';
 
+const MemoizedServiceChart = memo(ServiceChart);
+
 const Details = memo(function Details({ period }: { period: Period }) {
   return (
     <>
-      <ServiceChart period={period} />
       <TrendChart period={period} />
       <VisitStats period={period} />
       <TillSection period={period} />
@@ -38,6 +40,7 @@ export function ReportsScreen() {
   const [period, setPeriod] = usePeriod();
   // The headline figures render first; the sections below follow in an interruptible render.
   const deferredPeriod = useDeferredValue<Period | null>(period, null);
+  const trailingPeriod = useTrailingValue(deferredPeriod);
   return (
     <TabScreen title={t('common.tabs.reports')} actions={<ExportButtons range={period} />}>
       <PeriodPicker period={period} onChange={setPeriod} />
@@ -51,7 +54,8 @@ export function ReportsScreen() {
           onPress={() => router.push(`/expenses?day=${dayStandingFor(period, today)}`)}
         />
       </RowGroup>
-      {deferredPeriod && <Details period={deferredPeriod} />}
+      {deferredPeriod && <MemoizedServiceChart period={deferredPeriod} />}
+      {trailingPeriod && <Details period={trailingPeriod} />}
     </TabScreen>
   );
 }

@@ -2,6 +2,7 @@ import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useDrawDistance } from '@/hooks/useDrawDistance';
 import type { Client } from '@/types/client';
 
 import { LIST_KEYBOARD_PROPS } from '../../common/listKeyboardProps';
@@ -10,8 +11,6 @@ import { ClientRow } from './ClientRow';
 const ESTIMATED_ROW_HEIGHT = 84;
 /** LegendList recomputes the position of every item when `data` changes, so `data` is paginated. */
 const INITIAL_ROW_LIMIT = 60;
-/** Off-screen rows double the cost of a keystroke, so few are rendered until the user scrolls. */
-const DRAW_DISTANCE = { initial: 40, scrolling: 250 };
 
 interface ClientListProps {
   clients: readonly Client[];
@@ -28,7 +27,7 @@ export function ClientList(props: ClientListProps) {
   const listRef = useRef<LegendListRef>(null);
   const [pagination, setPagination] = useState({ resetKey, rowLimit: INITIAL_ROW_LIMIT });
   const rowLimit = pagination.resetKey === resetKey ? pagination.rowLimit : INITIAL_ROW_LIMIT;
-  const [scrolledKey, setScrolledKey] = useState<string>();
+  const { drawDistance, onScrollBeginDrag } = useDrawDistance(resetKey);
   const loadedClients = useMemo(() => clients.slice(0, rowLimit), [clients, rowLimit]);
 
   useEffect(() => {
@@ -37,7 +36,7 @@ export function ClientList(props: ClientListProps) {
 
   function handleScrollStart() {
     Keyboard.dismiss();
-    setScrolledKey(resetKey);
+    onScrollBeginDrag();
   }
 
   function loadMoreRows() {
@@ -54,7 +53,7 @@ export function ClientList(props: ClientListProps) {
       extraData={rowProps}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       {...LIST_KEYBOARD_PROPS}
-      drawDistance={scrolledKey === resetKey ? DRAW_DISTANCE.scrolling : DRAW_DISTANCE.initial}
+      drawDistance={drawDistance}
       onScrollBeginDrag={handleScrollStart}
       contentContainerStyle={{ paddingBottom }}
       onEndReachedThreshold={2}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/hooks/useFeedback';
 import { usePerform } from '@/hooks/usePerform';
 import { useRow } from '@/hooks/useSalon';
+import { useTrailingValue } from '@/hooks/useTrailingValue';
 import { deleteClient, type Deletion } from '@/rules/client/deleteClient';
 
 import { Button } from '../../common/Button';
@@ -29,7 +30,8 @@ export function ClientScreen() {
   const client = useRow('clients', useLocalSearchParams<{ id: string }>().id);
   const [isDeleting, setIsDeleting] = useState(false);
   // False in the first render, so that the sections below the fold do not delay the first paint.
-  const showsAllSections = useDeferredValue(true, false);
+  const showsMiddleSections = useDeferredValue(true, false);
+  const showsAllSections = useTrailingValue(showsMiddleSections);
 
   async function handleDelete(deletion: Deletion) {
     setIsDeleting(true);
@@ -50,10 +52,14 @@ export function ClientScreen() {
       <ProfileCard client={client} />
       <NextBookings clientId={client.id} />
       <AboutClient client={client} />
-      {showsAllSections && (
+      {showsMiddleSections && (
         <>
           <RhythmHint client={client} />
           <ClientNails client={client} />
+        </>
+      )}
+      {showsAllSections && (
+        <>
           <RecentHistory clientId={client.id} />
           <ClientWallet client={client} />
           <ClientPhotos client={client} />
