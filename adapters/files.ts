@@ -11,13 +11,13 @@ function getUri(path: FilePath): string {
   return rootDirectory.uri + segments.map(encodeURIComponent).join('/');
 }
 
-export const fileAt = (path: FilePath) => new File(getUri(path));
+export const getFile = (path: FilePath) => new File(getUri(path));
 
-export const folderAt = (path: FilePath) => new Directory(getUri(path));
+export const getDirectory = (path: FilePath) => new Directory(getUri(path));
 
 /** A file about to be written, with the folders on the way to it created. */
 export function destinationAt(path: FilePath): File {
-  const file = fileAt(path);
+  const file = getFile(path);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
 }
@@ -47,10 +47,10 @@ export const files: Files = {
       const handle = tempFile.open(FileMode.WriteOnly);
       return produce((bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
     }),
-  readText: async (path) => fileAt(path).text(),
-  readBytes: async (path) => fileAt(path).bytes(),
+  readText: async (path) => getFile(path).text(),
+  readBytes: async (path) => getFile(path).bytes(),
   async readRange(path, offset, length) {
-    const handle = fileAt(path).open(FileMode.ReadOnly);
+    const handle = getFile(path).open(FileMode.ReadOnly);
     try {
       handle.offset = offset;
       return handle.readBytes(length);
@@ -59,26 +59,26 @@ export const files: Files = {
     }
   },
   async sizeOf(path) {
-    const file = fileAt(path);
+    const file = getFile(path);
     return file.exists ? file.size : undefined;
   },
   async list(path) {
-    const folder = folderAt(path);
+    const folder = getDirectory(path);
     return folder.exists ? folder.list().map(({ name }) => name) : [];
   },
-  copy: async (from, to) => fileAt(from).copy(destinationAt(to), { overwrite: true }),
-  move: async (from, to) => adoptFile(fileAt(from).uri, to),
+  copy: async (from, to) => getFile(from).copy(destinationAt(to), { overwrite: true }),
+  move: async (from, to) => adoptFile(getFile(from).uri, to),
   async remove(path) {
-    [fileAt(path), folderAt(path)].find(({ exists }) => exists)?.delete();
+    [getFile(path), getDirectory(path)].find(({ exists }) => exists)?.delete();
   },
   freeSpace: async () => Paths.availableDiskSpace,
-  uriOf: async (path) => fileAt(path).uri,
+  uriOf: async (path) => getFile(path).uri,
   async pick() {
     // A MIME filter greys out zips and spreadsheets on some phones.
     const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
     if (!assets?.[0]) return undefined;
     const path: FilePath = `cache/picked/${randomUUID()}`;
     await adoptFile(assets[0].uri, path);
-    return { name: assets[0].name, size: fileAt(path).size, path };
+    return { name: assets[0].name, size: getFile(path).size, path };
   },
 };

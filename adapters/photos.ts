@@ -13,7 +13,7 @@ import type { FilePath } from '@/services/files';
 import type { PhotoPick, PhotoProblem, Photos } from '@/services/photos';
 import type { PixelSize } from '@/types/portfolio';
 
-import { adoptFile, fileAt } from './files';
+import { adoptFile, getFile } from './files';
 
 // At full quality the picker hands over the file as it is, so it is compressed only once.
 const OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };
@@ -73,7 +73,7 @@ export const createPhotos = (): Photos => ({
   },
 
   async open(path) {
-    const original = await renderImage(fileAt(path).uri).catch(() => undefined);
+    const original = await renderImage(getFile(path).uri).catch(() => undefined);
     if (!original) return undefined;
     return {
       width: original.width,

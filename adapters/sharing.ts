@@ -5,12 +5,12 @@ import { Share } from 'react-native';
 
 import type { Sharing } from '@/services/sharing';
 
-import { fileAt } from './files';
+import { getFile } from './files';
 
 export const sharing: Sharing = {
   // expo-sharing takes files only.
   shareText: async (message) => (await Share.share({ message })).action !== Share.dismissedAction,
-  shareFile: async (path, mimeType) => shareAsync(fileAt(path).uri, { mimeType }),
+  shareFile: async (path, mimeType) => shareAsync(getFile(path).uri, { mimeType }),
   async composeSms(phone, text) {
     if (!(await isAvailableAsync())) return 'unavailable';
     try {

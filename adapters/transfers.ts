@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 
-import { destinationAt, fileAt } from './files';
+import { destinationAt, getFile } from './files';
 import type { Transfers } from './http';
 
 // iOS's default is a background session, which retries for ever in place of failing.
@@ -9,7 +9,7 @@ const sessionType = 'foreground';
 /** `fetch` would load the whole zip into memory. */
 export const transfers: Transfers = {
   put: async (url, file, headers, { signal, onProgress }) =>
-    fileAt(file).upload(url, {
+    getFile(file).upload(url, {
       httpMethod: 'PUT',
       headers,
       sessionType,

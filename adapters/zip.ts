@@ -2,7 +2,7 @@ import { BEST_SPEED, listContents, subscribe, unzip, zip as pack } from 'react-n
 
 import type { Work, Zip } from '@/services/backup';
 
-import { fileAt, folderAt } from './files';
+import { getFile, getDirectory } from './files';
 
 // The library takes real paths and decodes nothing.
 const realPath = ({ uri }: { uri: string }) => decodeURIComponent(uri.replace('file://', ''));
@@ -16,14 +16,14 @@ export const zip: Zip = {
   pack: (folder, to, work) =>
     withProgress(work, () =>
       // iOS stops early only when given a list. JPEGs do not shrink, so effort is wasted on them.
-      pack([realPath(folderAt(folder))], realPath(fileAt(to)), {
+      pack([realPath(getDirectory(folder))], realPath(getFile(to)), {
         compressionLevel: BEST_SPEED,
         signal: work.signal,
       }),
     ),
-  list: async (path) => listContents(realPath(fileAt(path))),
+  list: async (path) => listContents(realPath(getFile(path))),
   unpack: (path, folder, work) =>
     withProgress(work, () =>
-      unzip(realPath(fileAt(path)), realPath(folderAt(folder)), { signal: work.signal }),
+      unzip(realPath(getFile(path)), realPath(getDirectory(folder)), { signal: work.signal }),
     ),
 };

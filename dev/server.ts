@@ -20,7 +20,7 @@ const allowLocalPages: onRequestAsyncHookHandler = async ({ headers, method }, r
 const defaults = {
   KAKAO_APP_ID: '1',
   KAKAO_ADMIN_KEY: 'test-admin-key',
-  MEDIA_FOLDER: '.data/dev-media',
+  MEDIA_DIRECTORY: '.data/dev-media',
 };
 
 serve({ ...defaults, ...process.env }, () => ({

@@ -23,8 +23,8 @@ function noticeOf(folder: string) {
 /** A notice for every dependency and every package in the exported release bundles. */
 export function licenceNotices() {
   const folders = [
-    ...readReleaseBundle('android').packageFolders,
-    ...readReleaseBundle('ios').packageFolders,
+    ...readReleaseBundle('android').packageDirectories,
+    ...readReleaseBundle('ios').packageDirectories,
     ...Object.keys(dependencies).map((name) => `node_modules/${name}`),
   ].filter((folder) => existsSync(`${folder}/package.json`));
   const byName = new Map(folders.map(noticeOf).map((notice) => [notice.name, notice]));

@@ -14,7 +14,7 @@ export function exportRelease(...platforms: Platform[]): void {
 }
 
 /** The folder of the package that a bundled file comes from; undefined for the app's own files. */
-const packageFolderOf = (source: string): string | undefined =>
+const getPackageDirectory = (source: string): string | undefined =>
   /^\/?((?:.*\/)?node_modules\/(?:@[^/]+\/)?[^/]+)/.exec(source)?.[1];
 
 export function readReleaseBundle(platform: Platform) {
@@ -23,6 +23,8 @@ export function readReleaseBundle(platform: Platform) {
   return {
     bytecode: readFileSync(`dist/${bundle}`),
     sources,
-    packageFolders: [...new Set(sources.flatMap((source) => packageFolderOf(source) ?? []))],
+    packageDirectories: [
+      ...new Set(sources.flatMap((source) => getPackageDirectory(source) ?? [])),
+    ],
   };
 }

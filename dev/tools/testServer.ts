@@ -57,12 +57,12 @@ export async function startTestServer(extraSettings: Environment = {}) {
   await executeSql(`create database ${databaseName}`);
   const settings = {
     DATABASE_URL: databaseUrl.href,
-    MEDIA_FOLDER: await mkdtemp(path.join(tmpdir(), 'topcoat-media-')),
+    MEDIA_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'topcoat-media-')),
   };
 
   async function removeData() {
     await executeSql(`drop database ${databaseName} with (force)`);
-    await rm(settings.MEDIA_FOLDER, { recursive: true });
+    await rm(settings.MEDIA_DIRECTORY, { recursive: true });
   }
 
   try {

@@ -2,7 +2,7 @@ import closeWithGrace from 'close-with-grace';
 
 import { type AppOptions, buildApp } from './app';
 import { openDatabase } from './database/open';
-import { createFolderStore } from './media/folderStore';
+import { createDirectoryStore } from './media/directoryStore';
 import { createS3Store } from './media/s3Store';
 import { readSettings, type Settings } from './settings';
 import { sweep } from './sweep';
@@ -14,7 +14,9 @@ type EntryOptions = (settings: Settings) => Pick<AppOptions, 'verifyKakaoToken' 
 
 async function start(settings: Settings, entryOptions: EntryOptions) {
   const media =
-    'S3_ENDPOINT' in settings ? createS3Store(settings) : createFolderStore(settings.MEDIA_FOLDER);
+    'S3_ENDPOINT' in settings
+      ? createS3Store(settings)
+      : createDirectoryStore(settings.MEDIA_DIRECTORY);
   await media.check();
   const db = await openDatabase(settings.DATABASE_URL);
   const app = await buildApp({ settings, db, media, ...entryOptions(settings) });

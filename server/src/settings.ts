@@ -12,7 +12,7 @@ const commonSchema = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
-const folderSchema = commonSchema.extend({ MEDIA_FOLDER: present.default('.data/media') });
+const folderSchema = commonSchema.extend({ MEDIA_DIRECTORY: present.default('.data/media') });
 
 const s3Schema = commonSchema.extend({
   S3_ENDPOINT: present.pipe(z.url({ protocol: /^https?$/ })),

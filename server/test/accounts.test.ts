@@ -4,7 +4,7 @@ import { after, before, describe, test } from 'node:test';
 
 import { startTestServer, WITHOUT_DATABASE } from '../../dev/tools/testServer';
 import { openDatabase } from '../src/database/open';
-import { createFolderStore } from '../src/media/folderStore';
+import { createDirectoryStore } from '../src/media/directoryStore';
 import { sweep } from '../src/sweep';
 import { eventually, hashOf, outcomeOf, postJson, signIn, zipOf } from './support/api';
 
@@ -17,7 +17,7 @@ describe('accounts and events', { skip: WITHOUT_DATABASE }, () => {
   after(() => db.destroy().then(server.stop));
 
   const noMediaIsLeft = () =>
-    eventually(async () => assert.deepEqual(await readdir(server.settings.MEDIA_FOLDER), []));
+    eventually(async () => assert.deepEqual(await readdir(server.settings.MEDIA_DIRECTORY), []));
   const sendEvent = (event) => postJson(`${server.url}/events`, { events: [event] });
   const tryLogin = (accessToken) => postJson(`${server.url}/auth/kakao`, { accessToken });
 
@@ -101,7 +101,7 @@ describe('accounts and events', { skip: WITHOUT_DATABASE }, () => {
     }
 
     async function eventsAfter(days) {
-      const media = createFolderStore(server.settings.MEDIA_FOLDER);
+      const media = createDirectoryStore(server.settings.MEDIA_DIRECTORY);
       await sweep(db, media, console, new Date(Date.now() + days * 86_400_000));
       return db.selectFrom('events').select(['name', 'detail']).execute();
     }

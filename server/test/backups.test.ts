@@ -5,7 +5,7 @@ import { after, before, describe, test } from 'node:test';
 import { MAX_BACKUP_BYTES } from '../../contract/backup';
 import { launchServer, startTestServer, WITHOUT_DATABASE } from '../../dev/tools/testServer';
 import { openDatabase } from '../src/database/open';
-import { createFolderStore } from '../src/media/folderStore';
+import { createDirectoryStore } from '../src/media/directoryStore';
 import { createS3Store } from '../src/media/s3Store';
 import { sweep } from '../src/sweep';
 import { eventually, hashOf, outcomeOf, signIn, zipOf } from './support/api';
@@ -14,7 +14,7 @@ import { createScratchBucket, WITHOUT_S3 } from './support/bucket';
 for (const inS3 of [false, true]) {
   const skip = WITHOUT_DATABASE || (inS3 && WITHOUT_S3);
 
-  describe(`backups in ${inS3 ? 'S3' : 'a folder'}`, { skip }, () => {
+  describe(`backups in ${inS3 ? 'S3' : 'a directory'}`, { skip }, () => {
     let server, bucket, db;
     before(async () => {
       bucket = inS3 ? await createScratchBucket() : undefined;
@@ -106,8 +106,8 @@ for (const inS3 of [false, true]) {
         await second.stop('SIGKILL');
       }
 
-      const folder = server.settings.MEDIA_FOLDER;
-      const media = inS3 ? createS3Store(bucket.settings) : createFolderStore(folder);
+      const directory = server.settings.MEDIA_DIRECTORY;
+      const media = inS3 ? createS3Store(bucket.settings) : createDirectoryStore(directory);
       await sweep(db, media, console);
       await uploadsUnderWay(1);
       await sweep(db, media, console, new Date(Date.now() + 86_400_000));
@@ -116,7 +116,7 @@ for (const inS3 of [false, true]) {
 
       const stored = inS3
         ? (await bucket.client.listObjectsV2({ Bucket: bucket.settings.S3_BUCKET })).Contents
-        : await readdir(folder);
+        : await readdir(directory);
       assert.equal(stored.length, (await db.selectFrom('backups').selectAll().execute()).length);
     });
 

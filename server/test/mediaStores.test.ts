@@ -7,7 +7,7 @@ import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { after, before, describe, test } from 'node:test';
 
-import { createFolderStore } from '../src/media/folderStore';
+import { createDirectoryStore } from '../src/media/directoryStore';
 import { createS3Store } from '../src/media/s3Store';
 import { hashOf } from './support/api';
 import { createScratchBucket, WITHOUT_S3 } from './support/bucket';
@@ -15,8 +15,11 @@ import { createScratchBucket, WITHOUT_S3 } from './support/bucket';
 const megabytes = (count) => Array.from({ length: count }, () => randomBytes(2 ** 20));
 
 async function openFolder() {
-  const folder = await mkdtemp(path.join(tmpdir(), 'topcoat-media-'));
-  return { store: createFolderStore(folder), remove: () => rm(folder, { recursive: true }) };
+  const directory = await mkdtemp(path.join(tmpdir(), 'topcoat-media-'));
+  return {
+    store: createDirectoryStore(directory),
+    remove: () => rm(directory, { recursive: true }),
+  };
 }
 
 async function openBucket() {
@@ -25,7 +28,7 @@ async function openBucket() {
 }
 
 for (const [name, open, skip] of [
-  ['the folder store', openFolder, false],
+  ['the directory store', openFolder, false],
   ['the S3 store', openBucket, WITHOUT_S3],
 ]) {
   describe(name, { skip }, () => {

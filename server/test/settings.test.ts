@@ -17,9 +17,12 @@ test('the real entry will not start without its settings, and names each', async
   );
 });
 
-test('by default it listens on loopback, trusts no proxy and stores in a folder', () => {
-  const { HOST, TRUSTED_PROXIES, MEDIA_FOLDER } = readSettings({ ...ENOUGH, HOST: '' });
-  assert.deepEqual([HOST, TRUSTED_PROXIES, MEDIA_FOLDER], ['127.0.0.1', undefined, '.data/media']);
+test('by default it listens on loopback, trusts no proxy and stores in a directory', () => {
+  const { HOST, TRUSTED_PROXIES, MEDIA_DIRECTORY } = readSettings({ ...ENOUGH, HOST: '' });
+  assert.deepEqual(
+    [HOST, TRUSTED_PROXIES, MEDIA_DIRECTORY],
+    ['127.0.0.1', undefined, '.data/media'],
+  );
 });
 
 test('half an S3 setup is refused', () => {

@@ -2,12 +2,12 @@ import type { Tables } from '@/types/salon';
 
 import { allRows } from './salon/queries';
 
-export const PHOTO_FOLDER = 'document/photos';
-export const THUMBNAIL_FOLDER = 'document/thumbnails';
+export const PHOTO_DIRECTORY = 'document/photos';
+export const THUMBNAIL_DIRECTORY = 'document/thumbnails';
 
 /** A stored photo is two files of the same name. */
-export const photoPath = (name: string) => `${PHOTO_FOLDER}/${name}` as const;
-export const thumbnailPath = (name: string) => `${THUMBNAIL_FOLDER}/${name}` as const;
+export const photoPath = (name: string) => `${PHOTO_DIRECTORY}/${name}` as const;
+export const thumbnailPath = (name: string) => `${THUMBNAIL_DIRECTORY}/${name}` as const;
 
 export const photoNamesIn = (salon: Tables<'clients' | 'portfolio'>): Set<string> =>
   new Set(

@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { fileAt, files } from '../../adapters/files';
+import { getFile, files } from '../../adapters/files';
 
 // expo-file-system runs on the in-memory native module that it publishes for tests.
 jest.mock('expo-document-picker');
@@ -99,7 +99,7 @@ test('remove deletes a directory recursively', async () => {
 test.each(['내 백업', 'backup #2', 'backup?', '100% done', 'a%20b', 'backup [1]'])(
   'the directory name "%s" is percent-encoded in the URI',
   (name) => {
-    const { uri } = fileAt(`cache/${name}/data.json`);
+    const { uri } = getFile(`cache/${name}/data.json`);
     expect(uri).toBe(`file:///mock/cache/${encodeURIComponent(name)}/data.json`);
   },
 );
@@ -107,7 +107,7 @@ test.each(['내 백업', 'backup #2', 'backup?', '100% done', 'a%20b', 'backup [
 describe('pick', () => {
   test('moves the chosen file to an app-owned cache path', async () => {
     await files.write('cache/DocumentPicker/1.zip', 'zip');
-    const { uri } = fileAt('cache/DocumentPicker/1.zip');
+    const { uri } = getFile('cache/DocumentPicker/1.zip');
     getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ name: '백업.zip', uri }] });
     const picked = await files.pick();
     expect(picked).toMatchObject({ name: '백업.zip', size: 3 });

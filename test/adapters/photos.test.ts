@@ -22,7 +22,7 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 jest.mock('../../adapters/files', () => ({
   adoptFile: jest.fn(),
-  fileAt: (path) => ({ uri: `file:///${path}` }),
+  getFile: (path) => ({ uri: `file:///${path}` }),
 }));
 
 const PICKER_RESULT = {

@@ -8,7 +8,7 @@ import { sharing } from '../../adapters/sharing';
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-sms', () => ({ isAvailableAsync: jest.fn(), sendSMSAsync: jest.fn() }));
-jest.mock('../../adapters/files', () => ({ fileAt: (path) => ({ uri: `file:///${path}` }) }));
+jest.mock('../../adapters/files', () => ({ getFile: (path) => ({ uri: `file:///${path}` }) }));
 
 beforeEach(() => {
   jest.clearAllMocks();

@@ -39,7 +39,9 @@ describe('figures', () => {
     addExpense(fixture, '2027-02-20', 100);
     addSale(fixture, '2027-03-02', 50);
     await renderReports(fixture);
-    expect(screen.getByLabelText('Profit ₩50, +₩150 against the previous period')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Profit ₩50, +₩150 against the previous period'),
+    ).toBeOnTheScreen();
   });
 
   test('an unfinished month is also compared with the same days of the previous one', async () => {

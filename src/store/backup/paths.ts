@@ -1,5 +1,5 @@
 import type { PhotoFile } from '@/rules/backup/manifest';
-import { PHOTO_FOLDER, THUMBNAIL_FOLDER } from '@/rules/photoFiles';
+import { PHOTO_DIRECTORY, THUMBNAIL_DIRECTORY } from '@/rules/photoFiles';
 import type { FilePath } from '@/services/files';
 
 import type { AppThunk } from '../createStore';
@@ -8,7 +8,10 @@ type Purpose = 'backup' | 'download' | 'restore';
 type PhotoLocation = Pick<PhotoFile, 'directory' | 'name'>;
 
 /** The device directory for each photo directory of a backup. */
-export const PHOTO_DIRECTORIES = { photos: PHOTO_FOLDER, thumbnails: THUMBNAIL_FOLDER } as const;
+export const PHOTO_DIRECTORIES = {
+  photos: PHOTO_DIRECTORY,
+  thumbnails: THUMBNAIL_DIRECTORY,
+} as const;
 
 export const getDevicePath = ({ directory, name }: PhotoLocation): FilePath =>
   `${PHOTO_DIRECTORIES[directory]}/${name}`;

@@ -9,8 +9,8 @@ import type { MediaStore } from './mediaStore';
 const WRITE_BUFFER_BYTES = 1024 * 1024;
 const FLUSH_INTERVAL_MS = 50;
 
-async function flush(fileOrFolder: string) {
-  const handle = await open(fileOrFolder);
+async function flushToDisk(targetPath: string) {
+  const handle = await open(targetPath);
   await handle.sync().finally(() => handle.close());
 }
 
@@ -18,26 +18,26 @@ async function flush(fileOrFolder: string) {
 async function flushDuringWrite(filePath: string, writing: Promise<void>) {
   const isWritten = writing.then(() => true);
   while (!(await Promise.race([isWritten, setTimeout(FLUSH_INTERVAL_MS, false)]))) {
-    await flush(filePath);
+    await flushToDisk(filePath);
   }
-  await flush(filePath);
+  await flushToDisk(filePath);
 }
 
-export function createFolderStore(folder: string): MediaStore {
-  const pathOf = (key: string) => path.join(folder, key);
+export function createDirectoryStore(directory: string): MediaStore {
+  const getPath = (key: string) => path.join(directory, key);
 
   return {
     async put(key, content) {
-      const file = await open(pathOf(key), 'w', 0o600);
+      const file = await open(getPath(key), 'w', 0o600);
       const output = file.createWriteStream({ highWaterMark: WRITE_BUFFER_BYTES });
-      await flushDuringWrite(pathOf(key), pipeline(content, output));
-      await flush(folder);
+      await flushDuringWrite(getPath(key), pipeline(content, output));
+      await flushToDisk(directory);
     },
-    get: async (key) => (await open(pathOf(key))).createReadStream(),
-    remove: (key) => rm(pathOf(key), { force: true }),
+    get: async (key) => (await open(getPath(key))).createReadStream(),
+    remove: (key) => rm(getPath(key), { force: true }),
     async check() {
-      await mkdir(folder, { recursive: true, mode: 0o700 });
-      await access(folder, constants.W_OK);
+      await mkdir(directory, { recursive: true, mode: 0o700 });
+      await access(directory, constants.W_OK);
     },
   };
 }
