@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { RunJobContext, useJobRunner } from '@/hooks/backup/useJob';
 
+import { Layer } from '../common/Layer';
 import { JobDialog } from './JobDialog';
 
 /** Mounted above the router, because a restore and its Undo outlive the screen that started them. */
@@ -9,7 +10,9 @@ export function JobProvider({ children }: { children: ReactNode }) {
   const { progress, runJob } = useJobRunner();
   return (
     <RunJobContext value={runJob}>
-      {children}
+      <Layer isCovered={!!progress} className="flex-1">
+        {children}
+      </Layer>
       {progress && <JobDialog {...progress} />}
     </RunJobContext>
   );

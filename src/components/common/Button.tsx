@@ -53,7 +53,13 @@ export function Button(props: ButtonProps) {
       ) : (
         icon && <Icon name={icon} color={color} size={compact ? 18 : 20} />
       )}
-      <Text bold size={compact ? 'label' : 'heading'} color={color} className="shrink text-center">
+      <Text
+        bold
+        size={compact ? 'label' : 'heading'}
+        color={color}
+        className="shrink text-center"
+        maxFontSizeMultiplier={compact ? 1.5 : 2}
+      >
         {label}
       </Text>
     </Touchable>
