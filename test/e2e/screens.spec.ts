@@ -20,11 +20,19 @@ async function auditTheme(page, label) {
   expect.soft(await findSeriousAxeViolations(page), label).toEqual([]);
 }
 
+/** Retries, because Chromium drops the change event if the page reads the media query first. */
+const switchToDarkTheme = (page, lightColor) =>
+  expect(async () => {
+    await page.emulateMedia({ colorScheme: 'light' });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await expect.poll(() => getHeadingColor(page), { timeout: 3000 }).not.toBe(lightColor);
+  }).toPass({ timeout: 60_000 });
+
 async function auditBothThemes(page, route) {
   const lightColor = await getHeadingColor(page);
   await auditTheme(page, `${route}, light`);
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await expect.poll(() => getHeadingColor(page)).not.toBe(lightColor);
+  await switchToDarkTheme(page, lightColor);
   await auditTheme(page, `${route}, dark`);
   await page.emulateMedia({ colorScheme: 'light' });
 }
