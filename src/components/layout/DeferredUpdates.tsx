@@ -4,7 +4,8 @@ import { Provider } from 'react-redux';
 import { useAppStore } from '@/hooks/useStore';
 import type { AppStore } from '@/store/createStore';
 
-const DEFER_MS = 300;
+/** Long enough for a slow phone to finish rendering the focused screen. */
+const DEFER_MS = 1000;
 
 interface ScreenNavigation {
   isFocused(): boolean;
