@@ -6,7 +6,7 @@ import { setTimeout } from 'node:timers/promises';
 import type { MediaStore } from './mediaStore';
 
 // Lets the next chunks arrive and be hashed while the disk takes the last ones.
-const WRITE_BUFFER_BYTES = 1024 * 1024;
+const WRITE_BUFFER_BYTES = 4 * 1024 * 1024;
 const FLUSH_INTERVAL_MS = 50;
 
 async function flushToDisk(targetPath: string) {
