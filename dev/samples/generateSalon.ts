@@ -84,8 +84,9 @@ export async function generateSalon(options: SampleOptions): Promise<Salon> {
       return builder.runRule(saveClient, generateClientDetails(random, nameLanguage, t)).id;
     },
   });
+  let scheduleRandom = random;
   const bookClients = (day: string, length: number) =>
-    bookDay(builder, random, day, Array.from({ length }, takeClientId));
+    bookDay(builder, scheduleRandom, day, Array.from({ length }, takeClientId));
 
   for (const day of daysIn({ from: firstDay, to: addDays(today, -1) })) {
     builder.now = `${day}T21:00`;
@@ -97,6 +98,8 @@ export async function generateSalon(options: SampleOptions): Promise<Salon> {
     recordExpenses(builder, random, day);
   }
 
+  // The benchmark samples get the same calendar from today on, so that only their history differs.
+  if (name !== 'demo') scheduleRandom = createRandom(seed);
   builder.now = now;
   builder.runRule(enterDueExpenses, undefined);
   const endedBookings = bookClients(today, Math.max(4, visitsPerDay)).filter(
