@@ -12,7 +12,7 @@ const commonSchema = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
-const folderSchema = commonSchema.extend({ MEDIA_DIRECTORY: present.default('.data/media') });
+const directorySchema = commonSchema.extend({ MEDIA_DIRECTORY: present.default('.data/media') });
 
 const s3Schema = commonSchema.extend({
   S3_ENDPOINT: present.pipe(z.url({ protocol: /^https?$/ })),
@@ -22,7 +22,7 @@ const s3Schema = commonSchema.extend({
   S3_REGION: present.default('us-east-1'),
 });
 
-export type Settings = z.infer<typeof folderSchema | typeof s3Schema>;
+export type Settings = z.infer<typeof directorySchema | typeof s3Schema>;
 export type S3Settings = Omit<z.infer<typeof s3Schema>, keyof z.infer<typeof commonSchema>>;
 
 /** Throws one error that names every wrong setting and quotes none. */
@@ -30,7 +30,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   // Half an S3 setup must not quietly store backups on this machine's disk.
   const wantsS3 = Object.keys(s3Schema.shape).some((name) => /^S3_/.test(name) && name in given);
-  const checked = (wantsS3 ? s3Schema : folderSchema).safeParse(given);
+  const checked = (wantsS3 ? s3Schema : directorySchema).safeParse(given);
   if (checked.success) return checked.data;
   const lines = checked.error.issues.map(({ path, message }) => `  ${path.join('.')}: ${message}`);
   throw new Error(`Check these settings:\n${lines.join('\n')}`);

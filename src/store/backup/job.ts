@@ -1,6 +1,7 @@
 import { BackupError } from '@/rules/backup/problem';
 import type { Work } from '@/services/backup';
 import type { Files } from '@/services/files';
+import { yieldToEventLoop } from '@/utils/timeSlicing';
 
 export type JobStep =
   | 'collecting'
@@ -53,7 +54,7 @@ export async function forEachWithProgress<Item>(
     work.onProgress((index + 1) / items.length);
     if (performance.now() - sliceStart < TIME_SLICE_MS) continue;
     // Most file calls are synchronous on a phone, so awaiting them does not yield.
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     sliceStart = performance.now();
   }
 }
